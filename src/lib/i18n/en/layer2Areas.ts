@@ -1,0 +1,1 @@
+export const layer2Areas = {} as const;

@@ -1,0 +1,23 @@
+export const SECRET_MASK = '********';
+
+/** A password, key or community inside a configuration. The wrapper lets the pipeline find and mask every one. */
+export interface Secret {
+  secret: string;
+}
+
+export function isSecret(value: unknown): value is Secret {
+  return typeof value === 'object' && value !== null && 'secret' in value && typeof value.secret === 'string';
+}
+
+/** Returns a deep copy of JSON-compatible data with every Secret masked. */
+export function maskSecrets<Value>(value: Value): Value {
+  const json = JSON.stringify(value, (_key, member: unknown) =>
+    isSecret(member) ? { secret: SECRET_MASK } : member,
+  );
+  return JSON.parse(json) as Value;
+}
+
+export function collectSecrets(value: unknown): string[] {
+  if (isSecret(value)) return [value.secret];
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(collectSecrets) : [];
+}
