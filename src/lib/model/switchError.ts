@@ -1,5 +1,5 @@
 /** The request got no HTTP reply. */
-const TRANSPORT_ERROR_KINDS = [
+export const TRANSPORT_ERROR_KINDS = [
   'nameLookup',
   'connectionRefused',
   'unreachable',

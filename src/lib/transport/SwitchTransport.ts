@@ -18,6 +18,8 @@ export interface SwitchRequest {
   /** Names are lower case. */
   headers: Record<string, string>;
   body?: string;
+  /** True when the request changes nothing, so that sending it twice is harmless. */
+  isRead?: boolean;
   timeoutMs: number;
   signal?: AbortSignal;
 }
@@ -42,7 +44,7 @@ export interface CertificateRequest {
   signal?: AbortSignal;
 }
 
-/** HTTPS to a switch. Both methods reject with a SwitchError; neither retries or follows redirects. */
+/** HTTPS to a switch. Both methods reject with a SwitchError; neither repeats a write or follows a redirect. */
 export interface SwitchTransport {
   /** Resolves at every HTTP status. */
   sendRequest(request: SwitchRequest): Promise<SwitchResponse>;

@@ -2,6 +2,7 @@ import axios, { type AxiosAdapter } from 'axios';
 import type {
   HttpMethod,
   SwitchEndpoint,
+  SwitchRequest,
   SwitchResponse,
   SwitchTransport,
   TrustPolicy,
@@ -49,11 +50,12 @@ export function createSwitchHttpClient(options: SwitchHttpClientOptions): Switch
       const response = await axiosInstance.request<SwitchResponse>({
         method: request.method,
         url: request.path,
-        headers: request.headers,
+        // Without `false`, axios labels a POST that has no body as a form.
+        headers: { 'content-type': false, ...request.headers },
         data: request.body,
         timeout: request.timeoutMs ?? (isRead ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS),
         // axios's own `signal` would replace the transport's typed error with a CanceledError.
-        fetchOptions: { signal: isRead ? options.signal : undefined },
+        fetchOptions: { isRead, signal: isRead ? options.signal : undefined },
       });
       return response.data;
     },
@@ -71,7 +73,7 @@ function createTransportAdapter({ transport, endpoint, trustPolicy }: SwitchHttp
       headers: Object.fromEntries(headerEntries.map(([name, value]) => [name.toLowerCase(), String(value)])),
       body: config.data as string | undefined,
       timeoutMs: config.timeout ?? READ_TIMEOUT_MS,
-      signal: (config.fetchOptions as { signal?: AbortSignal }).signal,
+      ...(config.fetchOptions as Pick<SwitchRequest, 'isRead' | 'signal'>),
     });
     return { data: response, status: response.status, statusText: '', headers: response.headers, config };
   };
