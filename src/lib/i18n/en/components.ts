@@ -1,1 +1,38 @@
-export const components = {} as const;
+export const components = {
+  copied: 'Copied',
+  copyFailed: 'Could not copy',
+  clearSearch: 'Clear search',
+  typeToConfirm: 'To confirm, type',
+  confirmationMatches: 'The text matches',
+  showMoreLines_one: 'Show more ({{count}} line left)',
+  showMoreLines_other: 'Show more ({{count}} lines left)',
+  noResults: {
+    title: 'No results',
+    query: 'Nothing matches “{{query}}”. Check the spelling or try fewer characters.',
+    filter: 'Nothing matches this filter.',
+  },
+  steps: {
+    pending: 'Waiting',
+    running: 'In progress',
+    done: 'Completed',
+    warning: 'Needs attention',
+    failed: 'Failed',
+    skipped: 'Skipped',
+  },
+  form: {
+    showSecret: 'Show characters',
+    hideSecret: 'Hide characters',
+    choose: 'Choose',
+    noOptions: 'Nothing to choose from',
+    selectedCount: '{{count}} selected',
+  },
+  chart: { collecting: 'The graph appears after the next reading' },
+  portMap: {
+    label: 'Front panel',
+    module: 'Module {{number}}',
+    member: 'Switch {{number}}',
+    fex: 'FEX {{number}}',
+    moreUnits_one: '{{count}} more panel',
+    moreUnits_other: '{{count}} more panels',
+  },
+} as const;

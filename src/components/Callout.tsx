@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { getTint } from '../theme/colors';
+import { CARD_PADDING, radii, spacing } from '../theme/metrics';
+import { useTheme, type Tone } from '../theme/theme';
+import type { Action } from './Button';
+import { Icon } from './Icon';
+import { HStack, VStack } from './Stack';
+import { Text } from './Text';
+import { TextLink } from './TextLink';
+
+interface CalloutProps {
+  title: string;
+  detail?: string | null;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: Action;
+  /** The large form, for a warning that blocks the screen's task. */
+  isProminent?: boolean;
+  children?: ReactNode;
+}
+
+export function Callout({
+  title,
+  detail,
+  tone = 'accent',
+  icon,
+  action,
+  isProminent,
+  children,
+}: CalloutProps) {
+  const { toneColors } = useTheme();
+  const backgroundColor = getTint(toneColors[tone]);
+  const actionLink = action && <TextLink variant="body" {...action} />;
+  const actionRow = action && <HStack style={styles.actionRow}>{actionLink}</HStack>;
+
+  if (isProminent) {
+    return (
+      <VStack role="alert" gap="sm" style={[styles.prominent, { backgroundColor }]}>
+        {icon && <Icon icon={icon} tone={tone} size={36} />}
+        <Text role="heading" variant="title" tone={tone}>
+          {title}
+        </Text>
+        {detail ? <Text>{detail}</Text> : null}
+        {children}
+        {actionRow}
+      </VStack>
+    );
+  }
+  return (
+    <HStack
+      gap="md"
+      align={detail || children ? 'flex-start' : 'center'}
+      style={[styles.regular, { backgroundColor }]}
+    >
+      {icon && <Icon icon={icon} tone={tone} />}
+      <VStack gap="xs" flex={1}>
+        <Text weight={detail ? 'semibold' : 'regular'}>{title}</Text>
+        {detail ? <Text variant="footnote">{detail}</Text> : null}
+        {children}
+        {detail ? actionRow : null}
+      </VStack>
+      {detail ? null : actionLink}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  regular: { paddingHorizontal: CARD_PADDING, paddingVertical: spacing.md, borderRadius: radii.card },
+  prominent: { padding: spacing.lg, borderRadius: radii.card },
+  actionRow: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { Tone } from '../theme/theme';
+import { Icon } from './Icon';
+import { HStack } from './Stack';
+import { Text } from './Text';
+
+interface FootnoteProps {
+  text: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+}
+
+export function Footnote({ text, icon, tone = 'muted' }: FootnoteProps) {
+  return (
+    <HStack align="flex-start">
+      {icon && <Icon icon={icon} tone={tone} size={17} />}
+      <Text variant="footnote" tone={tone}>
+        {text}
+      </Text>
+    </HStack>
+  );
+}
