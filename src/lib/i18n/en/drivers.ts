@@ -1,1 +1,24 @@
-export const drivers = {} as const;
+export const drivers = {
+  statusReasons: {
+    notConnected: 'Not connected',
+    noTransceiver: 'No transceiver',
+    invalidTransceiver: 'Unsupported transceiver',
+    noOperationalMembers: 'No members are up',
+    noLacpPackets: 'Suspended: no LACP from the other end',
+    suspendedByVpc: 'Suspended by vPC',
+    suspended: 'Suspended',
+    channelShutDown: 'Its port-channel is shut down',
+    vlanDown: 'Its VLAN is down or missing',
+    lowerLayerDown: 'Its underlying link is down',
+    bpduGuard: 'BPDU guard',
+    linkFlap: 'Link flapping',
+    udld: 'One-way link (UDLD)',
+    portSecurity: 'Port security',
+    stormControl: 'Storm control',
+    loopback: 'Loop detected',
+    channelMisconfiguration: 'Port-channel mismatch',
+    dhcpRateLimit: 'DHCP rate limit',
+    arpInspection: 'ARP inspection',
+    inlinePower: 'PoE fault',
+  },
+} as const;
