@@ -1,0 +1,103 @@
+import { hasErrorKind, isConnectionError, SwitchError } from '../../model/switchError';
+import { createLoginGate } from '../../transport/createLoginGate';
+import { createSwitchHttpClient, type HttpRequest } from '../../transport/createSwitchHttpClient';
+import { formatBasicAuthorization } from '../../transport/credential';
+import type { SwitchResponse } from '../../transport/SwitchTransport';
+import { createShapeError, getMember } from '../replyValues';
+import type { DriverOptions } from '../SwitchDriver';
+import { parseNxapiJson } from './nxapiReplies';
+import { isNxapiReadRequest } from './nxapiRequests';
+
+/** The switch honours the cookie for 600 s. Dropping it first keeps an expired one out of a write. */
+const COOKIE_LIFETIME_MS = 580_000;
+
+/** Both methods resolve with a parsed ins_api or JSON-RPC envelope. */
+export interface NxapiSession {
+  sendRequest(request: HttpRequest): Promise<unknown>;
+  /** Logs in afresh. Its outcome does not affect the session. */
+  sendWithoutCookie(request: HttpRequest): Promise<unknown>;
+}
+
+/** A rejected command has HTTP status 500 or 400 and an ordinary envelope. */
+function parseEnvelope({ status, body }: SwitchResponse): unknown {
+  // nginx refuses a login with HTML. A 401 with JSON comes from NX-API, after the login.
+  if (status === 401 && !/^\s*[[{]/.test(body))
+    throw new SwitchError('unauthorized', 'NX-API refused the login');
+  if (status !== 200 && !/"(ins_api|jsonrpc)"/.test(body)) {
+    const message = `NX-API replied with HTTP ${status}`;
+    if (status === 401 || status === 403) throw new SwitchError('privilege', message);
+    if (status === 409 || status === 429) throw new SwitchError('busy', message);
+    if (status === 413) throw new SwitchError('responseTooLarge', message);
+    if (body.trim() === '') throw new SwitchError('unexpectedReply', message);
+  }
+  const reply = parseNxapiJson(body);
+  const firstElement: unknown = Array.isArray(reply) ? reply[0] : reply;
+  if (!getMember(firstElement, 'ins_api') && !getMember(firstElement, 'jsonrpc')) {
+    throw createShapeError('The reply', 'an ins_api or JSON-RPC envelope');
+  }
+  return reply;
+}
+
+export function createNxapiSession(options: DriverOptions): NxapiSession {
+  const httpClient = createSwitchHttpClient({ ...options, isReadRequest: isNxapiReadRequest });
+  const authorization = formatBasicAuthorization(options.credential);
+  const passLoginGate = createLoginGate();
+  let passRenewalGate = createLoginGate();
+  let cookie: { value: string; expiresAt: number } | null = null;
+  let isApiConfirmed = false;
+
+  function getCookieValue(): string | null {
+    return cookie && Date.now() < cookie.expiresAt ? cookie.value : null;
+  }
+
+  function postRequest(request: HttpRequest, cookieValue: string | null): Promise<SwitchResponse> {
+    const headers = { ...request.headers, authorization, ...(cookieValue ? { cookie: cookieValue } : {}) };
+    return httpClient.sendRequest({ ...request, headers });
+  }
+
+  async function exchangeEnvelope(request: HttpRequest, cookieValue: string | null): Promise<unknown> {
+    const expiresAt = Date.now() + COOKIE_LIFETIME_MS;
+    const response = await postRequest(request, cookieValue);
+    try {
+      const reply = parseEnvelope(response);
+      isApiConfirmed = true;
+      const value = /nxapi_auth=[^;,]+/.exec(response.headers['set-cookie'] ?? '')?.[0];
+      if (value && value !== cookieValue) cookie = { value, expiresAt };
+      return reply;
+    } catch (error) {
+      if (isApiConfirmed || !hasErrorKind(error, 'htmlReply', 'unexpectedReply')) throw error;
+      // nginx outlives `no feature nxapi`, and another platform's web server may be listening.
+      throw new SwitchError('apiUnavailable', `The HTTP ${response.status} reply is not from NX-API`);
+    }
+  }
+
+  /** A reload invalidates the cookie early. Reads then log in again, one at a time; a write is never resent. */
+  async function sendRenewingCookie(request: HttpRequest): Promise<unknown> {
+    const cookieValue = getCookieValue();
+    try {
+      return await exchangeEnvelope(request, cookieValue);
+    } catch (error) {
+      if (!cookieValue || !hasErrorKind(error, 'unauthorized') || !isNxapiReadRequest(request)) throw error;
+      if (cookie?.value === cookieValue) {
+        cookie = null;
+        passRenewalGate = createLoginGate();
+      }
+      return passRenewalGate(() => exchangeEnvelope(request, getCookieValue()));
+    }
+  }
+
+  return {
+    async sendRequest(request) {
+      try {
+        const reply = await passLoginGate(() => sendRenewingCookie(request));
+        options.onRequestSettled?.(null);
+        return reply;
+      } catch (error) {
+        const isBlockedByGuard = hasErrorKind(error, 'readOnly', 'offline');
+        if (!isBlockedByGuard) options.onRequestSettled?.(isConnectionError(error) ? error : null);
+        throw error;
+      }
+    },
+    sendWithoutCookie: async (request) => parseEnvelope(await postRequest(request, null)),
+  };
+}
