@@ -13,7 +13,7 @@ export const PROBE_COMMAND = 'show hostname';
 /** Returns one command's body, or throws that command's error. */
 type BodyGetter = (command: string) => unknown;
 
-export interface NxapiClient extends Omit<NxosConfigReader, 'readRunningConfig'> {
+export interface NxapiClient extends Pick<NxosConfigReader, 'readStructured' | 'readText'> {
   readBody(command: string): Promise<unknown>;
   /** Reads structured output; a failed command does not fail the others. */
   readIndependently(commands: string[]): Promise<BodyGetter>;

@@ -1,3 +1,4 @@
+import { captureReadResult } from '../../model/readResult';
 import type { DriverOptions, SwitchDriver } from '../SwitchDriver';
 import { parseConfigTree } from './configTree';
 import { createNxapiClient } from './createNxapiClient';
@@ -14,6 +15,10 @@ export function createNxosDriver(options: DriverOptions): SwitchDriver & { platf
       async readRunningConfig() {
         const [configText = ''] = await client.readText(['show running-config']);
         return parseConfigTree(requireConfigText(configText));
+      },
+      async readStructuredResults(commands) {
+        const getBody = await client.readIndependently(commands);
+        return Promise.all(commands.map((command) => captureReadResult(() => getBody(command))));
       },
       readStructured: client.readStructured,
       readText: client.readText,
