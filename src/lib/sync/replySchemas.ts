@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import type { LinkCode, LinkedDevice, ProfilePage, ServerErrorCode, SyncedProfile } from './SyncApi';
+
+export const profileReplySchema: z.ZodType<SyncedProfile> = z.object({
+  id: z.guid(),
+  name: z.string().min(1),
+  host: z.string().min(1),
+  port: z.int().min(1).max(65_535),
+  apiType: z.enum(['nxapi', 'restconf', 'auto']),
+  platform: z.enum(['nxos', 'iosxe', 'unknown']),
+  trustMode: z.enum(['strict', 'tofu', 'lab']),
+  vrfNote: z.string(),
+  site: z.string(),
+  updatedAt: z.iso.datetime(),
+  deleted: z.boolean(),
+});
+
+export const profilePageReplySchema: z.ZodType<ProfilePage> = z.object({
+  profiles: z.array(profileReplySchema),
+  nextSince: z.iso.datetime(),
+  hasMore: z.boolean(),
+});
+
+export const linkCodeReplySchema: z.ZodType<LinkCode> = z.object({
+  code: z.string().min(1),
+  expiresAt: z.iso.datetime(),
+});
+
+export const deviceListReplySchema: z.ZodType<LinkedDevice[]> = z
+  .object({
+    devices: z.array(
+      z.object({
+        id: z.guid(),
+        name: z.string().nullable(),
+        linkedAt: z.iso.datetime(),
+        isCurrent: z.boolean(),
+      }),
+    ),
+  })
+  .transform(({ devices }) => devices);
+
+/** Rejects a captive portal's 200 page, which would otherwise pass for a completed erase. */
+export const emptyReplySchema = z.literal('').transform(() => undefined);
+
+/** The mapped type fails to compile when the server gains or loses a code. */
+const SERVER_ERROR_CODES: { [Code in ServerErrorCode]: Code } = {
+  invalidRequest: 'invalidRequest',
+  timestampInFuture: 'timestampInFuture',
+  unauthorized: 'unauthorized',
+  notFound: 'notFound',
+  linkCodeInvalid: 'linkCodeInvalid',
+  alreadyLinked: 'alreadyLinked',
+  profileLimitExceeded: 'profileLimitExceeded',
+  bodyTooLarge: 'bodyTooLarge',
+  rateLimited: 'rateLimited',
+  internalError: 'internalError',
+  unavailable: 'unavailable',
+};
+
+export const errorReplySchema = z.object({
+  error: z.object({ code: z.enum(SERVER_ERROR_CODES), message: z.string() }),
+});
