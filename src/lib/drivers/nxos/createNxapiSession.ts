@@ -3,9 +3,8 @@ import { createLoginGate } from '../../transport/createLoginGate';
 import { createSwitchHttpClient, type HttpRequest } from '../../transport/createSwitchHttpClient';
 import { formatBasicAuthorization } from '../../transport/credential';
 import type { SwitchResponse } from '../../transport/SwitchTransport';
-import { createShapeError, getMember } from '../replyValues';
 import type { DriverOptions } from '../SwitchDriver';
-import { parseNxapiJson } from './nxapiReplies';
+import { parseEnvelope } from './nxapiReplies';
 import { isNxapiReadRequest } from './nxapiRequests';
 
 /** The switch honours the cookie for 600 s. Dropping it first keeps an expired one out of a write. */
@@ -16,26 +15,6 @@ export interface NxapiSession {
   sendRequest(request: HttpRequest): Promise<unknown>;
   /** Logs in afresh. Its outcome does not affect the session. */
   sendWithoutCookie(request: HttpRequest): Promise<unknown>;
-}
-
-/** A rejected command has HTTP status 500 or 400 and an ordinary envelope. */
-function parseEnvelope({ status, body }: SwitchResponse): unknown {
-  // nginx refuses a login with HTML. A 401 with JSON comes from NX-API, after the login.
-  if (status === 401 && !/^\s*[[{]/.test(body))
-    throw new SwitchError('unauthorized', 'NX-API refused the login');
-  if (status !== 200 && !/"(ins_api|jsonrpc)"/.test(body)) {
-    const message = `NX-API replied with HTTP ${status}`;
-    if (status === 401 || status === 403) throw new SwitchError('privilege', message);
-    if (status === 409 || status === 429) throw new SwitchError('busy', message);
-    if (status === 413) throw new SwitchError('responseTooLarge', message);
-    if (body.trim() === '') throw new SwitchError('unexpectedReply', message);
-  }
-  const reply = parseNxapiJson(body);
-  const firstElement: unknown = Array.isArray(reply) ? reply[0] : reply;
-  if (!getMember(firstElement, 'ins_api') && !getMember(firstElement, 'jsonrpc')) {
-    throw createShapeError('The reply', 'an ins_api or JSON-RPC envelope');
-  }
-  return reply;
 }
 
 export function createNxapiSession(options: DriverOptions): NxapiSession {

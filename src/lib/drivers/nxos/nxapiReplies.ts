@@ -1,5 +1,6 @@
 import type { ReadResult } from '../../model/readResult';
-import type { SwitchError } from '../../model/switchError';
+import { SwitchError } from '../../model/switchError';
+import type { SwitchResponse } from '../../transport/SwitchTransport';
 import { parseJsonReply } from '../parseJsonReply';
 import {
   createShapeError,
@@ -29,6 +30,26 @@ export function parseNxapiJson(text: string): unknown {
   // Octet counters can be bare numbers, which JSON.parse rounds above 2^53.
   const hasOctetCounters = text.includes('"eth_inbytes"');
   return parseJsonReply(hasOctetCounters ? text.replace(/(bytes\w*"\s*:\s*)(\d{16,})/g, '$1"$2"') : text);
+}
+
+/** A rejected command has HTTP status 500 or 400 and an ordinary envelope. */
+export function parseEnvelope({ status, body }: SwitchResponse): unknown {
+  // nginx refuses a login with HTML. A 401 with JSON comes from NX-API, after the login.
+  if (status === 401 && !/^\s*[[{]/.test(body))
+    throw new SwitchError('unauthorized', 'NX-API refused the login');
+  if (status !== 200 && !/"(ins_api|jsonrpc)"/.test(body)) {
+    const message = `NX-API replied with HTTP ${status}`;
+    if (status === 401 || status === 403) throw new SwitchError('privilege', message);
+    if (status === 409 || status === 429) throw new SwitchError('busy', message);
+    if (status === 413) throw new SwitchError('responseTooLarge', message);
+    if (body.trim() === '') throw new SwitchError('unexpectedReply', message);
+  }
+  const reply = parseNxapiJson(body);
+  const firstElement: unknown = Array.isArray(reply) ? reply[0] : reply;
+  if (!getMember(firstElement, 'ins_api') && !getMember(firstElement, 'jsonrpc')) {
+    throw createShapeError('The reply', 'an ins_api or JSON-RPC envelope');
+  }
+  return reply;
 }
 
 function parseShowOutput(output: ReplyObject, command: string): ReadResult<unknown> {

@@ -29,10 +29,12 @@ function isBestPath({ ubest }: ReplyObject): boolean {
   return ubest === 'true' || ubest === 'TRUE' || ubest === true;
 }
 
-/** NX-OS also lists backup paths, which forward nothing. */
+/** Omits backup paths, which forward nothing, and the `direct` duplicate of a loopback's `local` path. */
 function selectForwardingPaths(paths: ReplyObject[]): ReplyObject[] {
-  const bestPaths = paths.length > 1 ? paths.filter(isBestPath) : paths;
-  return bestPaths.length > 0 ? bestPaths : paths;
+  const bestPath = paths.length > 1 && paths.find(isBestPath);
+  return bestPath
+    ? paths.filter((path) => isBestPath(path) && path.clientname === bestPath.clientname)
+    : paths;
 }
 
 export function parseRoutes(body: unknown): Route[] {
