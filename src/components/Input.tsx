@@ -31,7 +31,7 @@ export function Input({
       style={[
         styles.box,
         styles[variant],
-        inputProps.readOnly && styles.readOnly,
+        inputProps.editable === false && styles.readOnly,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}

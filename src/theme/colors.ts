@@ -35,7 +35,21 @@ export const fixedColors = {
   onCaution: '#1D1200',
   backdrop: '#00000099',
   switchThumb: '#FFFFFF',
+  switchTrack: '#7F8B9C',
+  portOutline: '#556275',
 };
+
+/** Port fills for categories such as VLANs and speeds. Each is light enough for dark text. */
+export const categoryColors = [
+  '#62A8FF',
+  '#3DD68C',
+  '#C79BFF',
+  '#FFD166',
+  '#4FD8E8',
+  '#FF9ECF',
+  '#B5E35B',
+  '#FFA66B',
+] as const;
 
 /** Returns the six-digit `hexColor` at 12% opacity. */
 export function getTint(hexColor: string): string {

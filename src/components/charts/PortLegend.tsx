@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/metrics';
+import { HStack } from '../Stack';
+import { Text } from '../Text';
+import type { PortAppearance } from './portAppearance';
+import { PortFace } from './PortFace';
+
+export function PortLegend({ entries }: { entries: readonly (PortAppearance & { label: string })[] }) {
+  return (
+    <HStack canWrap style={styles.legend}>
+      {entries.map((entry) => (
+        <HStack key={entry.label}>
+          <View aria-hidden style={styles.swatch}>
+            <PortFace size="compact" appearance={entry} />
+          </View>
+          <Text variant="footnote" tone="muted">
+            {entry.label}
+          </Text>
+        </HStack>
+      ))}
+    </HStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { columnGap: spacing.lg },
+  swatch: { width: 20 },
+});
