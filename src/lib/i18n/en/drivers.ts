@@ -1,4 +1,5 @@
 export const drivers = {
+  requiresIosxeRelease: 'This needs IOS-XE {{requiredRelease}} or later.',
   statusReasons: {
     notConnected: 'Not connected',
     noTransceiver: 'No transceiver',

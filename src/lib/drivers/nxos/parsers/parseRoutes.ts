@@ -60,7 +60,9 @@ export function parseRoutes(body: unknown): Route[] {
       protocol: readProtocol(firstPath?.clientname),
       distance: readCost(firstPath?.pref),
       metric: readCost(firstPath?.metric),
-      nextHops: paths.map(parseNextHop),
+      // A prefix without a path has one empty ROW_path.
+      nextHops:
+        (firstPath?.clientname ?? firstPath?.ipnexthop ?? firstPath?.ifname) ? paths.map(parseNextHop) : [],
     };
   }
 
