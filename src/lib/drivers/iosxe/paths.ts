@@ -18,5 +18,13 @@ export function getInterfacePath(interfaceName: string): string {
       `interfaceName has no list in the native model; received ${interfaceName}`,
     );
   }
-  return `${NATIVE_PATH}/interface/${parsedName.type.longName}=${encodeKeys(parsedName.number)}`;
+  const { longName } = parsedName.type;
+  // The only type whose list is not named as on the command line.
+  const listName = longName === 'FiftyGigE' ? 'FiftyGigabitEthernet' : longName;
+  return `${NATIVE_PATH}/interface/${listName}=${encodeKeys(parsedName.number)}`;
+}
+
+/** `Cisco-IOS-XE-switch:mode` becomes `mode`. */
+export function removeModulePrefix(name: string): string {
+  return name.slice(name.indexOf(':') + 1);
 }

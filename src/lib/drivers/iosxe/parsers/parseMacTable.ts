@@ -1,0 +1,45 @@
+import { expandInterfaceName } from '../../../model/interfaceName';
+import type { MacEntry } from '../../../model/layer2';
+import { parseMacAddress } from '../../../model/macAddress';
+import { createShapeError, readRows, readString } from '../../replyValues';
+import { requireNumber } from './leafValues';
+
+const CANONICAL_MAC_PATTERN = /^[0-9a-f]{2}(?::[0-9a-f]{2}){5}$/;
+
+export function parseMacTable(tables: unknown): MacEntry[] {
+  const entries: MacEntry[] = [];
+  // A large table has few distinct ports, so each name is expanded once.
+  const interfaceNames = new Map<unknown, string | null>();
+
+  for (const table of readRows(tables, 'matm-table')) {
+    // The CPU's addresses belong to every VLAN, although their table is keyed with VLAN 1.
+    const isCpuTable = table['table-type'] === 'mat-vlan-independent';
+    const vlanId = isCpuTable ? null : requireNumber(table['vlan-id-number'], 'matm-table/vlan-id-number');
+    for (const row of readRows(table['matm-mac-entry'], 'matm-mac-entry')) {
+      let interfaceName = interfaceNames.get(row.port);
+      if (interfaceName === undefined) {
+        const port = readString(row.port);
+        interfaceName = port && expandInterfaceName(port, 'iosxe');
+        interfaceNames.set(row.port, interfaceName);
+      }
+      entries.push({
+        macAddress: requireMacAddress(row.mac),
+        vlanId,
+        interfaceName,
+        type: row['mat-addr-type'] === 'static' ? 'static' : 'dynamic',
+      });
+    }
+  }
+  return entries;
+}
+
+function requireMacAddress(value: unknown): string {
+  const text = typeof value === 'string' ? value : '';
+  // Slicing YANG's canonical form is several times faster than parseMacAddress without a JIT.
+  if (CANONICAL_MAC_PATTERN.test(text)) {
+    return `${text.slice(0, 2)}${text.slice(3, 5)}.${text.slice(6, 8)}${text.slice(9, 11)}.${text.slice(12, 14)}${text.slice(15)}`;
+  }
+  const macAddress = parseMacAddress(text);
+  if (!macAddress) throw createShapeError('matm-mac-entry/mac', 'a MAC address');
+  return macAddress;
+}

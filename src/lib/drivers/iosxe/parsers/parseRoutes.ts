@@ -1,0 +1,67 @@
+import type { NextHop, Route } from '../../../model/layer3';
+import {
+  createShapeError,
+  isReplyObject,
+  readNumber,
+  readRows,
+  readString,
+  type ReplyObject,
+} from '../../replyValues';
+import { removeModulePrefix } from '../paths';
+import { readIpAddress, requireString } from './leafValues';
+
+export function parseRoutes(routes: unknown): Route[] {
+  // A large table has few distinct protocols, so each identity is translated once.
+  const protocols = new Map<unknown, string | null>();
+
+  return readRows(routes, 'route').map((route) => {
+    const prefix = route['destination-prefix'];
+    if (typeof prefix !== 'string') throw createShapeError('route/destination-prefix', 'a string');
+
+    const identity = route['source-protocol'];
+    let protocol = protocols.get(identity);
+    if (protocol === undefined) {
+      protocol = parseProtocol(identity);
+      protocols.set(identity, protocol);
+    }
+
+    const nextHop = isReplyObject(route['next-hop']) ? route['next-hop'] : {};
+    return {
+      prefix,
+      protocol: protocol === 'connected' && nextHop['special-next-hop'] === 'receive' ? 'local' : protocol,
+      distance: readNumber(route['route-preference']),
+      metric: readNumber(route.metric),
+      nextHops: parseNextHops(nextHop),
+    };
+  });
+}
+
+/** Next hops by prefix from the forwarding table. Before 17.14 the routing table shows only the first. */
+export function parseFibEntries(entries: unknown): Pick<Route, 'prefix' | 'nextHops'>[] {
+  return readRows(entries, 'fib-entries').map((entry) => ({
+    prefix: requireString(entry['ip-addr'], 'fib-entries/ip-addr'),
+    nextHops: readRows(entry['fib-nexthop-entries'], 'fib-nexthop-entries').map((nextHop) => ({
+      ipAddress: readIpAddress(readString(nextHop['nh-addr'])?.split('/')[0]),
+      interfaceName: readString(nextHop.ifname),
+    })),
+  }));
+}
+
+function parseProtocol(identity: unknown): string | null {
+  const name = removeModulePrefix(readString(identity) ?? '').toLowerCase();
+  if (name === 'direct') return 'connected';
+  return name.startsWith('ospf') ? 'ospf' : name || null;
+}
+
+function parseNextHops(container: ReplyObject): NextHop[] {
+  const nextHops: NextHop[] = [];
+  const nextHopList = container['cisco-xe-ietf-routing-ext:next-hop-list'];
+  for (const row of nextHopList ? readRows(nextHopList, 'next-hop-list') : [container]) {
+    const address = readString(row['next-hop-address']);
+    const ipAddress = address === '0.0.0.0' || address === '::' ? null : address;
+    const interfaceName =
+      row['special-next-hop'] === 'blackhole' ? 'Null0' : readString(row['outgoing-interface']);
+    if (ipAddress || interfaceName) nextHops.push({ ipAddress, interfaceName });
+  }
+  return nextHops;
+}
