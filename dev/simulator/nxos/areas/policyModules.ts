@@ -1,0 +1,3 @@
+import type { NxosModule } from '../engine/NxosModule';
+
+export const policyModules: NxosModule[] = [];
