@@ -1,0 +1,14 @@
+import type { DeviceModule } from '../DeviceModule';
+import { bootModule } from './bootModule';
+import { loggingModule } from './loggingModule';
+import { snmpModule } from './snmpModule';
+import { systemModule } from './systemModule';
+import { userModule } from './userModule';
+
+export const managementModules: DeviceModule[] = [
+  systemModule,
+  userModule,
+  bootModule,
+  snmpModule,
+  loggingModule,
+];

@@ -1,0 +1,3 @@
+import type { DeviceModule } from '../DeviceModule';
+
+export const policyModules: DeviceModule[] = [];
