@@ -28,6 +28,7 @@ export interface SwitchResponse {
   status: number;
   /** Names are lower case. */
   headers: Record<string, string>;
+  /** On iOS it is empty for a 401 that has a WWW-Authenticate header. */
   body: string;
 }
 
