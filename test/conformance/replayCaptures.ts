@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { SwitchError } from '../../src/lib/model/switchError';
+import { iosxeCaptureParsers } from './iosxeCaptureParsers';
 import { nxosCaptureParsers, removeCommandArguments } from './nxosCaptureParsers';
 
-const captureParsers = new Map(Object.entries({ ...nxosCaptureParsers }));
+const captureParsers = new Map(Object.entries({ ...nxosCaptureParsers, ...iosxeCaptureParsers }));
 
 function replayCapture(filePath: string): object {
   // npm runs scripts in the project's root, and records the caller's directory in INIT_CWD.

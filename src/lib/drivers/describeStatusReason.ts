@@ -5,7 +5,7 @@ import { t } from '../i18n/i18n';
 const REASON_PATTERNS: [RegExp, keyof typeof drivers.statusReasons][] = [
   [/bpduguard/, 'bpduGuard'],
   [/linkflap/, 'linkFlap'],
-  [/udld/, 'udld'],
+  [/udld|unidirectional/, 'udld'],
   [/psecure|sec(urity)?violation|portsecurity/, 'portSecurity'],
   [/storm/, 'stormControl'],
   [/loopback|loopdetect/, 'loopback'],
@@ -14,7 +14,10 @@ const REASON_PATTERNS: [RegExp, keyof typeof drivers.statusReasons][] = [
   [/arpinsp/, 'arpInspection'],
   [/inlinepower/, 'inlinePower'],
   [/(xcvr|sfp|transceiver)(notinserted|absent)/, 'noTransceiver'],
-  [/(xcvr|sfp|gbic|transceiver)(invalid|validationfailed)/, 'invalidTransceiver'],
+  [
+    /(xcvr|sfp|gbic|transceiver)(invalid|validationfailed|incomp)|incomp.*(sfp|xcvr|transceiver)/,
+    'invalidTransceiver',
+  ],
   [/notconnect/, 'notConnected'],
   [/nooper(ational)?mem/, 'noOperationalMembers'],
   [/nolacp/, 'noLacpPackets'],

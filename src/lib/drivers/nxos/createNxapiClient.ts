@@ -3,12 +3,16 @@ import { hasErrorKind } from '../../model/switchError';
 import type { DriverOptions } from '../SwitchDriver';
 import { createNxapiSession } from './createNxapiSession';
 import { parseRpcReply, parseShowReply, readBodyText, type RpcOutcome } from './nxapiReplies';
-import { createRpcRequest, createShowRequest, type RpcMethod, type ShowType } from './nxapiRequests';
+import {
+  createRpcRequest,
+  createShowRequest,
+  PROBE_COMMAND,
+  type RpcMethod,
+  type ShowType,
+} from './nxapiRequests';
 import type { NxosConfigReader } from './NxosConfigReader';
 
 const MAX_SHOW_COMMAND_COUNT = 10;
-/** Every role may run it, and its reply is small. */
-export const PROBE_COMMAND = 'show hostname';
 
 /** Returns one command's body, or throws that command's error. */
 type BodyGetter = (command: string) => unknown;

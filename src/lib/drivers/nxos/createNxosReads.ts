@@ -71,11 +71,14 @@ export function createNxosReads(client: NxapiClient): SwitchReads {
     },
 
     async getIpInterfaces() {
-      const [ipv4Body, ipv6Body] = await client.readStructured([
+      const getBody = await client.readIndependently([
         'show ip interface vrf all',
         'show ipv6 interface vrf all',
       ]);
-      return parseIpInterfaces(ipv4Body, ipv6Body);
+      const ipv6 = await captureReadResult(() => getBody('show ipv6 interface vrf all'));
+      // A model without IPv6 does not know the command.
+      if (ipv6.error && ipv6.error.kind !== 'featureDisabled') throw ipv6.error;
+      return parseIpInterfaces(getBody('show ip interface vrf all'), ipv6.data ?? {});
     },
 
     async getVrfs() {

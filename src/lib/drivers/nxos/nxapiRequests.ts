@@ -7,6 +7,8 @@ export type ShowType = 'cli_show' | 'cli_show_ascii';
 export type RpcMethod = 'cli' | 'cli_ascii';
 
 const NXAPI_PATH = '/ins';
+/** Every role may run it, and its reply is small. */
+export const PROBE_COMMAND = 'show hostname';
 
 function isReadCommand(command: unknown): boolean {
   return typeof command === 'string' && isSafeText(command) && /^ *(show|dir)( [^<>]*)?$/.test(command);

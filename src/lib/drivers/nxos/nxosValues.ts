@@ -1,6 +1,13 @@
 import { expandInterfaceName } from '../../model/interfaceName';
 import { parseMacAddress } from '../../model/macAddress';
-import { createShapeError, readRows, readString, requireObject, type ReplyObject } from '../replyValues';
+import {
+  createShapeError,
+  readNumber,
+  readRows,
+  readString,
+  requireObject,
+  type ReplyObject,
+} from '../replyValues';
 
 /** What remains of a body whose table is empty: headings and totals. */
 const EMPTY_BODY_KEY_PATTERN = /header|hdr|count|cnt|last_updated/;
@@ -52,6 +59,11 @@ export function readLabel(value: unknown): string | null {
     ?.replace(/^"(.*)"$/, '$1')
     .trim();
   return text && !/^(-+|n\/a|null|not advertised)$/i.test(text) ? text : null;
+}
+
+/** A number that may be followed by its unit: `650 W`, `-3.20 dBm`, `0.5%`. */
+export function readQuantity(value: unknown): number | null {
+  return readNumber(readString(value)?.replace(/[a-z%]+$/i, ''));
 }
 
 export function readIsUp(value: unknown): boolean | null {

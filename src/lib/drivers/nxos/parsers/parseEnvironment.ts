@@ -7,7 +7,7 @@ import {
   requireObject,
   type ReplyObject,
 } from '../../replyValues';
-import { parseRows, readKeyword, readLabel, readTable } from '../nxosValues';
+import { parseRows, readKeyword, readLabel, readQuantity, readTable } from '../nxosValues';
 
 function readUnitStatus(value: unknown): Fan['status'] {
   const status = readKeyword(value);
@@ -15,10 +15,6 @@ function readUnitStatus(value: unknown): Fan['status'] {
   // The fan of an empty supply slot reports `None`.
   if (/absent|none|not present/.test(status)) return 'absent';
   return /fail|fault/.test(status) ? 'failed' : 'unknown';
-}
-
-function readWatts(value: unknown): number | null {
-  return readNumber(readString(value)?.replace(/W$/, ''));
 }
 
 function parseFan(row: ReplyObject): Fan | null {
@@ -33,8 +29,8 @@ function parsePowerSupply(row: ReplyObject, index: number): PowerSupply {
     name: `PSU ${readString(row.psnum) ?? index + 1}`,
     model: readLabel(row.psmodel),
     status: /^(shutdown|powered-d|no.?power)/.test(status) ? 'unpowered' : readUnitStatus(status),
-    outputWatts: readWatts(row.actual_out),
-    capacityWatts: readWatts(row.tot_capa ?? row.watts),
+    outputWatts: readQuantity(row.actual_out),
+    capacityWatts: readQuantity(row.tot_capa ?? row.watts),
   };
 }
 

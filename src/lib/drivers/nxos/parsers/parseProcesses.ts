@@ -1,6 +1,6 @@
 import type { ProcessUsage } from '../../../model/hardware';
 import { readNumber, readString } from '../../replyValues';
-import { parseRows, readBodyTable } from '../nxosValues';
+import { parseRows, readBodyTable, readQuantity } from '../nxosValues';
 
 export function parseProcesses(body: unknown): ProcessUsage[] {
   return parseRows(readBodyTable(body, 'process_cpu'), (row) => {
@@ -10,7 +10,7 @@ export function parseProcesses(body: unknown): ProcessUsage[] {
     return {
       processId,
       name,
-      cpuPercent: readNumber(readString(row.onesec ?? row.onesec_percent)?.replace('%', '')),
+      cpuPercent: readQuantity(row.onesec ?? row.onesec_percent),
     };
   });
 }
