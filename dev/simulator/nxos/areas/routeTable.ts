@@ -6,6 +6,7 @@ import {
 } from '../../../../src/lib/model/ipAddress';
 import type { AddressFamily } from '../../../../src/lib/model/layer3';
 import { sortNaturally } from '../../../../src/lib/model/naturalSort';
+import { isFeatureEnabled } from '../engine/configTree';
 import type { NxosModule } from '../engine/NxosModule';
 import { createTable, formatIsoDuration } from '../formatting';
 import { readInterfaceStates, type InterfaceState } from '../interfaceStates';
@@ -58,7 +59,9 @@ function listPaths(state: NxosState, vrfName: string): RoutePath[] {
     )
     .map((route) => ({ ...route, client: 'static' }));
 
-  const routes = state.definition.routes.filter((route) => route.vrfName === vrfName);
+  const routes = state.definition.routes.filter(
+    (route) => route.vrfName === vrfName && isFeatureEnabled(state.config, route.protocol),
+  );
   const egressNames = new Map(
     Array.from(new Set(routes.flatMap(({ nextHops }) => nextHops)), (nextHop) => [
       nextHop,

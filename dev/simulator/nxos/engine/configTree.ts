@@ -13,9 +13,16 @@ export interface ConfigNode {
   children: Map<string, ConfigNode>;
 }
 
+export const EMPTY_CAPTURES: Captures = ['', '', '', '', '', '', '', ''];
+
 export function matchCaptures(pattern: RegExp, text: string): Captures | null {
-  const match = pattern.exec(text);
-  return match && (match.slice(1).map((value) => value ?? '') as Captures);
+  const groups = pattern.exec(text)?.slice(1);
+  if (!groups) return null;
+  const values: Captures = [...EMPTY_CAPTURES];
+  groups.forEach((group, index) => {
+    values[index] = group ?? '';
+  });
+  return values;
 }
 
 export function createRootNode(): ConfigNode {

@@ -1,6 +1,6 @@
 import type { NxosState } from '../NxosState';
 import { CliError, INVALID_COMMAND, INVALID_NUMBER, refuseIf } from './cliError';
-import { isFeatureEnabled, matchCaptures, setChild, type ConfigNode } from './configTree';
+import { EMPTY_CAPTURES, isFeatureEnabled, matchCaptures, setChild, type ConfigNode } from './configTree';
 import type { RegisteredRule } from './createRegistry';
 import { getChannelName, getInterfaceName, isSwitched, listMemberNodes } from './interfaceNodes';
 import type { ApplyContext, Captures, RuleContext } from './NxosModule';
@@ -27,8 +27,7 @@ function isRuleAvailable(rule: RegisteredRule, root: ConfigNode, node: ConfigNod
 function matchRule(rule: RegisteredRule, line: string, isNegated: boolean): Captures | null {
   const values = matchCaptures(rule.pattern, line);
   if (values || !isNegated) return values;
-  // The empty alternative always matches, which gives one empty string for each capture group.
-  if (rule.key === line) return matchCaptures(new RegExp(`|${rule.pattern.source}`), '');
+  if (rule.key === line) return EMPTY_CAPTURES;
   return rule.noPattern ? matchCaptures(rule.noPattern, line) : null;
 }
 
