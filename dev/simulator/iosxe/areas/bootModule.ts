@@ -2,7 +2,7 @@ import type { JsonObject } from '../datastore/json';
 import type { DeviceModule } from '../DeviceModule';
 import { includeSince, isReleaseAtLeast } from '../release';
 import type { DeviceState } from '../state/DeviceState';
-import { formatImageVersion } from '../state/flashFiles';
+import { formatImageVersion, getPackageSizes } from '../state/flashFiles';
 import { listStackMembers } from '../state/stackMembers';
 
 const INSTALL_MODE_IMAGE = 'flash:packages.conf';
@@ -22,6 +22,12 @@ function createInstallData({ definition }: DeviceState): JsonObject | undefined 
           'is-default': false,
           current: 'install-version-state-provisioned-committed',
           'src-filename': `/mnt/sd3/user/cat9k_iosxe.${version}.SPA.bin`,
+          'install-package-state-info': Object.keys(getPackageSizes(definition.osVersion)).map((name) => ({
+            'package-type': 'install-pkg-pkg',
+            'pkg-dir': '/mnt/sd3/user',
+            'pkg-name': name,
+            'package-state': 'install-state-committed',
+          })),
           'commit-type': 'install-commit-user',
         },
       ],

@@ -42,7 +42,8 @@ function createSwitchportMembers(
   { name, switchport, addresses }: InterfaceDefinition,
 ): JsonObject | undefined {
   if (!switchport) {
-    const isRoutedPort = addresses && ['physical', 'portChannel'].includes(getInterfaceKind(name));
+    const kind = getInterfaceKind(name);
+    const isRoutedPort = kind === 'management' || (addresses && ['physical', 'portChannel'].includes(kind));
     return isRoutedPort ? { 'switchport-conf': { switchport: false } } : undefined;
   }
 
@@ -59,7 +60,7 @@ function createSwitchportMembers(
       allowed: isReleaseAtLeast(definition, '17.13')
         ? { 'vlan-v2': { 'vlan-choices': { vlans } } }
         : { vlan: { vlans: Number(vlans) || vlans } },
-      native: { vlan: hasWrapper ? { 'vlan-id': nativeVlanId } : nativeVlanId },
+      native: { [hasWrapper ? 'vlan' : 'vlan-id']: { 'vlan-id': nativeVlanId } },
     };
   }
   return hasWrapper ? { 'switchport-config': { switchport: members } } : { switchport: members };

@@ -6,6 +6,7 @@ import type { DeviceState } from '../state/DeviceState';
 import {
   createInterfaceConfig,
   DEFAULT_VRF,
+  isLayer2Interface,
   listInterfaceEntries,
   readVrfName,
 } from '../state/interfaceConfig';
@@ -51,6 +52,9 @@ export const vrfModule: DeviceModule = {
     const vrfNames = listVrfNames(config);
     for (const [name, entry] of listInterfaceEntries(config)) {
       const vrfName = readVrfName(entry);
+      if (vrfName === DEFAULT_VRF) continue;
+      if (isLayer2Interface(name, entry))
+        throw createRefusalError(`${name} is a switchport and cannot join a VRF`);
       if (!vrfNames.includes(vrfName))
         throw createRefusalError(`VRF ${vrfName} of ${name} is not configured`);
     }

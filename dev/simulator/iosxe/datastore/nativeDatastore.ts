@@ -85,9 +85,7 @@ function parseTargetValue({ parentSchema, schema, keyValues }: Target, body: Jso
 }
 
 function deleteTarget(target: Target): void {
-  const { parent, parentSchema, schema, keyValues } = target;
-  if (parentSchema.node.keys?.includes(schema.name))
-    throw createMalformedError(`${schema.name} is a list key`);
+  const { parent, schema, keyValues } = target;
   const value = getTargetValue(target);
   const list = parent[schema.name];
   if (keyValues && Array.isArray(list)) parent[schema.name] = list.filter((entry) => entry !== value);
@@ -120,6 +118,8 @@ function createChild(target: Target, body: Json): void {
 
 /** Returns the HTTP status. */
 function applyMethod(target: Target, { method, body }: DatastoreEdit): number {
+  const { name } = target.schema;
+  if (target.parentSchema.node.keys?.includes(name)) throw createMalformedError(`${name} is a list key`);
   const isAbsent = getTargetValue(target) === undefined;
   switch (method) {
     case 'POST':

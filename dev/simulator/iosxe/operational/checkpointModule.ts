@@ -2,6 +2,7 @@ import { getNumber, getText, type JsonObject } from '../datastore/json';
 import {
   createInvalidValueError,
   createMalformedError,
+  createRefusalError,
   type RestconfError,
 } from '../datastore/RestconfError';
 import type { DeviceModule } from '../DeviceModule';
@@ -58,6 +59,7 @@ function deleteFile(state: DeviceState, input: JsonObject): JsonObject {
 
 function rollBackConfig(state: DeviceState, input: JsonObject): JsonObject {
   const url = getMandatoryLeaf(input, 'target-url');
+  if (input['revert-timer'] !== undefined) throw createRefusalError('timed rollbacks are not simulated');
   const config = findSavedConfig(state, url);
   if (!config) throw createRpcError(`Error: Could not open file ${url} for reading`);
   if (state.faults.failRollback) throw createRpcError('Rollback aborted after 5 passes');
@@ -114,6 +116,10 @@ export const checkpointModule: DeviceModule = {
     'Cisco-IOS-XE-rpc:delete': { getRequestKind: () => 'action', invokeRpc: deleteFile },
     'cisco-ia:checkpoint': { getRequestKind: () => 'checkpoint', invokeRpc: archiveConfig },
     'cisco-ia:rollback': { getRequestKind: () => 'rollback', invokeRpc: rollBackConfig },
+    'cisco-ia:revert': {
+      getRequestKind: () => 'rollback',
+      invokeRpc: () => ({ result: '%No Rollback Confirmed Change pending' }),
+    },
     'cisco-ia:save-config': { getRequestKind: () => 'save', invokeRpc: saveConfig },
     'cisco-ia:is-syncing': { getRequestKind: () => 'read', invokeRpc: getSyncStatus },
     // The datastore is the running configuration here, so there is nothing to rebuild.

@@ -1,9 +1,15 @@
 import type { JsonObject } from '../datastore/json';
 import type { DeviceModule } from '../DeviceModule';
+import { includeSince } from '../release';
 import type { DeviceState } from '../state/DeviceState';
 import { listInterfaces } from '../state/interfaceStates';
 
 const NO_LIGHT_DBM = -40;
+/** Those of a 10GBASE-SR optic, in dBm. */
+const POWER_THRESHOLDS = {
+  'op-thold': { 'high-alarm': '1.7', 'low-alarm': '-11.3', 'high-warn': '-1.3', 'low-warn': '-7.3' },
+  'ip-thold': { 'high-alarm': '2.0', 'low-alarm': '-13.9', 'high-warn': '-1.0', 'low-warn': '-9.9' },
+};
 
 /** Captured optics fill `instant` only. */
 function createMeasurement(value: number): JsonObject {
@@ -31,6 +37,7 @@ function createTransceiverData(state: DeviceState): JsonObject {
         'output-power': createMeasurement(isShutdown ? NO_LIGHT_DBM : -2.4),
         'input-power': createMeasurement(link.receiveDbm),
         'laser-bias-current': createMeasurement(isShutdown ? 0 : 6.2),
+        ...includeSince(state.definition, '17.18', POWER_THRESHOLDS),
       };
     }),
   };

@@ -14,19 +14,26 @@ export function formatImageVersion(osVersion: string): string {
   return osVersion.replace(/\d+/g, (digits) => digits.padStart(2, '0'));
 }
 
-/** The flash of a switch in install mode, with the previous release's image left behind. */
-export function createFlashFiles(
-  { osVersion }: SwitchDefinition,
-  modifiedAt: number,
-): Map<string, FlashFile> {
+/** The running release's packages, in bytes by file name. */
+export function getPackageSizes(osVersion: string): Record<string, number> {
   const version = formatImageVersion(osVersion);
-  const sizesByName = {
-    'packages.conf': 7_585,
+  return {
     [`cat9k-rpbase.${version}.SPA.pkg`]: 1_105_154_048,
     [`cat9k-rpboot.${version}.SPA.pkg`]: 58_714_302,
     [`cat9k-srdriver.${version}.SPA.pkg`]: 38_843_392,
     [`cat9k-webui.${version}.SPA.pkg`]: 19_275_776,
-    [`cat9k_iosxe.${version}.SPA.bin`]: 1_279_438_112,
+  };
+}
+
+/** The flash of a switch in install mode, with an earlier release's image left behind. */
+export function createFlashFiles(
+  { osVersion }: SwitchDefinition,
+  modifiedAt: number,
+): Map<string, FlashFile> {
+  const sizesByName = {
+    'packages.conf': 7_585,
+    ...getPackageSizes(osVersion),
+    [`cat9k_iosxe.${formatImageVersion(osVersion)}.SPA.bin`]: 1_279_438_112,
     'cat9k_iosxe.16.09.08.SPA.bin': 704_318_215,
     nvram_config: 2_097_152,
     'vlan.dat': 1_036,

@@ -85,7 +85,9 @@ export function readSwitchport(entry: JsonObject): Switchport {
     accessVlanId: getNumber(switchport, 'access/vlan/vlan') ?? 1,
     voiceVlanId: getNumber(switchport, 'voice/vlan/vlan'),
     nativeVlanId:
-      getNumber(switchport, 'trunk/native/vlan/vlan-id') ?? getNumber(switchport, 'trunk/native/vlan') ?? 1,
+      getNumber(switchport, 'trunk/native/vlan/vlan-id') ??
+      getNumber(switchport, 'trunk/native/vlan-id/vlan-id') ??
+      1,
     allowedVlans: readAllowedVlans(getNode(switchport, 'trunk/allowed')),
   };
 }
