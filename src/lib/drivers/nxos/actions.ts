@@ -1,3 +1,4 @@
+import { createShapeError } from '../replyValues';
 import type { SwitchAction } from '../SwitchDriver';
 import { createCommandError, isFailureText } from './commandErrors';
 import { requireArgument } from './nxapiRequests';
@@ -27,5 +28,7 @@ function isSuccessOutput(action: SwitchAction, output: string): boolean {
 export function assertActionSucceeded(action: SwitchAction, output: string): void {
   if (isSuccessOutput(action, output)) return;
   const outputWithoutProgress = output.replace(/\[[# ]+\] +\d+%\s*/g, '');
+  // Without a verdict, the outcome is unknown rather than failed.
+  if (outputWithoutProgress.trim() === '') throw createShapeError(`The ${action.type} output`, 'a result');
   throw createCommandError(formatActionCommand(action), outputWithoutProgress);
 }

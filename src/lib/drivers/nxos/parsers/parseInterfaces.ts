@@ -8,7 +8,7 @@ import { readDurationSeconds } from '../readDurationSeconds';
 function readStatus(row: ReplyObject, reason: string): InterfaceStatus {
   const state = readKeyword(row.state ?? row.svi_line_proto);
   if (state === 'up') return 'up';
-  if (/err(or)?[ -]?dis/i.test(`${state} ${reason}`)) return 'errDisabled';
+  if (/err(or)?[ -]?dis|udld/i.test(`${state} ${reason}`)) return 'errDisabled';
   // Older releases omit `admin_state`, and give only the reason.
   const isShutDown = readKeyword(row.admin_state ?? row.svi_admin_state) === 'down' || /^admin/i.test(reason);
   return isShutDown ? 'disabled' : 'down';

@@ -23,6 +23,13 @@ function readIpv4Addresses(row: ReplyObject): string[] {
   );
 }
 
+/** An unnumbered interface uses another interface's primary address. */
+function readBorrowedAddress(row: ReplyObject, rows: ReplyObject[]): string[] {
+  if (!row['unnum-intf']) return [];
+  const sourceRow = rows.find((candidate) => candidate['intf-name'] === row['unnum-intf']);
+  return readIpv4Addresses(sourceRow ?? {}).slice(0, 1);
+}
+
 function readIpv6Addresses(row: ReplyObject): string[] {
   // Older releases give the primary address's length only in its subnet, `prefix`.
   const primaryLength = readString(row.prefix)?.split('/')[1];
@@ -39,7 +46,8 @@ function parseFamily(body: unknown, family: AddressFamily): IpInterface[] {
   // Older releases list the VRFs in a table of their own, parallel to the interfaces.
   const { TABLE_vrf: vrfTable, ...interfaceBody } = requireObject(body, `The ${family} interface body`);
   const vrfRows = readTableRows(vrfTable, 'ROW_vrf');
-  return parseRows(readBodyTable(interfaceBody, 'intf'), (row, index) => {
+  const rows = readBodyTable(interfaceBody, 'intf');
+  return parseRows(rows, (row, index) => {
     const interfaceName = readInterfaceName(row['intf-name']);
     if (!interfaceName) return null;
     const vrfRow = vrfRows[index] ?? vrfRows.at(-1);
@@ -47,7 +55,7 @@ function parseFamily(body: unknown, family: AddressFamily): IpInterface[] {
       interfaceName,
       vrfName: readString(row['vrf-name-out'] ?? vrfRow?.['vrf-name-out']) ?? DEFAULT_VRF_NAME,
       isUp: readIsUp(row['proto-state']),
-      ipv4Addresses: family === 'ipv4' ? readIpv4Addresses(row) : [],
+      ipv4Addresses: family === 'ipv4' ? [...readIpv4Addresses(row), ...readBorrowedAddress(row, rows)] : [],
       ipv6Addresses: family === 'ipv6' ? readIpv6Addresses(row) : [],
     };
   });
