@@ -38,6 +38,10 @@ describe('editConfig', () => {
     expect(editArea({ pair }, 'DELETE', 'pair=1%2C2,3')).toEqual({ pair: [{ a: '1', b: 2 }] });
   });
 
+  it('refuses a path through an inherited property', () => {
+    expect(() => editArea({}, 'PUT', '__proto__/rate', { rate: 1 })).toThrow('uri keypath not found');
+  });
+
   it('refuses a list whose keys are not declared', () => {
     expect(() => editArea({}, 'PUT', 'other', { other: [{ id: 1 }] })).toThrow('unknown element: list other');
   });

@@ -100,6 +100,8 @@ export function compileSchema(subtreeSets: NodeDeclarations[], osVersion: string
 export function findChildSchema(parent: SchemaCursor, requestedName: string): SchemaCursor | null {
   const isSameModule = getModuleName(requestedName, parent.moduleName) === parent.moduleName;
   const memberName = isSameModule ? stripModulePrefix(requestedName) : requestedName;
+  // Nodes are plain objects, so a name such as `__proto__` would address their prototype.
+  if (memberName in Object.prototype) return null;
   const declaredName = findMemberName(parent.node.children, memberName);
   if (!declaredName && !parent.isInSubtree && !parent.node.keys?.includes(memberName)) return null;
 
