@@ -94,7 +94,8 @@ function createPrefixRow(state: NxosState, prefix: string, paths: RoutePath[]): 
     ubest: String(distance === bestDistance),
   }));
   return {
-    ipprefix: prefix,
+    // NX-OS prints the IPv6 default route as 0::/0.
+    ipprefix: prefix.replace(/^::/, '0::'),
     'ucast-nhops': paths.filter(({ distance }) => distance === bestDistance).length,
     'mcast-nhops': 0,
     attached: String(bestDistance === 0),
