@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
-import { fixedColors, getTint } from '../theme/colors';
+import { fixedColors } from '../theme/colors';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../theme/metrics';
-import { useTheme, type Tone } from '../theme/theme';
+import { useTheme, useToneTint, type Tone } from '../theme/theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { HStack } from './Stack';
@@ -20,8 +20,9 @@ interface BannerProps {
 
 export function Banner({ title, detail, tone, icon, action }: BannerProps) {
   const { toneColors } = useTheme();
+  const tint = useToneTint(tone);
   const color = tone === 'caution' ? fixedColors.onCaution : toneColors[tone];
-  const backgroundColor = tone === 'caution' ? fixedColors.caution : getTint(color);
+  const backgroundColor = tone === 'caution' ? fixedColors.caution : tint;
   return (
     <HStack role="status" aria-live="polite" justify="center" style={[styles.banner, { backgroundColor }]}>
       {icon && <Icon icon={icon} color={color} size={15} />}

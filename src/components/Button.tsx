@@ -79,6 +79,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
-  filled: { minHeight: 50, padding: spacing.md, borderRadius: radii.button },
+  filled: { minHeight: 50, padding: spacing.sm, borderRadius: radii.button },
   label: { fontSize: 16 },
 });

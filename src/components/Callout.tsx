@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getTint } from '../theme/colors';
 import { CARD_PADDING, radii, spacing } from '../theme/metrics';
-import { useTheme, type Tone } from '../theme/theme';
+import { useToneTint, type Tone } from '../theme/theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { HStack, VStack } from './Stack';
@@ -30,8 +29,7 @@ export function Callout({
   isProminent,
   children,
 }: CalloutProps) {
-  const { toneColors } = useTheme();
-  const backgroundColor = getTint(toneColors[tone]);
+  const backgroundColor = useToneTint(tone);
   const actionLink = action && <TextLink variant="body" {...action} />;
   const actionRow = action && <HStack style={styles.actionRow}>{actionLink}</HStack>;
 

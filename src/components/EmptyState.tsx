@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getTint } from '../theme/colors';
 import { spacing } from '../theme/metrics';
-import { useTheme, type Tone } from '../theme/theme';
+import { useToneTint, type Tone } from '../theme/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { VStack } from './Stack';
@@ -30,12 +29,12 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps) {
-  const { toneColors } = useTheme();
+  const backgroundColor = useToneTint(tone);
   return (
     <VStack gap="xl" justify="center" style={styles.container}>
       {illustration}
       {icon && (
-        <View style={[styles.iconBadge, { backgroundColor: getTint(toneColors[tone]) }]}>
+        <View style={[styles.iconBadge, { backgroundColor }]}>
           <Icon icon={icon} tone={tone} size={30} />
         </View>
       )}

@@ -41,14 +41,17 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = isInsideTabBar ? 0 : insets.bottom;
+  // Without a footer, the content scrolls under the home indicator and ends above it.
+  const scrolledInset = isScrollable && !footer ? bottomInset : 0;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isInsideTabBar ? 0 : insets.bottom,
+    paddingBottom: bottomInset - scrolledInset,
   };
   // The keyboard's height is measured from the window's edge, so this part of it covers no content.
-  const heightBelowContent = insets.bottom + (isInsideTabBar ? TAB_BAR_HEIGHT : 0);
+  const heightBelowContent = insets.bottom - scrolledInset + (isInsideTabBar ? TAB_BAR_HEIGHT : 0);
 
   return (
     <View style={[styles.screen, safeAreaPadding]}>
@@ -61,7 +64,11 @@ export function Screen({
           extraKeyboardSpace={-heightBelowContent}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
-          contentContainerStyle={[styles.content, styles.scrollableContent]}
+          contentContainerStyle={[
+            styles.content,
+            styles.scrollableContent,
+            { paddingBottom: spacing.lg + scrolledInset },
+          ]}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -90,7 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
   },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
-  scrollableContent: { flexGrow: 1, paddingBottom: spacing.lg },
+  scrollableContent: { flexGrow: 1 },
   fixedContent: { flex: 1 },
   footer: {
     gap: spacing.sm,

@@ -29,6 +29,12 @@ export function Sheet(props: SheetProps) {
   }
   if (!isOpen && phase === 'open') setPhase('closing');
 
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, [isOpen]);
+
   function handleHidden() {
     setPhase('closed');
     // Still open means that the user dragged the sheet down. If the owner keeps it open, it reappears.
@@ -55,7 +61,6 @@ function SheetOverlay({ onClose, onHidden, ...contentProps }: SheetProps & { onH
 
   const reportHidden = useEffectEvent(onHidden);
   useEffect(() => {
-    Keyboard.dismiss();
     if (isOpen) return;
     sheetRef.current?.close();
     // BottomSheet ignores close() before its first layout, and then never calls onClose.

@@ -10,8 +10,10 @@ interface StackProps extends ViewProps {
 }
 
 export function VStack({ gap = 'md', align, justify, flex, canWrap, style, ...viewProps }: StackProps) {
+  const gapSize = gap === 'none' ? 0 : spacing[gap];
   const layoutStyle: FlexStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: gapSize,
+    columnGap: gapSize,
     alignItems: align,
     justifyContent: justify,
     flexWrap: canWrap ? 'wrap' : 'nowrap',

@@ -30,6 +30,12 @@ export function SwipeActions({ actions, isCard, itemKey, children }: SwipeAction
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isRevealed, setIsRevealed] = useState(false);
+  const [previousItemKey, setPreviousItemKey] = useState(itemKey);
+  if (itemKey !== previousItemKey) {
+    setPreviousItemKey(itemKey);
+    setIsRevealed(false);
+  }
+
   const enabledActions = actions.filter(({ isDisabled }) => !isDisabled);
   const accessibilityProps: AccessibilityProps = {
     accessibilityActions: enabledActions.map(({ label }) => ({ name: label, label })),
@@ -67,12 +73,15 @@ export function SwipeActions({ actions, isCard, itemKey, children }: SwipeAction
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableWillOpen={() => setIsRevealed(true)}
       onSwipeableWillClose={() => setIsRevealed(false)}
       containerStyle={isCard && styles.card}
       childrenContainerStyle={styles.content}
     >
-      <SwipeAccessibilityContext value={accessibilityProps}>{children}</SwipeAccessibilityContext>
+      <View collapsable={false} style={isRevealed && styles.revealedContent}>
+        <SwipeAccessibilityContext value={accessibilityProps}>{children}</SwipeAccessibilityContext>
+      </View>
     </Swipeable>
   );
 }
@@ -80,6 +89,8 @@ export function SwipeActions({ actions, isCard, itemKey, children }: SwipeAction
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.card },
   content: { backgroundColor: colors.surface },
+  // A tap on a swiped row closes its actions and must not also press the row.
+  revealedContent: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row' },
   action: {
     minWidth: 76,

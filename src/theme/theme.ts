@@ -1,5 +1,5 @@
 import { StyleSheet, useColorScheme } from 'react-native';
-import { darkColors, lightColors, type Colors } from './colors';
+import { darkColors, getTint, lightColors, type Colors } from './colors';
 
 export type Tone = 'default' | 'muted' | 'accent' | 'success' | 'warning' | 'danger';
 
@@ -20,6 +20,12 @@ function createTheme(colors: Colors, isDark: boolean): Theme {
 
 const lightTheme = createTheme(lightColors, false);
 const darkTheme = createTheme(darkColors, true);
+
+/** The light theme's warning colour is a brown that turns grey as a tint, so that tint uses amber. */
+export function useToneTint(tone: Tone): string {
+  const { toneColors } = useTheme();
+  return tone === 'warning' ? `${darkColors.warning}29` : getTint(toneColors[tone]);
+}
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;

@@ -16,6 +16,7 @@ export function PortFace({ appearance, size, number }: PortFaceProps) {
   const { fillColor, textColor } = getPortColors(appearance);
   const glyph = getPortGlyph(appearance);
   const isCompact = size === 'compact';
+  const isGlyphOnly = isCompact && glyph?.length === 1;
   return (
     <View
       style={[
@@ -27,9 +28,13 @@ export function PortFace({ appearance, size, number }: PortFaceProps) {
     >
       <Text
         allowFontScaling={false}
-        style={[styles.smallText, !isCompact && styles.largeText, { color: textColor }]}
+        style={[
+          styles.smallText,
+          isCompact ? isGlyphOnly && styles.glyph : styles.largeText,
+          { color: textColor },
+        ]}
       >
-        {isCompact && glyph?.length === 1 ? glyph : number}
+        {isGlyphOnly ? glyph : number}
       </Text>
       {!isCompact && glyph ? (
         <Text

@@ -3,7 +3,7 @@ import { createThemedStyles } from '../../theme/theme';
 import type { PortTone } from './portAppearance';
 
 const MAX_PORTS_PER_ROW = 56;
-const MIN_SLOT_COUNT = 28;
+const MIN_SLOT_COUNT = 40;
 
 interface PortStripProps {
   /** One per physical port, in order. */

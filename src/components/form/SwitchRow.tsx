@@ -4,6 +4,9 @@ import { fixedColors } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
 import { ListRow } from '../ListRow';
 
+// react-native-web has a separate colour for the on state, which defaults to teal.
+const THUMB_COLORS = { thumbColor: fixedColors.switchThumb, activeThumbColor: fixedColors.switchThumb };
+
 interface SwitchRowProps {
   label: string;
   detail?: string;
@@ -30,7 +33,7 @@ export function SwitchRow({ label, detail, icon, value, onChange, isDisabled }: 
           onValueChange={onChange}
           hitSlop={12}
           trackColor={{ false: fixedColors.switchTrack, true: colors.accent }}
-          thumbColor={fixedColors.switchThumb}
+          {...THUMB_COLORS}
         />
       }
     />
