@@ -6,6 +6,7 @@ import {
   parseInstallState,
   parseNextReloadImage,
 } from '../../src/lib/drivers/iosxe/parsers/parseBoot';
+import { parseComponents } from '../../src/lib/drivers/iosxe/parsers/parseComponents';
 import { isDatastoreLocked } from '../../src/lib/drivers/iosxe/parsers/parseDatastores';
 import { parseDeviceHardware } from '../../src/lib/drivers/iosxe/parsers/parseDeviceHardware';
 import { parseEnvironment } from '../../src/lib/drivers/iosxe/parsers/parseEnvironment';
@@ -175,6 +176,7 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
   'Cisco-IOS-XE-matm-oper': createPathCaptureParser(['matm-oper-data', 'matm-table'], parseMacTable),
   'Cisco-IOS-XE-memory-oper': createPathCaptureParser(['memory-statistics', 'memory-statistic'], parseMemory),
   'Cisco-IOS-XE-native': parseNativeCapture,
+  'Cisco-IOS-XE-platform-oper': createPathCaptureParser(['components', 'component'], parseComponents),
   'Cisco-IOS-XE-platform-software-oper': createCaptureParser({
     ...createPathParsers(['cisco-platform-software', 'q-filesystem'], parseFileSystems),
     partitions: (value) =>

@@ -5,7 +5,7 @@ import type { DriverOptions } from '../SwitchDriver';
 import { createLoginError, createRequestSender, type RequestSender } from './createRequestSender';
 import { probeRestconf } from './probeRestconf';
 import { describeRequest, type RestconfRequest } from './requestText';
-import { isAccessDenied, isRestconfReply } from './restconfReply';
+import { isRestconfReply } from './restconfReply';
 
 /** Resolves only with replies that prove the login. It sends nothing more after a failed login. */
 export function createAuthenticatedSender(options: DriverOptions): RequestSender {
@@ -16,13 +16,13 @@ export function createAuthenticatedSender(options: DriverOptions): RequestSender
   let pendingLoginCheck: Promise<SwitchResponse> | null = null;
 
   /**
-   * A changed password and a lack of privilege can both give 401 `access-denied`. Repeating one read that
-   * has succeeded tells them apart, at the cost of at most one more failed login.
+   * A changed password and a lack of privilege can both give 401 `access-denied`, whose body iOS drops.
+   * Repeating one read that has succeeded tells them apart, at the cost of one more failed login at most.
    */
-  async function isPrivilegeRefusal(request: RestconfRequest, response: SwitchResponse): Promise<boolean> {
+  async function isPrivilegeRefusal(request: RestconfRequest): Promise<boolean> {
     const [readablePath] = readablePaths;
     const wasPermitted = request.method === 'GET' && readablePaths.has(request.path);
-    if (!readablePath || wasPermitted || !isAccessDenied(response)) return false;
+    if (!readablePath || wasPermitted) return false;
     pendingLoginCheck ??= sendRequest({ method: 'GET', path: readablePath }).finally(() => {
       pendingLoginCheck = null;
     });
@@ -44,7 +44,7 @@ export function createAuthenticatedSender(options: DriverOptions): RequestSender
   return (request) =>
     passLoginGate(async () => {
       const response = await sendRequest(request);
-      if (response.status === 401 && !(await isPrivilegeRefusal(request, response))) {
+      if (response.status === 401 && !(await isPrivilegeRefusal(request))) {
         // Keeps requests that are still in flight from checking the login again.
         readablePaths.clear();
         throw createLoginError(request);

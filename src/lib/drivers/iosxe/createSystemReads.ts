@@ -1,12 +1,16 @@
+import type { Environment } from '../../model/hardware';
 import type { Overview } from '../../model/overview';
 import { captureReadResult } from '../../model/readResult';
 import { hasErrorKind } from '../../model/switchError';
 import type { BootImageSet, BootInfo, LogBuffer } from '../../model/system';
 import type { SwitchReads } from '../SwitchDriver';
 import { CHECKPOINT_SUFFIX } from './createFlashReader';
+import type { RestconfClient } from './createRestconfClient';
 import type { DriverContext } from './DriverContext';
 import { formatConfigOutline } from './parsers/formatConfigOutline';
 import { parseConfiguredImage, parseInstallState, parseNextReloadImage } from './parsers/parseBoot';
+import { parseComponents } from './parsers/parseComponents';
+import type { DeviceHardware } from './parsers/parseDeviceHardware';
 import { parseEnvironment } from './parsers/parseEnvironment';
 import { parseInterfaces } from './parsers/parseInterfaces';
 import { parseLogs } from './parsers/parseLogs';
@@ -75,9 +79,7 @@ async function readOverview({ client, system }: DriverContext): Promise<Overview
       ]);
       return { cpuPercent: parseCpuPercent(cpu), ...parseMemory(memory) };
     }),
-    captureReadResult(async () =>
-      parseEnvironment(await client.readNode(paths.SENSORS_PATH), hardware?.modules ?? []),
-    ),
+    captureReadResult(() => readEnvironment(client, hardware)),
   ]);
 
   return {
@@ -91,6 +93,17 @@ async function readOverview({ client, system }: DriverContext): Promise<Overview
     deviceAlarms: hardware?.alarms ?? [],
     savedState: hardware?.savedState ?? 'unknown',
   };
+}
+
+async function readEnvironment(
+  client: RestconfClient,
+  hardware: DeviceHardware | null,
+): Promise<Environment> {
+  const environment = parseEnvironment(await client.readNode(paths.SENSORS_PATH), hardware?.modules ?? []);
+  if (environment.fans.length + environment.powerSupplies.length > 0) return environment;
+  // Without this extra request, a failed supply in a Catalyst 9400, 9500 or 9600 would raise no alarm.
+  const components = await client.readNode(paths.getComponentsPath(hardware?.release ?? null));
+  return { ...environment, ...parseComponents(components) };
 }
 
 async function readLogs({ client, system }: DriverContext): Promise<LogBuffer> {

@@ -51,6 +51,11 @@ export function getInterfacesPath(release: IosxeRelease | null): string {
   return selectRecentFields(INTERFACE_LIST_PATH, fields.join(';'), release);
 }
 
+export function getComponentsPath(release: IosxeRelease | null): string {
+  const recentFields = release && isReleaseAtLeast(release, 17, 12) ? ';status-desc' : '';
+  return `${CISCO_PREFIX}-platform-oper:components/component?fields=cname;state(type;part-no;empty;status${recentFields})`;
+}
+
 export function getPoePath(release: IosxeRelease): string {
   const fields = 'poe-port-detail(intf-name;oper-state;oper-power;power-used;pd-class;device-name);poe-port';
   return selectRecentFields(`${CISCO_PREFIX}-poe-oper:poe-oper-data`, fields, release);

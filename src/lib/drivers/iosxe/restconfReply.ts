@@ -19,7 +19,8 @@ export function parseRestconfReply(request: RestconfRequest, response: SwitchRes
   if (status === 200) return parseReplyMember(request, response);
 
   const errors = parseErrorBody(body);
-  const isRefusal = errors.length > 0 || status === 403 || (isClientError(status) && body.trim() === '');
+  const isRefusal =
+    errors.length > 0 || isPrivilegeStatus(status) || (isClientError(status) && body.trim() === '');
   if (!isRefusal) {
     // The web server in front of RESTCONF answered, so the outcome of a write is unknown.
     if (body.trim() !== '') parseJsonReply(body);
@@ -37,8 +38,9 @@ export function isRestconfReply({ status, headers, body }: SwitchResponse): bool
   return /^\s*\{\s*"[\w-]+:/.test(body) || (isYangMediaType && !/^\s*</.test(body));
 }
 
-export function isAccessDenied({ body }: SwitchResponse): boolean {
-  return parseErrorBody(body).some(({ tag }) => tag === 'access-denied');
+/** A 401 reaches the parser only after the login has been found to work. */
+function isPrivilegeStatus(status: number): boolean {
+  return status === 401 || status === 403;
 }
 
 function isClientError(status: number): boolean {
@@ -85,7 +87,7 @@ function createRefusal(request: RestconfRequest, status: number, errors: Restcon
 
 function classifyRefusal(status: number, errors: RestconfError[], message: string): SwitchErrorKind {
   const tags = errors.map(({ tag }) => tag);
-  if (status === 403 || tags.includes('access-denied')) return 'privilege';
+  if (isPrivilegeStatus(status) || tags.includes('access-denied')) return 'privilege';
   if (tags.includes('lock-denied') || tags.includes('in-use') || LOCK_MESSAGE_PATTERN.test(message)) {
     return 'busy';
   }

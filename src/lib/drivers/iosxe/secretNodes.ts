@@ -14,7 +14,7 @@ const AUTHENTICATION_TEXT_PATTERN = /\bauthentication(\/(word|text|string|auth-w
 const SNMP_COMMUNITY_PATTERN = /snmp.*community|rmon\/event.*\/trap$/;
 
 const PUBLIC_LEAF_PATTERN =
-  /\/(encrypt(ion)?(-type)?|(key-|pass-)?type|level|id|number|timeout|permission|view|access-list-name|ip-address|udp-port|vrf|version|security-level|key-?chain|(key-)?chain\/name|cryptographic-algorithm)$/;
+  /\/(encrypt(ion)?(-type)?|(key-|pass-)?type|level|id|number|timeout|permission|view|access-list-name|ip-address|udp-port|vrf|version|security-level|key-?chain|key-label|((key-)?chain|username)\/name|cryptographic-algorithm)$/;
 
 /** `nodeNames` leads from a top-level node to the leaf. */
 export function isSecretLeaf(nodeNames: string[]): boolean {

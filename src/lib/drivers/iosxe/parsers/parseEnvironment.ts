@@ -64,6 +64,12 @@ export function parseEnvironment(sensorList: unknown, modules: HardwareModule[])
   };
 }
 
+/** No leaf gives the rating, but part numbers do: `PWR-C1-1100WAC`, `C9400-PWR-2100AC`, `C9600-PWR-2KWAC`. */
+export function parseCapacityWatts(model: string | null): number | null {
+  const [, rating, kilowattMark] = /-(\d+)(K)?W?[AD]C/.exec(model ?? '') ?? [];
+  return rating ? Number(rating) * (kilowattMark ? 1000 : 1) : null;
+}
+
 function parseSensor(row: ReplyObject): Sensor {
   const stateText = readString(row.state) ?? '';
   return {
@@ -98,7 +104,7 @@ function parseNamedSupply(sensor: Sensor, modules: HardwareModule[]): PowerSuppl
     status: SUPPLY_STATUSES[sensor.state],
     // A working supply that does not measure its output reads 0.
     outputWatts: (sensor.units === 'watts' && sensor.reading) || null,
-    capacityWatts: readNumber(/-(\d+)W[AD]C/.exec(model ?? '')?.[1]),
+    capacityWatts: parseCapacityWatts(model),
   };
 }
 
