@@ -20,7 +20,7 @@ interface BannerProps {
 
 export function Banner({ title, detail, tone, icon, action }: BannerProps) {
   const { toneColors } = useTheme();
-  const tint = useToneTint(tone);
+  const tint = useToneTint(tone === 'caution' ? 'warning' : tone);
   const color = tone === 'caution' ? fixedColors.onCaution : toneColors[tone];
   const backgroundColor = tone === 'caution' ? fixedColors.caution : tint;
   return (

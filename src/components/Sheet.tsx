@@ -12,6 +12,9 @@ import { useSheetModality } from './SheetHost';
 
 const ANIMATION_MS = 250;
 
+/** Greater than a scroll view's threshold, so that overflowing content scrolls instead of dragging the sheet. */
+const DRAG_THRESHOLD = 20;
+
 export interface SheetProps extends SheetContentProps {
   onClose: () => void;
 }
@@ -94,6 +97,7 @@ function SheetOverlay({ onClose, onHidden, ...contentProps }: SheetProps & { onH
         animatedIndex={animatedIndex}
         animationConfigs={animationConfigs}
         enablePanDownToClose
+        activeOffsetY={DRAG_THRESHOLD}
         enableContentPanningGesture={isScrollable}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
