@@ -27,6 +27,7 @@ import { settings } from './en/settings';
 import { switches } from './en/switches';
 import { sync } from './en/sync';
 import { tables } from './en/tables';
+import { validation } from './en/validation';
 import { vlans } from './en/vlans';
 
 export const englishResources = {
@@ -59,5 +60,6 @@ export const englishResources = {
   switches,
   sync,
   tables,
+  validation,
   vlans,
 } as const;

@@ -1,0 +1,3 @@
+import type { ConfigArea } from '../ConfigArea';
+
+export const policyAreas: ConfigArea[] = [];
