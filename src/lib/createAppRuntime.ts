@@ -1,0 +1,12 @@
+import { createCredentialStore } from './profiles/createCredentialStore';
+import type { AppServices } from './services/AppServices';
+import { createAppStore } from './store/createAppStore';
+
+export type AppRuntime = ReturnType<typeof createAppRuntime>;
+
+/** Builds everything that lives as long as the app's process. A second call on the same services is a restart. */
+export function createAppRuntime(services: AppServices) {
+  const { store, persistor } = createAppStore(services.keyValueStorage);
+  const credentialStore = createCredentialStore(services.secureStore, services.keyValueStorage);
+  return { services, store, persistor, credentialStore };
+}

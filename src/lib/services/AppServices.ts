@@ -1,0 +1,47 @@
+import type { EntitlementStore } from '../entitlement/EntitlementStore';
+import type { SwitchTransport } from '../transport/SwitchTransport';
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+/** The part of MMKV that the app uses. Writes are synchronous and throw on failure. */
+export interface KeyValueStorage {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): unknown;
+  getAllKeys(): string[];
+}
+
+export interface NetworkMonitor {
+  /**
+   * Reports link state, never internet reachability, which a management network often lacks.
+   * Returns a function that removes the listener.
+   */
+  addLinkListener(listener: (isLinkUp: boolean) => void): () => void;
+}
+
+export interface Clock {
+  /** Epoch milliseconds. */
+  getCurrentTime(): number;
+  waitForDelay(delayMs: number): Promise<void>;
+}
+
+export interface ShareService {
+  shareText(text: string): Promise<void>;
+  shareCsvFile(fileName: string, content: string): Promise<void>;
+}
+
+/** Everything that differs between a phone and a test. The entry point supplies it. */
+export interface AppServices {
+  switchTransport: SwitchTransport;
+  secureStore: SecureStore;
+  keyValueStorage: KeyValueStorage;
+  entitlementStore: EntitlementStore;
+  networkMonitor: NetworkMonitor;
+  shareService: ShareService;
+  clock: Clock;
+  createUuid(): string;
+}
