@@ -1,0 +1,33 @@
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
+import type { Overview } from '../lib/model/overview';
+import { appendOverview, type OverviewWithHistory } from '../lib/model/overviewHistory';
+import type { SavedState } from '../lib/model/platform';
+import { getSwitchQueryKey, useSwitchQuery } from './useSwitchQuery';
+import { useSwitchSession } from './useSwitchSession';
+
+const OVERVIEW_KEY = ['overview'];
+
+/** Stores the overview that connecting read, so that the Dashboard needs no request of its own. */
+export function seedOverview(queryClient: QueryClient, profileId: string, overview: Overview): void {
+  queryClient.setQueryData<OverviewWithHistory>(getSwitchQueryKey(profileId, OVERVIEW_KEY), (previous) =>
+    appendOverview(previous, overview),
+  );
+}
+
+/** One query serves the Dashboard and every view of interfaces. */
+export function useOverview() {
+  const queryClient = useQueryClient();
+  const { profile } = useSwitchSession();
+  return useSwitchQuery(OVERVIEW_KEY, async (driver) => {
+    const overview = await driver.getOverview();
+    return appendOverview(queryClient.getQueryData(getSwitchQueryKey(profile.id, OVERVIEW_KEY)), overview);
+  });
+}
+
+export function useSavedState(): SavedState {
+  const overviewSavedState = useOverview().data?.savedState;
+  const query = useSwitchQuery(['savedState'], (driver) => driver.getSavedState(), {
+    isEnabled: overviewSavedState === null,
+  });
+  return overviewSavedState ?? query.data ?? 'unknown';
+}

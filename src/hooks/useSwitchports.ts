@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useSwitchports() {
+  return useSwitchQuery(['switchports'], (driver) => driver.getSwitchports());
+}

@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useVlans() {
+  return useSwitchQuery(['vlans'], (driver) => driver.getVlans());
+}
