@@ -1,7 +1,7 @@
 import { hasErrorKind, SwitchError } from '../../model/switchError';
 import { ROLLBACK_TIMEOUT_MS } from '../../transport/timeouts';
 import { isUnappliedWriteError } from '../isUnappliedWriteError';
-import type { Operation, RestconfWrite, WriteResult } from '../operation';
+import type { Operation, RestconfWrite } from '../operation';
 import type { SwitchAction, SwitchWrites } from '../SwitchDriver';
 import { CHECKPOINT_SUFFIX } from './createFlashReader';
 import type { DriverContext } from './DriverContext';
