@@ -95,6 +95,8 @@ function parseEnvelopeCapture(text: string, fileName: string): unknown {
 export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_cdp_neighbors_detail: createStructuredParser(parseCdpNeighbours),
   show_environment: createStructuredParser(parseEnvironment),
+  // The login probe, whose body the app does not interpret.
+  show_hostname: createStructuredParser((body) => body),
   show_interface: createStructuredParser(parseInterfaces),
   show_interface_switchport: createStructuredParser(parseSwitchports),
   show_interface_transceiver_details: createStructuredParser(parseTransceivers),

@@ -14,6 +14,7 @@ const LINES_WITH_SECRETS = [
   'vtp password «Campus1»',
   'tacacs-server key 7 «"fewhg 123"»',
   'tacacs-server key «123»',
+  'radius-server key «exchange»',
   'radius-server host 192.0.2.9 key 7 «"abc"» authentication accounting',
   ' key «123456»',
   ' key «two words»',

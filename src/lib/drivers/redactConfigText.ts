@@ -22,8 +22,9 @@ const SECRET_SYNTAXES: [prefix: string, secret: string][] = [
   [`(?<![\\w-])(?:password|passwd|passphrase|secret) +(?!level \\d)${SECRET_FOLLOWS}`, SEVERAL_WORDS],
   ['\\b(?:area-password|domain-password|key-string|key-octet-string|server-key|hex-key) +', SEVERAL_WORDS],
   ['\\b(?:pre-shared-key|sshkey|key-hash|sap pmk) +', SEVERAL_WORDS],
+  ['\\b(?:tacacs|radius)-server (?:.*? )??key +', SEVERAL_WORDS],
   // A short number alone on its line, or after an NTP server, is a key ID.
-  [`(?<![\\w-])(?<!\\bntp .*)key +(?!(?<=^\\W*key +)\\d{1,3}$)${SECRET_FOLLOWS}`, SEVERAL_WORDS],
+  [`(?<![\\w-])key(?<!\\bntp .*) +(?!(?<=^\\W*key +)\\d{1,3}$)${SECRET_FOLLOWS}`, SEVERAL_WORDS],
   ['\\b(?:authentication-key|message-digest-key) \\d+ (?:md5|[ch]mac-\\S+|sha\\S*|aes\\S*) +', ONE_WORD],
   ['(?<!\\bntp )\\bauthentication-key +', ONE_WORD],
   ['\\b(?:authentication text|nhrp authentication|hello-authentication ah-md5) +', ONE_WORD],

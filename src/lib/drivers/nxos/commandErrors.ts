@@ -3,7 +3,6 @@ import { redactConfigText } from '../redactConfigText';
 
 /** `Permission denied. Cannot overwrite existing file.` concerns the file, not the account. */
 const PRIVILEGE_PATTERN = /permission denied(?!\. Cannot overwrite)|authorization failed/i;
-const BUSY_PATTERN = /configuration update aborted|(already|is) in progress/i;
 const UNKNOWN_COMMAND_PATTERN =
   /invalid command|syntax error|(service|feature|process).* not (enabled|running)/i;
 /** No `feature` command enables these, so the model or release lacks them. */
@@ -21,7 +20,6 @@ function classifyFailure(command: string, text: string, code: string | null): Sw
   if (code === '501') return 'unsupported';
   // NX-API stopped waiting for the command, which may still complete.
   if (/back-?end processing error/i.test(text)) return 'unexpectedReply';
-  if (BUSY_PATTERN.test(text)) return 'busy';
   // A disabled feature's show commands are syntax errors. So is `show diff` of a missing checkpoint.
   if (/^show (?!diff)/.test(command) && UNKNOWN_COMMAND_PATTERN.test(text)) {
     return BASE_COMMAND_PATTERN.test(command) ? 'unsupported' : 'featureDisabled';

@@ -165,12 +165,11 @@ describe('runAction', () => {
   });
 
   it.each([
-    ['[####] 100%\nConfiguration update aborted: request was aborted', 'busy'],
-    ['Copy complete, now saving to disk\nSaving failed: no space', 'rejected'],
-  ])('rejects the save output %j', async (output, kind) => {
-    await expect(
-      createWriter(createRpcResponse([output])).driver.runAction({ type: 'saveConfig' }),
-    ).rejects.toMatchObject({ kind });
+    '[####] 100%\nConfiguration update aborted: request was aborted',
+    'Copy complete, now saving to disk\nSaving failed: no space',
+  ])('rejects the save output %j', async (output) => {
+    const { driver } = createWriter(createRpcResponse([output]));
+    await expect(driver.runAction({ type: 'saveConfig' })).rejects.toMatchObject({ kind: 'rejected' });
   });
 
   it.each([ROLLBACK, { type: 'saveConfig' }])(
