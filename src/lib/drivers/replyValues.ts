@@ -44,3 +44,21 @@ export function readBigInt(value: unknown): bigint | null {
   if (typeof value === 'number') return Number.isInteger(value) && value >= 0 ? BigInt(value) : null;
   return typeof value === 'string' && /^\s*\d+\s*$/.test(value) ? BigInt(value) : null;
 }
+
+/** Both APIs send a repeated value as an array, and a single one bare. */
+export function readStrings(value: unknown): string[] {
+  return [value].flat().flatMap((item) => readString(item) ?? []);
+}
+
+/** A large table repeats few distinct ports and protocols, so each is converted once. */
+export function memoizeReader<Result>(readValue: (value: unknown) => Result): (value: unknown) => Result {
+  const resultByValue = new Map<unknown, Result>();
+  return (value) => {
+    let result = resultByValue.get(value);
+    if (result === undefined) {
+      result = readValue(value);
+      resultByValue.set(value, result);
+    }
+    return result;
+  };
+}

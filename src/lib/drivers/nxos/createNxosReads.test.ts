@@ -56,6 +56,7 @@ it.each([
   [{ code: '400', clierror: 'Error: AAA authorization failed for command' }, 'privilege'],
   [{ body: '% Permission denied for the role\n' }, 'privilege'],
   [{ code: '501', msg: 'Structured output unsupported' }, 'unsupported'],
+  [{ clierror: '% Permission denied for the role\n' }, 'privilege'],
   [TOO_LARGE, 'responseTooLarge'],
 ])('classifies the output %j as %s', async (output, kind) => {
   const { driver } = createReader({ 'show lldp neighbors detail': output });

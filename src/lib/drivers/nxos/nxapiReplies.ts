@@ -55,9 +55,8 @@ export function parseEnvelope({ status, body }: SwitchResponse): unknown {
 function parseShowOutput(output: ReplyObject, command: string): ReadResult<unknown> {
   const code = readString(output.code);
   if (code === null) throw createShapeError('ins_api output code', 'present');
-  const bodyText = typeof output.body === 'string' ? output.body : '';
-  if (code === '200' && !REFUSAL_BODY_PATTERN.test(bodyText)) return { data: output.body || {}, error: null };
-  const text = readString(output.clierror) ?? readString(bodyText) ?? readString(output.msg) ?? '';
+  const text = readString(output.clierror) ?? readString(output.body) ?? readString(output.msg) ?? '';
+  if (code === '200' && !REFUSAL_BODY_PATTERN.test(text)) return { data: output.body || {}, error: null };
   if (EMPTY_TABLE_PATTERN.test(text)) return { data: {}, error: null };
   return { data: null, error: createCommandError(command, text, code) };
 }

@@ -43,11 +43,6 @@ export function parseRows<Item>(
   return items;
 }
 
-/** NX-OS sends a repeated or wrapped value as an array, and a single one bare. */
-export function readStrings(value: unknown): string[] {
-  return [value].flat().flatMap((item) => readString(item) ?? []);
-}
-
 /** Lower case for comparison; empty when the value is missing. */
 export function readKeyword(value: unknown): string {
   return readString(value)?.toLowerCase() ?? '';
@@ -80,17 +75,4 @@ export function readMacAddress(value: unknown): string | null {
   if (typeof value !== 'string') return null;
   // Nearly every address already has the model's spelling.
   return /^[0-9a-f]{4}\.[0-9a-f]{4}\.[0-9a-f]{4}$/.test(value) ? value : parseMacAddress(value);
-}
-
-/** A large table repeats few distinct ports and protocols, so each is converted once. */
-export function memoizeReader<Result>(readValue: (value: unknown) => Result): (value: unknown) => Result {
-  const resultByValue = new Map<unknown, Result>();
-  return (value) => {
-    let result = resultByValue.get(value);
-    if (result === undefined) {
-      result = readValue(value);
-      resultByValue.set(value, result);
-    }
-    return result;
-  };
 }

@@ -1,13 +1,6 @@
 import type { ArpEntry } from '../../../model/layer3';
-import { readString } from '../../replyValues';
-import {
-  memoizeReader,
-  parseRows,
-  readBodyTable,
-  readInterfaceName,
-  readMacAddress,
-  readTable,
-} from '../nxosValues';
+import { memoizeReader, readString } from '../../replyValues';
+import { parseRows, readBodyTable, readInterfaceName, readMacAddress, readTable } from '../nxosValues';
 import { readDurationSeconds } from '../readDurationSeconds';
 
 /**

@@ -1,12 +1,11 @@
 import type { IpInterface } from '../../../model/interfaces';
 import { DEFAULT_VRF_NAME, type AddressFamily } from '../../../model/layer3';
-import { readString, requireObject, type ReplyObject } from '../../replyValues';
+import { readString, readStrings, requireObject, type ReplyObject } from '../../replyValues';
 import {
   parseRows,
   readBodyTable,
   readInterfaceName,
   readIsUp,
-  readStrings,
   readTable,
   readTableRows,
 } from '../nxosValues';

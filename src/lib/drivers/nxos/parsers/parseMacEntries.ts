@@ -1,13 +1,6 @@
 import type { MacEntry } from '../../../model/layer2';
-import { readNumber } from '../../replyValues';
-import {
-  memoizeReader,
-  parseRows,
-  readBodyTable,
-  readInterfaceName,
-  readKeyword,
-  readMacAddress,
-} from '../nxosValues';
+import { memoizeReader, readNumber } from '../../replyValues';
+import { parseRows, readBodyTable, readInterfaceName, readKeyword, readMacAddress } from '../nxosValues';
 
 export function parseMacEntries(body: unknown): MacEntry[] {
   const readPortName = memoizeReader(readInterfaceName);

@@ -1,7 +1,7 @@
 import { parseIpAddress } from '../../../model/ipAddress';
 import type { Neighbour, NeighbourCapability } from '../../../model/layer2';
-import { readString } from '../../replyValues';
-import { parseRows, readBodyTable, readInterfaceName, readLabel, readStrings } from '../nxosValues';
+import { readString, readStrings } from '../../replyValues';
+import { parseRows, readBodyTable, readInterfaceName, readLabel } from '../nxosValues';
 
 /** LLDP's letters and CDP's words. */
 const CAPABILITIES = new Map<string, NeighbourCapability>([

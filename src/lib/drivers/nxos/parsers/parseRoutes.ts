@@ -1,7 +1,6 @@
 import type { NextHop, Route } from '../../../model/layer3';
-import { readNumber, readString, type ReplyObject } from '../../replyValues';
+import { memoizeReader, readNumber, readString, type ReplyObject } from '../../replyValues';
 import {
-  memoizeReader,
   parseRows,
   readBodyTable,
   readInterfaceName,

@@ -1,7 +1,6 @@
 import type { SpanningTree, StpInstance, StpPort } from '../../../model/layer2';
-import { readNumber, type ReplyObject } from '../../replyValues';
+import { memoizeReader, readNumber, type ReplyObject } from '../../replyValues';
 import {
-  memoizeReader,
   parseRows,
   readBodyTable,
   readInterfaceName,

@@ -1,7 +1,7 @@
 import type { Switchport } from '../../../model/interfaces';
 import { ALL_VLANS } from '../../../model/vlanList';
-import { readNumber, type ReplyObject } from '../../replyValues';
-import { parseRows, readBodyTable, readInterfaceName, readKeyword, readStrings } from '../nxosValues';
+import { readNumber, readStrings, type ReplyObject } from '../../replyValues';
+import { parseRows, readBodyTable, readInterfaceName, readKeyword } from '../nxosValues';
 
 function readAllowedVlans(value: unknown): string | null {
   const ranges = readStrings(value).flatMap((list) => list.toLowerCase().match(/[^\s,]+/g) ?? []);

@@ -1,7 +1,7 @@
 import { expandInterfaceName } from '../../../model/interfaceName';
 import type { Vlan } from '../../../model/layer2';
-import { getMember, readNumber, readString, type ReplyObject } from '../../replyValues';
-import { parseRows, readBodyTable, readKeyword, readStrings } from '../nxosValues';
+import { getMember, readNumber, readString, readStrings, type ReplyObject } from '../../replyValues';
+import { parseRows, readBodyTable, readKeyword } from '../nxosValues';
 
 /** Expands `Ethernet1/4-6` or `port-channel17-18`. */
 function expandPortRange(range: string): string[] {
