@@ -1,3 +1,5 @@
+import { createWriteLock } from './changes/createWriteLock';
+import { createChangeStore } from './changes/history/createChangeStore';
 import { createCredentialStore } from './profiles/createCredentialStore';
 import type { AppServices } from './services/AppServices';
 import { createAppStore } from './store/createAppStore';
@@ -8,5 +10,6 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 export function createAppRuntime(services: AppServices) {
   const { store, persistor } = createAppStore(services.keyValueStorage);
   const credentialStore = createCredentialStore(services.secureStore, services.keyValueStorage);
-  return { services, store, persistor, credentialStore };
+  const changeStore = createChangeStore(services.keyValueStorage, store);
+  return { services, store, persistor, credentialStore, changeStore, writeLock: createWriteLock() };
 }

@@ -1,1 +1,84 @@
-export const changes = {} as const;
+export const changes = {
+  interrupted: 'The app closed before the change was sent',
+  interruptedDetail: 'Preview the change again to apply it.',
+  refusalTitle: {
+    notAllowed: 'This change cannot be made',
+    nothingToChange: 'Nothing to change',
+    checkpointTableFull: 'No room for a checkpoint',
+    busy: 'Another change is running',
+    storageFailed: 'Could not save on this phone',
+  },
+  refusal: {
+    nothingToChange: 'The switch already has this configuration.',
+    busy: 'Wait for the current change on this switch to finish, then try again.',
+    storageFailed: 'Free some storage on this phone, then try again.',
+    maskedSecret:
+      'This change needs a password or key that the switch does not reveal. Enter it again in the form.',
+    otherPlatform: 'This platform does not have this feature.',
+    releaseTooOld: 'Changes need IOS-XE 17.12 or later.',
+  },
+  impact: {
+    conflict: 'This replaces a more recent edit',
+    conflictDetail:
+      'The same setting has changed on the switch since it was read. Check the removed lines below.',
+    unresolved: 'An earlier change is still unconfirmed',
+    unresolvedDetail: 'The switch may still be working on “{{title}}”.',
+  },
+  pathStatus: {
+    onPath: 'This change may cut off your access',
+    offPath: 'Not on your management path',
+    undetermined: 'Management path not determined',
+  },
+  path: {
+    address: 'You are connected to {{host}} through {{interfaceName}}.',
+    candidateAddress:
+      'No interface has the address {{host}}, so you may be connected through {{interfaceName}}.',
+    returnRoute: 'The switch may route its replies to you through {{interfaceName}}.',
+    loginRoute: 'The switch may reach its login servers through {{interfaceName}}.',
+    uplink: '{{interfaceName}} is an uplink for VLAN {{vlanId}}, which carries management traffic.',
+    sameVrf: 'Your access depends on {{interfaceName}} if this phone or a login server is in its subnet.',
+    sameVlan: '{{interfaceName}} carries management VLAN {{vlanId}}. This phone could be behind it.',
+    accessPoint: 'This phone could be using the access point on {{interfaceName}}.',
+    defaultRoute: 'The switch may use this default route to reply to you.',
+    otherRoute: 'Your access depends on this route if this phone or a login server is in {{prefix}}.',
+    login: 'It affects how {{username}} logs in. A new login is tested afterwards.',
+    unreadable: 'The switch did not report everything needed to trace your connection.',
+    connectedThrough_one: 'You are connected through {{interfaceNames}}',
+    connectedThrough_other: 'You are connected through one of {{interfaceNames}}',
+  },
+  health: {
+    wentDown: '{{names}} went down',
+    cameUp: '{{names}} came up',
+    errDisabled: '{{names}} became err-disabled',
+    leftChannel: '{{names}} left the port-channel',
+    blocked: 'Spanning tree now blocks {{names}}',
+    vpcDegraded: 'The vPC on {{names}} is down or inconsistent',
+    rootChanged_one: 'The spanning-tree root of {{name}} changed',
+    rootChanged_other: 'The spanning-tree root of {{count}} instances changed',
+    vpcFailure: {
+      isPeerUp: 'The vPC peer is down',
+      isKeepaliveUp: 'The vPC keepalive is down',
+      isConsistent: 'The vPC peers are inconsistent',
+    },
+    portsUp_one: '1 port up',
+    portsUp_other: '{{count}} ports up',
+    stpUnchanged: '{{ports}}; STP unchanged',
+    stpAndVpcUnchanged: '{{ports}}; STP and vPC unchanged',
+  },
+  save: {
+    title: 'Save configuration',
+    impact: 'Running-config replaces startup-config',
+    withDiff: 'Every unsaved change will survive a reload, including other operators’ changes.',
+    withoutDiff:
+      'Every unsaved change will survive a reload, including other operators’ changes. This switch cannot list them.',
+  },
+  deleteFile: {
+    runningImage: '{{fileName}} is the running image.',
+    nextImage: '{{fileName}} is the image for the next boot.',
+    activePackage: 'The switch needs {{fileName}} to boot.',
+    possiblyInUse: 'The switch does not report which files it runs, so {{fileName}} may be in use.',
+    missing: 'There is no file named {{fileName}} on flash.',
+    permanent: 'This cannot be undone',
+    permanentDetail: 'A checkpoint cannot restore a file. You would have to copy it to the switch again.',
+  },
+} as const;

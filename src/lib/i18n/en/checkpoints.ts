@@ -1,1 +1,20 @@
-export const checkpoints = {} as const;
+export const checkpoints = {
+  tableFull:
+    'The switch holds {{maxCount}} checkpoints, and none is safe to remove automatically. Delete one in Checkpoints, then try again.',
+  rollback: {
+    title: 'Roll back to {{checkpointName}}',
+    missing: 'Checkpoint {{checkpointName}} is no longer on the switch.',
+    wholeConfig: 'The whole configuration is reverted',
+    patchListed: 'That includes other operators’ work. The switch lists every difference below.',
+    othersUnlisted: 'That includes other operators’ work, which this switch cannot list.',
+    contentUnknown:
+      'This checkpoint was not made on this phone, and the switch cannot list what it would change. On a VTP server, VLANs stay as they are.',
+    reverts_one: 'Reverts 1 change from this phone',
+    reverts_other: 'Reverts {{count}} changes from this phone',
+    restores_one: 'Restores 1 change that was rolled back',
+    restores_other: 'Restores {{count}} changes that were rolled back',
+    vtp: 'VLAN changes are reversed separately',
+    vtpDetail:
+      'A VTP server can keep its VLANs through a rollback. If it does, the VLAN operations below follow and reach the whole VTP domain.',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import type { ChangeDefinition } from '../ChangeDefinition';
+
+export const portActions: ChangeDefinition[] = [];

@@ -1,0 +1,102 @@
+import { t } from '../../i18n/i18n';
+import { captureReadResult } from '../../model/readResult';
+import { ROLLBACK_TIMEOUT_MS } from '../../transport/timeouts';
+import type { ChangeDefinition } from '../ChangeDefinition';
+import { ChangeRefusedError } from '../ChangeRefusedError';
+import type { RequestOfType } from '../ChangeRequest';
+import { readBackEdits } from '../config/readBackEdits';
+import { planVtpOperations, predictRollbackEdits } from './rollbackEdits';
+import { findRollbackEffect, markRecordsByLabel, markRecordsByReading } from './rollbackHistory';
+import { assessRollback, formatPatchLines, isLimitedToRecentChange } from './rollbackPreview';
+import { sendAction } from './sendAction';
+
+/** The first operation is the rollback itself. Any others reverse VLAN changes on a VTP server. */
+function hasVtpOperations(operations: unknown[]): boolean {
+  return operations.length > 1;
+}
+
+export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
+  type: 'rollback',
+  needsCheckpoint: false,
+  needsLiveState: true,
+  writeTimeoutMs: ROLLBACK_TIMEOUT_MS,
+
+  async draftChange(context, request) {
+    const { runtime, connection } = context;
+    const { driver } = connection;
+    const { checkpointName, isResultOffer = false } = request;
+    const label = runtime.changeStore.labels.findDocument(connection.profileId, checkpointName);
+    const effect = label ? findRollbackEffect(context, label) : null;
+    // A rollback is the way out of a bad change, so a part of the preview that cannot be read does not prevent it.
+    const [checkpoints, patch, { data: predictions }] = await Promise.all([
+      driver.getCheckpoints(),
+      captureReadResult(() => driver.getRollbackPatch(checkpointName)),
+      captureReadResult(() => effect && predictRollbackEdits(driver, effect)),
+    ]);
+    if (!checkpoints.some(({ name }) => name === checkpointName)) {
+      throw new ChangeRefusedError(t('checkpoints.rollback.missing', { checkpointName }));
+    }
+
+    const expectedEdits = predictions?.map(({ areaId, edits }) => ({ areaId, edits })) ?? [];
+    const operations = [
+      ...(await driver.planAction(request)),
+      ...(await planVtpOperations(driver, expectedEdits)),
+    ];
+    const currentTime = runtime.services.clock.getCurrentTime();
+    return {
+      area: 'rollback',
+      title: t('checkpoints.rollback.title', { checkpointName }),
+      objectName: checkpointName,
+      isDestructive: true,
+      isConfirmationWaived:
+        isResultOffer &&
+        effect !== null &&
+        !patch.error &&
+        isLimitedToRecentChange(effect, patch.data, currentTime),
+      scope: {},
+      operations,
+      diffLines: patch.data
+        ? formatPatchLines(patch.data)
+        : predictions?.flatMap(({ diffLines }) => diffLines),
+      expectedEdits,
+      assessImpact: () =>
+        assessRollback({
+          effect,
+          hasPatch: patch.data !== null,
+          hasVlanOperations: hasVtpOperations(operations),
+        }),
+    };
+  },
+
+  async sendChange({ connection: { driver } }, request, { operations, expectedEdits = [] }) {
+    const rollbackResult = await sendAction(driver, request);
+    if (rollbackResult.failure || !hasVtpOperations(operations)) return rollbackResult;
+    // Planned again, because only the VLAN changes that survived the rollback need reversing.
+    const { appliedCount, failure } = await driver.sendOperations(
+      await planVtpOperations(driver, expectedEdits),
+    );
+    return { appliedCount: rollbackResult.appliedCount + appliedCount, failure };
+  },
+
+  async verifyOutcome(
+    { connection: { driver } },
+    { checkpointName },
+    { reply, expectedEdits, operationTexts },
+  ) {
+    const [{ data: patch }, readBack] = await Promise.all([
+      captureReadResult(() => driver.getRollbackPatch(checkpointName)),
+      readBackEdits(driver, expectedEdits),
+    ]);
+    if (hasVtpOperations(operationTexts) && readBack !== 'matches') return readBack;
+    if (patch?.length === 0) return 'matches';
+    if (reply !== 'accepted') return patch && readBack !== 'unchanged' ? 'differs' : readBack;
+    // The prediction lacks other operators' edits, so a partial match does not overrule the switch's report.
+    return readBack === 'differs' ? 'unverifiable' : readBack;
+  },
+
+  async reconcileHistory(context, { checkpointName }, record) {
+    const label = context.runtime.changeStore.labels.findDocument(record.profileId, checkpointName);
+    if (label && record.state === 'applied') markRecordsByLabel(context, label, record);
+    else if (record.readBack !== 'unchanged') await markRecordsByReading(context);
+  },
+};

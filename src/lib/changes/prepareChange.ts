@@ -1,0 +1,82 @@
+import type { Impact } from '../config/impact';
+import type { SwitchConnection } from '../connection/createSwitchConnection';
+import type { AppRuntime } from '../createAppRuntime';
+import { t } from '../i18n/i18n';
+import type { ChangeContext, ChangePlan } from './ChangeDefinition';
+import { getChangeDefinition } from './changeDefinitions';
+import type { ChangeRequest } from './ChangeRequest';
+import { selectObsoleteCheckpoints } from './checkpoints/retention';
+import { formatOperation } from './formatOperation';
+import { isAwaitingReadBack } from './history/ChangeRecord';
+import type { PathAssessment } from './managementPath/assessManagementPath';
+import { readManagementPath } from './managementPath/readManagementPath';
+import { readLiveState, readOptional, UNREAD_LIVE_STATE } from './readLiveState';
+
+const SEVERITY_ORDER: Impact['severity'][] = ['danger', 'warning', 'info'];
+
+/** Reports a full table before the user has typed a confirmation. Apply checks again. */
+async function assertCheckpointSlot(context: ChangeContext): Promise<void> {
+  const { driver } = context.connection;
+  if (driver.capabilities.maxCheckpointCount === null) return;
+  selectObsoleteCheckpoints(context, (await readOptional(driver.getCheckpoints())) ?? [], 'auto');
+}
+
+function assessLockout({ status, detail }: PathAssessment): Impact[] {
+  return status === 'onPath' ? [{ severity: 'danger', title: t('changes.pathStatus.onPath'), detail }] : [];
+}
+
+function assessUnresolvedChange({ runtime, connection }: ChangeContext): Impact[] {
+  const record = runtime.changeStore.records.listDocuments(connection.profileId).find(isAwaitingReadBack);
+  if (!record) return [];
+  return [
+    {
+      severity: 'warning',
+      title: t('changes.impact.unresolved'),
+      detail: t('changes.impact.unresolvedDetail', { title: record.title }),
+    },
+  ];
+}
+
+/** Plans a request against the switch's present state, and writes nothing. Rejects with a ChangeRefusedError or a SwitchError. */
+export async function prepareChange(
+  runtime: AppRuntime,
+  connection: SwitchConnection,
+  request: ChangeRequest,
+): Promise<ChangePlan> {
+  const context = { runtime, connection };
+  const definition = getChangeDefinition(request);
+  const draft = await definition.draftChange(context, request);
+  const { title, objectName, scope, operations } = draft;
+
+  const pendingLiveState = definition.needsLiveState
+    ? readLiveState(connection.driver, scope)
+    : Promise.resolve(UNREAD_LIVE_STATE);
+  const [liveState, managementPath] = await Promise.all([
+    pendingLiveState,
+    readManagementPath(connection, scope, pendingLiveState),
+    definition.needsCheckpoint && assertCheckpointSlot(context),
+  ]);
+
+  const impacts = [
+    ...assessLockout(managementPath),
+    ...(draft.assessImpact?.(liveState, managementPath) ?? []),
+    ...assessUnresolvedChange(context),
+  ];
+  const isDestructive = draft.isDestructive || impacts.some(({ severity }) => severity === 'danger');
+  return {
+    request,
+    draft,
+    title,
+    objectName,
+    scope,
+    operations,
+    operationTexts: (draft.maskedOperations ?? operations).map(formatOperation),
+    diffLines: draft.diffLines ?? [],
+    impacts: SEVERITY_ORDER.flatMap((severity) => impacts.filter((impact) => impact.severity === severity)),
+    managementPath,
+    liveState,
+    needsCheckpoint: definition.needsCheckpoint,
+    isDestructive,
+    confirmationText: isDestructive && !draft.isConfirmationWaived ? objectName : null,
+  };
+}
