@@ -2,8 +2,8 @@ import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import type { Overview } from '../lib/model/overview';
 import { appendOverview, type OverviewWithHistory } from '../lib/model/overviewHistory';
 import type { SavedState } from '../lib/model/platform';
-import { getSwitchQueryKey, useSwitchQuery } from './useSwitchQuery';
-import { useSwitchSession } from './useSwitchSession';
+import { getSwitchQueryKey, type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
+import { useConnectionStatus, useSwitchSession } from './useSwitchSession';
 
 const OVERVIEW_KEY = ['overview'];
 
@@ -15,13 +15,18 @@ export function seedOverview(queryClient: QueryClient, profileId: string, overvi
 }
 
 /** One query serves the Dashboard and every view of interfaces. */
-export function useOverview() {
+export function useOverview(options?: SwitchQueryOptions) {
   const queryClient = useQueryClient();
   const { profile } = useSwitchSession();
   return useSwitchQuery(OVERVIEW_KEY, async (driver) => {
     const overview = await driver.getOverview();
     return appendOverview(queryClient.getQueryData(getSwitchQueryKey(profile.id, OVERVIEW_KEY)), overview);
-  });
+  }, options);
+}
+
+/** Polls while the switch is unreachable, so that a screen without a query of its own recovers too. */
+export function useReconnectPolling(): void {
+  useOverview({ isEnabled: useConnectionStatus() === 'disconnected' });
 }
 
 export function useSavedState(): SavedState {

@@ -23,6 +23,7 @@ import { policyAreas } from './en/policyAreas';
 import { portAreas } from './en/portAreas';
 import { portDetail } from './en/portDetail';
 import { routingAreas } from './en/routingAreas';
+import { session } from './en/session';
 import { settings } from './en/settings';
 import { switches } from './en/switches';
 import { sync } from './en/sync';
@@ -56,6 +57,7 @@ export const englishResources = {
   portAreas,
   portDetail,
   routingAreas,
+  session,
   settings,
   switches,
   sync,

@@ -6,6 +6,8 @@ import type { Overview } from './overview';
 /** Ten minutes at the default poll interval. */
 export const MAX_HISTORY_LENGTH = 21;
 
+export const HIGH_USAGE_PERCENT = 85;
+
 /** A switch refreshes its counters every few seconds, so a shorter interval would report a false zero. */
 const MIN_SAMPLE_INTERVAL_MS = 5000;
 

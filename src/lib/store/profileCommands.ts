@@ -12,7 +12,7 @@ export interface StoreContext {
   credentialStore: CredentialStore;
 }
 
-interface ProfileEdit {
+export interface ProfileEdit {
   /** Absent for a new profile. */
   savedProfile?: SwitchProfile;
   fields: ProfileFields;

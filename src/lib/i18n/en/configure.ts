@@ -18,12 +18,8 @@ export const configure = {
   vpcPeerDetail: 'Until both switches match, vPC may suspend the affected VLANs or ports.',
   preview: 'Preview change',
   nothingChanged: 'Nothing has changed yet.',
-  refused: 'This change cannot be made',
+  invalidFields: 'Correct the marked fields to continue.',
   otherPlatform: 'Not available on {{platform}}',
-  otherPlatformDetail: 'This feature does not exist on this kind of switch.',
   releaseTooOld: 'Changes need IOS-XE 17.12 or later',
   releaseTooOldDetail: 'You can still view this switch. Upgrade it to make changes from here.',
-  readOnly: 'Read-only',
-  readOnlyDetail: 'Viewing is free. Making changes needs a subscription.',
-  seeSubscription: 'See subscription',
 } as const;

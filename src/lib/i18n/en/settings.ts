@@ -1,1 +1,17 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  subscription: 'Subscription',
+  subscribed: 'Trunkline Config is active',
+  paidUntil: 'Paid until {{date}}',
+  notSubscribed: 'Not subscribed',
+  expired: 'Subscription ended',
+  subscribeHint: 'Viewing is free. Subscribe to make changes.',
+  manageSubscription: 'Manage subscription',
+  restorePurchases: 'Restore purchases',
+  restored: 'Subscription restored',
+  connections: 'Connections',
+  defaultTrustMode: 'Default trust mode',
+  defaultTrustModeDetail: 'For switches that you add from now on',
+  pollInterval: 'Poll interval',
+  pollIntervalDetail: 'Only the screen in front is polled',
+} as const;

@@ -1,0 +1,73 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { ToastProvider } from './components/Toast';
+import { createQueryClient } from './hooks/createQueryClient';
+import { useAppLifecycle } from './hooks/useAppLifecycle';
+import { RuntimeContext } from './hooks/useRuntime';
+import { createAppRuntime } from './lib/createAppRuntime';
+import { i18n } from './lib/i18n/i18n';
+import type { AppServices } from './lib/services/AppServices';
+import { RootNavigator } from './screens/navigation/RootNavigator';
+import { AppErrorBoundary } from './screens/shared/AppErrorBoundary';
+import { fontAssets } from './theme/fontAssets';
+import { useNavigationTheme } from './theme/navigationTheme';
+
+interface AppProps {
+  services: AppServices;
+  /** Rendered above the screens, with access to the runtime. */
+  children?: ReactNode;
+}
+
+export function App(props: AppProps) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  // The native splash screen stays up until something renders.
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <StatusBar />
+            <AppErrorBoundary>
+              <ToastProvider>
+                <RunningApp {...props} />
+              </ToastProvider>
+            </AppErrorBoundary>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RunningApp({ services, children }: AppProps) {
+  const [runtime] = useState(() => createAppRuntime(services));
+  const [queryClient] = useState(createQueryClient);
+  const navigationTheme = useNavigationTheme();
+  useAppLifecycle(runtime);
+
+  return (
+    <RuntimeContext value={runtime}>
+      <StoreProvider store={runtime.store}>
+        <QueryClientProvider client={queryClient}>
+          {/* This inner boundary keeps the runtime, and any change in progress, alive after a rendering error. */}
+          <AppErrorBoundary>
+            <NavigationContainer theme={navigationTheme}>
+              <RootNavigator />
+            </NavigationContainer>
+          </AppErrorBoundary>
+          {children}
+        </QueryClientProvider>
+      </StoreProvider>
+    </RuntimeContext>
+  );
+}

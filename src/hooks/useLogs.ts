@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useLogs() {
+  return useSwitchQuery(['logs'], (driver) => driver.getLogs());
+}

@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function usePoePorts() {
+  return useSwitchQuery(['poePorts'], (driver) => driver.getPoePorts());
+}

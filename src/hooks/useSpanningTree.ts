@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useSpanningTree() {
+  return useSwitchQuery(['spanningTree'], (driver) => driver.getSpanningTree());
+}

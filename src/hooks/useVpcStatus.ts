@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useVpcStatus() {
+  return useSwitchQuery(['vpcStatus'], (driver) => driver.getVpcStatus());
+}

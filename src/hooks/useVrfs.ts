@@ -1,0 +1,5 @@
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useVrfs() {
+  return useSwitchQuery(['vrfs'], (driver) => driver.getVrfs());
+}

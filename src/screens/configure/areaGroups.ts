@@ -1,0 +1,11 @@
+import type { ScreenComponents } from '../navigation/routeParams';
+import { fabricGroup } from './groups/fabricGroup';
+import { layer2Group } from './groups/layer2Group';
+import { managementGroup } from './groups/managementGroup';
+import { policyGroup } from './groups/policyGroup';
+import { portGroup } from './groups/portGroup';
+import { routingGroup } from './groups/routingGroup';
+
+export const areaGroups = [portGroup, layer2Group, policyGroup, routingGroup, fabricGroup, managementGroup];
+
+export const areaFormScreens: ScreenComponents = Object.assign({}, ...areaGroups.map((group) => group.formScreens));

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import type { Option } from '../../components/option';
+import { useOverview } from '../../hooks/useOverview';
+import { useVlans } from '../../hooks/useVlans';
+import { useVrfs } from '../../hooks/useVrfs';
+import { abbreviateInterfaceName, type InterfaceKind } from '../../lib/model/interfaceName';
+
+/** Values are long interface names. */
+export function useInterfaceOptions(...kinds: InterfaceKind[]): Option<string>[] {
+  const interfaces = useOverview().data?.interfaces.data ?? [];
+  return interfaces
+    .filter(({ kind }) => kinds.includes(kind))
+    .map(({ name, description }) => ({ value: name, label: abbreviateInterfaceName(name), detail: description }));
+}
+
+export function useVlanOptions(): Option<number>[] {
+  const vlans = useVlans().data;
+  return useMemo(() => (vlans ?? []).map(({ id, name }) => ({ value: id, label: `${id} ${name ?? ''}`.trim() })), [vlans]);
+}
+
+export function useVrfOptions(): Option<string>[] {
+  return (useVrfs().data ?? []).map(({ name }) => ({ value: name, label: name }));
+}

@@ -1,0 +1,3 @@
+import type { ScreenComponents } from '../navigation/routeParams';
+
+export const interfaceScreens: ScreenComponents = {};

@@ -1,0 +1,19 @@
+import { ApiHelpScreen } from '../connect/ApiHelpScreen';
+import { PaywallScreen } from '../paywall/PaywallScreen';
+import { ProfileEditorScreen } from '../switches/ProfileEditorScreen';
+import { AppStack } from './AppStack';
+import { HomeTabs } from './HomeTabs';
+import type { ScreenComponents } from './routeParams';
+import { SwitchSessionScreen } from './SwitchSessionScreen';
+
+const screens: ScreenComponents = {
+  Home: HomeTabs,
+  ProfileEditor: ProfileEditorScreen,
+  Switch: SwitchSessionScreen,
+  ApiHelp: ApiHelpScreen,
+  Paywall: PaywallScreen,
+};
+
+export function RootNavigator() {
+  return <AppStack initialRouteName="Home" screens={screens} />;
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useSwitchConnector } from '../../hooks/useSwitchConnector';
+import { SwitchSessionContext } from '../../hooks/useSwitchSession';
+import { ConnectScreen } from '../connect/ConnectScreen';
+import type { RouteProps } from './routeParams';
+import { SwitchNavigator } from './SwitchNavigator';
+
+export function SwitchSessionScreen({ route }: RouteProps<'Switch'>) {
+  return <SwitchSession key={route.params.profileId} profileId={route.params.profileId} />;
+}
+
+/** A prompt during a session covers the switch's screens instead of replacing them, so that typed text is kept. */
+function SwitchSession({ profileId }: { profileId: string }) {
+  const { step, session, retryConnection } = useSwitchConnector(profileId);
+  return (
+    <>
+      {session && (
+        <View aria-hidden={session.isSuspended} collapsable={false} style={StyleSheet.absoluteFill}>
+          <SwitchSessionContext value={session}>
+            <SwitchNavigator />
+          </SwitchSessionContext>
+        </View>
+      )}
+      {step.outcome !== 'connected' && (
+        <View style={StyleSheet.absoluteFill}>
+          <ConnectScreen profileId={profileId} step={step} onRetry={retryConnection} />
+        </View>
+      )}
+    </>
+  );
+}

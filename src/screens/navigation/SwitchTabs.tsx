@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Gauge from 'lucide-react-native/icons/gauge';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useTranslation } from 'react-i18next';
+import { createTabBarIcon, useTabBarOptions } from '../../components/tabBar';
+import { ConfigureScreen } from '../configure/ConfigureScreen';
+import { DashboardScreen } from '../dashboard/DashboardScreen';
+import type { SwitchTabParams } from './routeParams';
+
+const Tabs = createBottomTabNavigator<SwitchTabParams>();
+
+export function SwitchTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator screenOptions={useTabBarOptions()} backBehavior="none">
+      <Tabs.Screen name="Dashboard" component={DashboardScreen} options={{ title: t('dashboard.title'), tabBarIcon: createTabBarIcon(Gauge) }} />
+      <Tabs.Screen name="Configure" component={ConfigureScreen} options={{ title: t('configure.title'), tabBarIcon: createTabBarIcon(SlidersHorizontal) }} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import { ModePill } from '../shared/ModePill';
+import { ConnectionSettings } from './ConnectionSettings';
+import { SubscriptionSettings } from './SubscriptionSettings';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')} hasLargeTitle isInsideTabBar leading={<ModePill />}>
+      <SubscriptionSettings />
+      <ConnectionSettings />
+    </Screen>
+  );
+}
