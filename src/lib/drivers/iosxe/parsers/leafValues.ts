@@ -22,10 +22,6 @@ export function readEnum<Name>(value: unknown, names: Record<string, Name>): Nam
   return typeof value === 'string' && Object.hasOwn(names, value) ? (names[value] ?? null) : null;
 }
 
-export function readLeafList(value: unknown): string[] {
-  return [value].flat().flatMap((entry) => readString(entry) ?? []);
-}
-
 /** Epoch milliseconds of a `date-and-time` leaf. The switch sends the epoch itself for "never". */
 export function readTime(value: unknown): number | null {
   return (typeof value === 'string' && Date.parse(value)) || null;

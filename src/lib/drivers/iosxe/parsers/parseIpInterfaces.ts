@@ -1,7 +1,7 @@
 import type { IpInterface } from '../../../model/interfaces';
 import { isAddressInPrefix, parseIpPrefix, splitIpPrefix } from '../../../model/ipAddress';
-import { getMember, readRows, readString } from '../../replyValues';
-import { isInternalVrf, readIpAddress, readLeafList, readVrfName, requireInterfaceName } from './leafValues';
+import { getMember, readRows, readString, readStrings } from '../../replyValues';
+import { isInternalVrf, readIpAddress, readVrfName, requireInterfaceName } from './leafValues';
 import type { InterfaceConfig } from './parseInterfaceConfigs';
 
 /** Secondary IPv4 addresses and IPv6 prefix lengths exist only in `interfaceConfigs`. */
@@ -38,7 +38,7 @@ function parseIpv6Addresses(addresses: unknown, config: unknown): string[] {
     getMember(config, 'ipv6', 'address', 'prefix-list'),
     'prefix-list',
   ).flatMap(({ prefix }) => parseIpPrefix(readString(prefix) ?? '') ?? []);
-  return readLeafList(addresses)
+  return readStrings(addresses)
     .flatMap((text) => readIpAddress(text) ?? [])
     .map((address) => {
       // An EUI-64 address is configured as its prefix, so the match is by containment.

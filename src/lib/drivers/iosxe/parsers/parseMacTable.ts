@@ -1,7 +1,7 @@
 import { expandInterfaceName } from '../../../model/interfaceName';
 import type { MacEntry } from '../../../model/layer2';
 import { parseMacAddress } from '../../../model/macAddress';
-import { createShapeError, readRows, readString } from '../../replyValues';
+import { createShapeError, memoizeReader, readRows, readString } from '../../replyValues';
 import { requireNumber } from './leafValues';
 
 const CANONICAL_MAC_PATTERN = /^[0-9a-f]{2}(?::[0-9a-f]{2}){5}$/;
@@ -9,24 +9,20 @@ const DOT_CODE = '.'.charCodeAt(0);
 
 export function parseMacTable(tables: unknown): MacEntry[] {
   const entries: MacEntry[] = [];
-  // A large table has few distinct ports, so each name is expanded once.
-  const interfaceNames = new Map<unknown, string | null>();
+  const readInterfaceName = memoizeReader((value) => {
+    const port = readString(value);
+    return port && expandInterfaceName(port, 'iosxe');
+  });
 
   for (const table of readRows(tables, 'matm-table')) {
     // The CPU's addresses belong to every VLAN, although their table is keyed with VLAN 1.
     const isCpuTable = table['table-type'] === 'mat-vlan-independent';
     const vlanId = isCpuTable ? null : requireNumber(table['vlan-id-number'], 'matm-table/vlan-id-number');
     for (const row of readRows(table['matm-mac-entry'], 'matm-mac-entry')) {
-      let interfaceName = interfaceNames.get(row.port);
-      if (interfaceName === undefined) {
-        const port = readString(row.port);
-        interfaceName = port && expandInterfaceName(port, 'iosxe');
-        interfaceNames.set(row.port, interfaceName);
-      }
       entries.push({
         macAddress: requireMacAddress(row.mac),
         vlanId,
-        interfaceName,
+        interfaceName: readInterfaceName(row.port),
         type: row['mat-addr-type'] === 'static' ? 'static' : 'dynamic',
       });
     }

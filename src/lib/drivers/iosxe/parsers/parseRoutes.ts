@@ -2,6 +2,7 @@ import type { NextHop, Route } from '../../../model/layer3';
 import {
   createShapeError,
   isReplyObject,
+  memoizeReader,
   readNumber,
   readRows,
   readString,
@@ -11,20 +12,13 @@ import { removeModulePrefix } from '../paths';
 import { readIpAddress, requireString } from './leafValues';
 
 export function parseRoutes(routes: unknown): Route[] {
-  // A large table has few distinct protocols, so each identity is translated once.
-  const protocols = new Map<unknown, string | null>();
+  const readProtocol = memoizeReader(parseProtocol);
 
   return readRows(routes, 'route').map((route) => {
     const prefix = route['destination-prefix'];
     if (typeof prefix !== 'string') throw createShapeError('route/destination-prefix', 'a string');
 
-    const identity = route['source-protocol'];
-    let protocol = protocols.get(identity);
-    if (protocol === undefined) {
-      protocol = parseProtocol(identity);
-      protocols.set(identity, protocol);
-    }
-
+    const protocol = readProtocol(route['source-protocol']);
     const nextHop = isReplyObject(route['next-hop']) ? route['next-hop'] : {};
     return {
       prefix,

@@ -1,8 +1,15 @@
 import { getInterfaceKind } from '../../../model/interfaceName';
 import type { Switchport } from '../../../model/interfaces';
 import { ALL_VLANS, formatVlanList, parseVlanList } from '../../../model/vlanList';
-import { createShapeError, getMember, readNumber, readRows, type ReplyObject } from '../../replyValues';
-import { readLeafList, requireInterfaceName, requireNumber } from './leafValues';
+import {
+  createShapeError,
+  getMember,
+  readNumber,
+  readRows,
+  readStrings,
+  type ReplyObject,
+} from '../../replyValues';
+import { requireInterfaceName, requireNumber } from './leafValues';
 import type { InterfaceConfig } from './parseInterfaceConfigs';
 
 const DEFAULT_VLAN_ID = 1;
@@ -100,10 +107,10 @@ function parseAllowedVlans(allowed: unknown): string {
     getMember(choices, 'vlans'),
     getMember(container, 'add'),
     ...addedRows.map(({ vlans }) => vlans),
-  ].flatMap(readLeafList);
+  ].flatMap(readStrings);
   const isAll = listedVlans.length === 0 && !getMember(choices, 'none');
   const excludedIds = new Set(
-    readVlanIds([getMember(container, 'except'), getMember(container, 'remove')].flatMap(readLeafList)),
+    readVlanIds([getMember(container, 'except'), getMember(container, 'remove')].flatMap(readStrings)),
   );
   if (isAll && excludedIds.size === 0) return ALL_VLANS;
   return formatVlanList(

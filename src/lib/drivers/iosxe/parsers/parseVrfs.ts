@@ -1,8 +1,8 @@
 import { expandInterfaceName } from '../../../model/interfaceName';
 import type { IpInterface } from '../../../model/interfaces';
 import { DEFAULT_VRF_NAME, type Vrf } from '../../../model/layer3';
-import { readRows, readString, requireObject } from '../../replyValues';
-import { isInternalVrf, readLeafList, requireString } from './leafValues';
+import { readRows, readString, readStrings, requireObject } from '../../replyValues';
+import { isInternalVrf, requireString } from './leafValues';
 
 type VrfDefinition = Pick<Vrf, 'name' | 'routeDistinguisher'>;
 
@@ -34,7 +34,7 @@ export function parseVrfs(
       isUp: null,
       routeDistinguisher:
         definitions.find((definition) => definition.name === name)?.routeDistinguisher ?? null,
-      interfaceNames: readLeafList(entry.interface).map((member) => expandInterfaceName(member, 'iosxe')),
+      interfaceNames: readStrings(entry.interface).map((member) => expandInterfaceName(member, 'iosxe')),
     };
   });
   return [defaultVrf, ...namedVrfs.filter(({ name }) => !isInternalVrf(name))];
