@@ -1,7 +1,7 @@
 import type { ViewProps } from 'react-native';
 import { CARD_PADDING, radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
-import { useSwipeAccessibilityProps } from './SwipeActions';
+import { useSwipeRowProps } from './SwipeActions';
 import { Touchable } from './Touchable';
 
 interface CardProps extends ViewProps {
@@ -12,12 +12,12 @@ interface CardProps extends ViewProps {
 
 export function Card({ gap = 'md', style, ...touchableProps }: CardProps) {
   const styles = useStyles();
-  const swipeAccessibilityProps = useSwipeAccessibilityProps();
+  const swipeRowProps = useSwipeRowProps();
   return (
     <Touchable
       feedback="highlight"
       style={[styles.card, { gap: spacing[gap] }, style]}
-      {...swipeAccessibilityProps}
+      {...swipeRowProps}
       {...touchableProps}
     />
   );

@@ -8,7 +8,7 @@ import { createThemedStyles, type Tone } from '../theme/theme';
 import { Icon } from './Icon';
 import { SelectionIndicator, type SelectionRole } from './SelectionIndicator';
 import { HStack } from './Stack';
-import { useSwipeAccessibilityProps } from './SwipeActions';
+import { useSwipeRowProps } from './SwipeActions';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -56,7 +56,7 @@ export function ListRow({
   children,
 }: ListRowProps) {
   const styles = useStyles();
-  const swipeAccessibilityProps = useSwipeAccessibilityProps();
+  const swipeRowProps = useSwipeRowProps();
   return (
     <Touchable
       feedback="highlight"
@@ -65,7 +65,7 @@ export function ListRow({
       onLongPress={onLongPress}
       style={[styles.row, isSelected && !selectionRole && styles.selected, isDisabled && styles.disabled]}
       {...(selectionRole && { role: selectionRole, 'aria-checked': isSelected })}
-      {...swipeAccessibilityProps}
+      {...swipeRowProps}
     >
       {leading}
       {icon && <Icon icon={icon} tone={iconTone} />}

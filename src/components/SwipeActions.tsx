@@ -17,11 +17,13 @@ interface SwipeActionsProps {
   children: ReactNode;
 }
 
-const SwipeAccessibilityContext = createContext<AccessibilityProps>({});
+type SwipeRowProps = AccessibilityProps & { disabled?: boolean };
+
+const SwipeRowContext = createContext<SwipeRowProps>({});
 
 /** Screen readers offer only the actions of the focused element, so the row itself must declare them. */
-export function useSwipeAccessibilityProps(): AccessibilityProps {
-  return useContext(SwipeAccessibilityContext);
+export function useSwipeRowProps(): SwipeRowProps {
+  return useContext(SwipeRowContext);
 }
 
 /** Reveals `actions` when its ListRow or Card child is swiped left. */
@@ -37,10 +39,12 @@ export function SwipeActions({ actions, isCard, itemKey, children }: SwipeAction
   }
 
   const enabledActions = actions.filter(({ isDisabled }) => !isDisabled);
-  const accessibilityProps: AccessibilityProps = {
+  const rowProps: SwipeRowProps = {
     accessibilityActions: enabledActions.map(({ label }) => ({ name: label, label })),
     onAccessibilityAction: ({ nativeEvent }) =>
       enabledActions.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+    // Neither the swipe nor the tap that closes the actions may press the row.
+    ...(isRevealed && { disabled: true }),
   };
 
   useEffect(() => swipeableRef.current?.reset(), [itemKey]);
@@ -79,9 +83,7 @@ export function SwipeActions({ actions, isCard, itemKey, children }: SwipeAction
       containerStyle={isCard && styles.card}
       childrenContainerStyle={styles.content}
     >
-      <View collapsable={false} style={isRevealed && styles.revealedContent}>
-        <SwipeAccessibilityContext value={accessibilityProps}>{children}</SwipeAccessibilityContext>
-      </View>
+      <SwipeRowContext value={rowProps}>{children}</SwipeRowContext>
     </Swipeable>
   );
 }
@@ -89,8 +91,6 @@ export function SwipeActions({ actions, isCard, itemKey, children }: SwipeAction
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { borderRadius: radii.card },
   content: { backgroundColor: colors.surface },
-  // A tap on a swiped row closes its actions and must not also press the row.
-  revealedContent: { pointerEvents: 'box-only' },
   actions: { flexDirection: 'row' },
   action: {
     minWidth: 76,

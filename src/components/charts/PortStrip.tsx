@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { darkColors } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/theme';
 import type { PortTone } from './portAppearance';
 
@@ -40,7 +41,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   light: { flex: 1, height: 7, borderRadius: 2 },
   success: { backgroundColor: colors.success },
   accent: { backgroundColor: colors.accent },
-  warning: { height: 12, backgroundColor: colors.warning },
+  warning: { height: 12, backgroundColor: darkColors.warning },
   danger: { height: 12, backgroundColor: colors.danger },
   muted: { backgroundColor: colors.border },
   disabled: { backgroundColor: colors.surfaceRaised },
