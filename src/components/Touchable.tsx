@@ -18,7 +18,8 @@ export function Touchable({
   ...viewProps
 }: TouchableProps) {
   const styles = useStyles();
-  if (!onPress && !onLongPress) return <View style={style}>{viewProps.children}</View>;
+  const hasHandler = Boolean(onPress ?? onLongPress ?? viewProps.onAccessibilityAction);
+  if (!hasHandler) return <View style={style}>{viewProps.children}</View>;
   return (
     <Pressable
       role={onPress && 'button'}
