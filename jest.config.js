@@ -33,7 +33,7 @@ function createPhoneProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setUpNativeMocks.ts', '<rootDir>/test/setUpRenderedTests.ts'],
     testMatch,
   };
 }

@@ -64,3 +64,9 @@ jest.mock('expo-clipboard', () => {
     },
   };
 });
+
+// Under the Reanimated mock its gestures log an error on every render. Tests use the accessibility actions.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => ({
+  __esModule: true,
+  default: ({ children }: React.PropsWithChildren) => children,
+}));

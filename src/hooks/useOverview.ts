@@ -18,10 +18,14 @@ export function seedOverview(queryClient: QueryClient, profileId: string, overvi
 export function useOverview(options?: SwitchQueryOptions) {
   const queryClient = useQueryClient();
   const { profile } = useSwitchSession();
-  return useSwitchQuery(OVERVIEW_KEY, async (driver) => {
-    const overview = await driver.getOverview();
-    return appendOverview(queryClient.getQueryData(getSwitchQueryKey(profile.id, OVERVIEW_KEY)), overview);
-  }, options);
+  return useSwitchQuery(
+    OVERVIEW_KEY,
+    async (driver) => {
+      const overview = await driver.getOverview();
+      return appendOverview(queryClient.getQueryData(getSwitchQueryKey(profile.id, OVERVIEW_KEY)), overview);
+    },
+    options,
+  );
 }
 
 /** Polls while the switch is unreachable, so that a screen without a query of its own recovers too. */

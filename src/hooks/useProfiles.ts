@@ -1,6 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { SwitchProfile } from '../lib/profiles/SwitchProfile';
-import { deleteProfile, type ProfileEdit, replaceCredential, saveProfile } from '../lib/store/profileCommands';
+import {
+  deleteProfile,
+  type ProfileEdit,
+  replaceCredential,
+  saveProfile,
+} from '../lib/store/profileCommands';
 import { pinFingerprint, selectProfile } from '../lib/store/profilesSlice';
 import type { Credential } from '../lib/transport/credential';
 import { useAppSelector } from './useAppStore';
@@ -22,10 +27,13 @@ export function useDeleteProfile() {
 
 export function useReplaceCredential(profile: SwitchProfile) {
   const runtime = useRuntime();
-  return useMutation({ mutationFn: (credential: Credential) => replaceCredential(runtime, profile, credential) });
+  return useMutation({
+    mutationFn: (credential: Credential) => replaceCredential(runtime, profile, credential),
+  });
 }
 
 export function usePinFingerprint(): (profile: SwitchProfile, fingerprint: string) => void {
   const { store, services } = useRuntime();
-  return (profile, fingerprint) => store.dispatch(pinFingerprint({ profile, fingerprint, time: services.clock.getCurrentTime() }));
+  return (profile, fingerprint) =>
+    store.dispatch(pinFingerprint({ profile, fingerprint, time: services.clock.getCurrentTime() }));
 }

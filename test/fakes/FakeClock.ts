@@ -1,18 +1,8 @@
-import type { Clock } from '../../src/lib/services/AppServices';
+import { AdjustableClock } from '../../dev/AdjustableClock';
 
-/** Runs with the system clock, but skips ahead instead of sleeping. */
-export class FakeClock implements Clock {
-  private offsetMs = 0;
-
-  advanceTime(durationMs: number): void {
-    this.offsetMs += durationMs;
-  }
-
-  getCurrentTime(): number {
-    return Date.now() + this.offsetMs;
-  }
-
-  async waitForDelay(delayMs: number): Promise<void> {
+/** Skips ahead instead of sleeping. */
+export class FakeClock extends AdjustableClock {
+  override async waitForDelay(delayMs: number): Promise<void> {
     this.advanceTime(delayMs);
   }
 }

@@ -12,13 +12,19 @@ export function describeAlarm(alarm: Alarm): { title: string; detail: string } {
       const { name, status } = alarm.powerSupply;
       return status === 'failed'
         ? { title: t('dashboard.alarms.supplyFailed'), detail: name }
-        : { title: t('dashboard.alarms.supplyUnpowered'), detail: joinDetails(name, t('dashboard.alarms.checkPowerFeed')) };
+        : {
+            title: t('dashboard.alarms.supplyUnpowered'),
+            detail: joinDetails(name, t('dashboard.alarms.checkPowerFeed')),
+          };
     }
     case 'fan':
       return { title: t('dashboard.alarms.fanFailed'), detail: alarm.fan.name };
     case 'temperature': {
       const { name, celsius } = alarm.sensor;
-      return { title: t('dashboard.alarms.overTemperature'), detail: joinDetails(name, celsius !== null && `${celsius} °C`) };
+      return {
+        title: t('dashboard.alarms.overTemperature'),
+        detail: joinDetails(name, celsius !== null && `${celsius} °C`),
+      };
     }
     case 'errDisabled': {
       const { name, statusReason, secondsSinceLastFlap } = alarm.switchInterface;
@@ -30,10 +36,16 @@ export function describeAlarm(alarm: Alarm): { title: string; detail: string } {
     case 'risingErrors': {
       const { activity, switchInterface } = alarm;
       const errorCount = countNewErrors(activity);
-      const values = { errorCount: formatCount(errorCount), duration: formatDuration(activity.intervalSeconds) };
+      const values = {
+        errorCount: formatCount(errorCount),
+        duration: formatDuration(activity.intervalSeconds),
+      };
       return {
         title: t('dashboard.alarms.risingErrors', { name: abbreviateInterfaceName(switchInterface.name) }),
-        detail: errorCount === activity.crcErrorDelta ? t('dashboard.alarms.newCrcErrors', values) : t('dashboard.alarms.newErrors', values),
+        detail:
+          errorCount === activity.crcErrorDelta
+            ? t('dashboard.alarms.newCrcErrors', values)
+            : t('dashboard.alarms.newErrors', values),
       };
     }
     case 'device':

@@ -6,8 +6,8 @@ export function parseMacAddress(text: string): string | null {
     .split(/[\s.:-]+/);
   // BSD's arp prints octets without a leading zero: 0:0:5e:0:53:a7.
   const hasSixOctets = groups.length === 6 && groups.every((group) => group.length > 0);
-  const digits = (hasSixOctets ? groups.map((group) => group.padStart(2, '0')) : groups).join('');
+  const hexDigits = (hasSixOctets ? groups.map((group) => group.padStart(2, '0')) : groups).join('');
   const isIpv4Address = /^\d+(\.\d+){3}$/.test(text.trim());
-  if (isIpv4Address || !/^[0-9a-f]{12}$/.test(digits)) return null;
-  return `${digits.slice(0, 4)}.${digits.slice(4, 8)}.${digits.slice(8)}`;
+  if (isIpv4Address || !/^[0-9a-f]{12}$/.test(hexDigits)) return null;
+  return `${hexDigits.slice(0, 4)}.${hexDigits.slice(4, 8)}.${hexDigits.slice(8)}`;
 }

@@ -16,7 +16,9 @@ export function createRowSearch<Row>(rows: readonly Row[], getSearchFields: (row
   return function searchRows(searchText: string): readonly Row[] {
     const terms = searchText.toLowerCase().split(/\s+/).filter(Boolean).map(listSpellings);
     if (terms.length === 0) return rows;
-    const index = (cachedIndex ??= rows.map((row) => getSearchFields(row).join('\n').toLowerCase()));
-    return rows.filter((_row, rowIndex) => terms.every((spellings) => spellings.some((spelling) => index[rowIndex]?.includes(spelling))));
+    const searchIndex = (cachedIndex ??= rows.map((row) => getSearchFields(row).join('\n').toLowerCase()));
+    return rows.filter((_row, rowIndex) =>
+      terms.every((spellings) => spellings.some((spelling) => searchIndex[rowIndex]?.includes(spelling))),
+    );
   };
 }

@@ -15,7 +15,11 @@ interface AreaFormLoaderProps<Config extends object> {
 }
 
 /** Reads the configuration once for a form. It stays fixed, so that only the user's edits count as changes. */
-export function AreaFormLoader<Config extends object>({ area, title, children }: AreaFormLoaderProps<Config>) {
+export function AreaFormLoader<Config extends object>({
+  area,
+  title,
+  children,
+}: AreaFormLoaderProps<Config>) {
   const { t } = useTranslation();
   const support = useAreaSupport(area);
   const [config, setConfig] = useState<Config>();
@@ -25,7 +29,12 @@ export function AreaFormLoader<Config extends object>({ area, title, children }:
   if (support === 'releaseTooOld') {
     return (
       <SwitchScreen title={title}>
-        <EmptyState icon={CircleSlash} tone="muted" title={t('configure.releaseTooOld')} detail={t('configure.releaseTooOldDetail')} />
+        <EmptyState
+          icon={CircleSlash}
+          tone="muted"
+          title={t('configure.releaseTooOld')}
+          detail={t('configure.releaseTooOldDetail')}
+        />
       </SwitchScreen>
     );
   }

@@ -14,7 +14,12 @@ interface AreaScreenProps<Config extends object> {
 }
 
 /** The list screen of an area with a few sections. An area with many objects uses ResourceListScreen. */
-export function AreaScreen<Config extends object>({ area, status, children, ...screenProps }: AreaScreenProps<Config>) {
+export function AreaScreen<Config extends object>({
+  area,
+  status,
+  children,
+  ...screenProps
+}: AreaScreenProps<Config>) {
   const query = useAreaConfig(area);
   return (
     <SwitchScreen query={query} {...screenProps}>

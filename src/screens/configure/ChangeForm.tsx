@@ -28,7 +28,13 @@ interface ChangeFormProps<Config extends object, Values extends FieldValues, Out
 
 /** The frame of every configuration form: validation, the way to the preview, and the discard prompt. */
 export function ChangeForm<Config extends object, Values extends FieldValues, Output>({
-  area, config, form, buildDesiredConfig, deletion, children, ...screenProps
+  area,
+  config,
+  form,
+  buildDesiredConfig,
+  deletion,
+  children,
+  ...screenProps
 }: ChangeFormProps<Config, Values, Output>) {
   const { t } = useTranslation();
   const { isSuspended } = useSwitchSession();
@@ -45,7 +51,11 @@ export function ChangeForm<Config extends object, Values extends FieldValues, Ou
       footer={
         <>
           {notice && <Callout tone="warning" icon={CircleAlert} title={notice} />}
-          <Button label={t('configure.preview')} isDisabled={isDisconnected} onPress={() => void submitForm()} />
+          <Button
+            label={t('configure.preview')}
+            isDisabled={isDisconnected}
+            onPress={() => void submitForm()}
+          />
         </>
       }
     >

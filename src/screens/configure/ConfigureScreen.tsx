@@ -20,7 +20,12 @@ export function ConfigureScreen() {
   const [searchText, setSearchText] = useState('');
   const matchingGroups = areaGroups
     .map(({ title, entries }) => {
-      const searchEntries = createRowSearch(entries, (entry) => [entry.title, entry.summary, entry.area.id, title]);
+      const searchEntries = createRowSearch(entries, (entry) => [
+        entry.title,
+        entry.summary,
+        entry.area.id,
+        title,
+      ]);
       return { title, entries: searchEntries(searchText) };
     })
     .filter(({ entries }) => entries.length > 0);
@@ -29,7 +34,13 @@ export function ConfigureScreen() {
     <SwitchScreen
       title={t('configure.title')}
       actions={<ModePill />}
-      toolbar={<SearchField placeholder={t('configure.searchPlaceholder')} value={searchText} onChange={setSearchText} />}
+      toolbar={
+        <SearchField
+          placeholder={t('configure.searchPlaceholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
     >
       {matchingGroups.map(({ title, entries }) => (
         <Section key={title} title={title}>
@@ -50,9 +61,23 @@ function AreaRow({ area, title, summary, icon }: AreaEntry) {
   const navigation = useAppNavigation();
   const platform = PLATFORM_NAMES[useSwitchSession().connection.driver.platform];
   if (useAreaSupport(area) === 'otherPlatform') {
-    return <ListRow icon={icon} iconTone="muted" title={title} titleTone="muted" subtitle={t('configure.otherPlatform', { platform })} />;
+    return (
+      <ListRow
+        icon={icon}
+        iconTone="muted"
+        title={title}
+        titleTone="muted"
+        subtitle={t('configure.otherPlatform', { platform })}
+      />
+    );
   }
   return (
-    <ListRow icon={icon} title={title} subtitle={summary} hasChevron onPress={() => navigation.navigate('ConfigArea', { areaId: area.id })} />
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={summary}
+      hasChevron
+      onPress={() => navigation.navigate('ConfigArea', { areaId: area.id })}
+    />
   );
 }

@@ -8,4 +8,7 @@ import { routingGroup } from './groups/routingGroup';
 
 export const areaGroups = [portGroup, layer2Group, policyGroup, routingGroup, fabricGroup, managementGroup];
 
-export const areaFormScreens: ScreenComponents = Object.assign({}, ...areaGroups.map((group) => group.formScreens));
+export const areaFormScreens: ScreenComponents = Object.assign(
+  {},
+  ...areaGroups.map((group) => group.formScreens),
+);

@@ -10,12 +10,19 @@ export function useInterfaceOptions(...kinds: InterfaceKind[]): Option<string>[]
   const interfaces = useOverview().data?.interfaces.data ?? [];
   return interfaces
     .filter(({ kind }) => kinds.includes(kind))
-    .map(({ name, description }) => ({ value: name, label: abbreviateInterfaceName(name), detail: description }));
+    .map(({ name, description }) => ({
+      value: name,
+      label: abbreviateInterfaceName(name),
+      detail: description,
+    }));
 }
 
 export function useVlanOptions(): Option<number>[] {
   const vlans = useVlans().data;
-  return useMemo(() => (vlans ?? []).map(({ id, name }) => ({ value: id, label: `${id} ${name ?? ''}`.trim() })), [vlans]);
+  return useMemo(
+    () => (vlans ?? []).map(({ id, name }) => ({ value: id, label: `${id} ${name ?? ''}`.trim() })),
+    [vlans],
+  );
 }
 
 export function useVrfOptions(): Option<string>[] {

@@ -14,9 +14,13 @@ export function usePreviewChange<Config extends object>(area: ConfigArea<Config>
 
   function previewChange(currentConfig: Config, desiredConfig: Config): void {
     const edits = listConfigEdits(currentConfig, desiredConfig);
-    const reason = edits.length === 0 ? t('configure.nothingChanged') : area.findRefusal?.(currentConfig, desiredConfig, connection);
+    const reason =
+      edits.length === 0
+        ? t('configure.nothingChanged')
+        : area.findRefusal?.(currentConfig, desiredConfig, connection);
     setRefusal(reason ?? null);
-    if (!reason) openEditor('ChangePreview', { request: { type: 'config', areaId: area.id, edits }, formRouteKey });
+    if (!reason)
+      openEditor('ChangePreview', { request: { type: 'config', areaId: area.id, edits }, formRouteKey });
   }
 
   return { previewChange, refusal };

@@ -26,18 +26,37 @@ export function ConnectFailure({ profile, error, onRetry, onCancel }: ConnectSte
       onCancel={onCancel}
       footer={
         <ButtonRow>
-          <Button variant="secondary" label={t('switches.editor.editTitle')} onPress={() => navigation.replace('ProfileEditor', { profileId: profile.id })} />
+          <Button
+            variant="secondary"
+            label={t('switches.editor.editTitle')}
+            onPress={() => navigation.replace('ProfileEditor', { profileId: profile.id })}
+          />
           <Button label={t('common.retry')} onPress={onRetry} />
         </ButtonRow>
       }
     >
-      <Callout isProminent tone="danger" icon={Unplug} title={isApiMissing ? t('errors.apiUnavailable.title') : title} detail={detail} />
-      {hasErrorKind(error, 'localNetworkDenied') && <Button variant="secondary" label={t('connect.openSettings')} onPress={() => void openSettings()} />}
+      <Callout
+        isProminent
+        tone="danger"
+        icon={Unplug}
+        title={isApiMissing ? t('errors.apiUnavailable.title') : title}
+        detail={detail}
+      />
+      {hasErrorKind(error, 'localNetworkDenied') && (
+        <Button variant="secondary" label={t('connect.openSettings')} onPress={() => void openSettings()} />
+      )}
       <RowGroup>
-        {failedStage && <KeyValueRow label={t('connect.failedStage')} value={t(`connect.stages.${failedStage}`)} />}
+        {failedStage && (
+          <KeyValueRow label={t('connect.failedStage')} value={t(`connect.stages.${failedStage}`)} />
+        )}
         <KeyValueRow label={t('switches.editor.apiType')} value={t(`switches.apiTypes.${profile.apiType}`)} />
-        <KeyValueRow label={t('switches.editor.trustMode')} value={t(`switches.trustModes.${profile.trustMode}.label`)} />
-        {profile.vrfNote !== '' && <KeyValueRow label={t('switches.editor.vrfNote')} value={profile.vrfNote} />}
+        <KeyValueRow
+          label={t('switches.editor.trustMode')}
+          value={t(`switches.trustModes.${profile.trustMode}.label`)}
+        />
+        {profile.vrfNote !== '' && (
+          <KeyValueRow label={t('switches.editor.vrfNote')} value={profile.vrfNote} />
+        )}
       </RowGroup>
       {isApiMissing && <ApiCommands apiType={profile.apiType} />}
     </ConnectFrame>

@@ -10,8 +10,16 @@ export function ConnectProgress({ profile, onCancel }: ConnectStepProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <ConnectFrame profile={profile} onCancel={onCancel} footer={<Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}>
-      <EmptyState illustration={<ChassisIllustration />} title={t('connect.connecting')} detail={t('connect.connectingDetail')}>
+    <ConnectFrame
+      profile={profile}
+      onCancel={onCancel}
+      footer={<Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />}
+    >
+      <EmptyState
+        illustration={<ChassisIllustration />}
+        title={t('connect.connecting')}
+        detail={t('connect.connectingDetail')}
+      >
         <ActivityIndicator color={colors.accent} aria-label={t('common.loading')} />
       </EmptyState>
     </ConnectFrame>

@@ -10,11 +10,20 @@ import { useReplaceCredential } from '../../hooks/useProfiles';
 import { credentialFormSchema } from '../../lib/profiles/profileFormSchema';
 import { ConnectFrame, type ConnectStepProps } from './ConnectFrame';
 
-export function CredentialsPrompt({ profile, wasRefused, onRetry, onCancel }: ConnectStepProps & { wasRefused: boolean }) {
+export function CredentialsPrompt({
+  profile,
+  wasRefused,
+  onRetry,
+  onCancel,
+}: ConnectStepProps & { wasRefused: boolean }) {
   const { t } = useTranslation();
   const { mutate: replaceCredential, isPending, isError } = useReplaceCredential(profile);
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(credentialFormSchema), defaultValues: { username: '', password: '' } });
-  const submitForm = () => void handleSubmit((credential) => replaceCredential(credential, { onSuccess: onRetry }))();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(credentialFormSchema),
+    defaultValues: { username: '', password: '' },
+  });
+  const submitForm = () =>
+    void handleSubmit((credential) => replaceCredential(credential, { onSuccess: onRetry }))();
 
   return (
     <ConnectFrame
@@ -34,8 +43,19 @@ export function CredentialsPrompt({ profile, wasRefused, onRetry, onCancel }: Co
         title={wasRefused ? t('errors.unauthorized.title') : t('errors.missingCredential.title')}
         detail={wasRefused ? t('connect.credentials.refusedDetail') : t('errors.missingCredential.detail')}
       />
-      <TextField control={control} name="username" label={t('connect.credentials.username')} autoComplete="username" />
-      <SecretField control={control} name="password" label={t('connect.credentials.password')} hint={t('connect.credentials.storageHint')} onSubmit={submitForm} />
+      <TextField
+        control={control}
+        name="username"
+        label={t('connect.credentials.username')}
+        autoComplete="username"
+      />
+      <SecretField
+        control={control}
+        name="password"
+        label={t('connect.credentials.password')}
+        hint={t('connect.credentials.storageHint')}
+        onSubmit={submitForm}
+      />
     </ConnectFrame>
   );
 }

@@ -13,11 +13,18 @@ import { formatDate } from '../../lib/format/time';
 import type { PeerCertificate } from '../../lib/transport/SwitchTransport';
 import { ConnectFrame, type ConnectStepProps } from './ConnectFrame';
 
-export function MismatchPrompt({ profile, certificate, onRetry, onCancel }: ConnectStepProps & { certificate: PeerCertificate }) {
+export function MismatchPrompt({
+  profile,
+  certificate,
+  onRetry,
+  onCancel,
+}: ConnectStepProps & { certificate: PeerCertificate }) {
   const { t } = useTranslation();
   const pinFingerprint = usePinFingerprint();
   const [typedText, setTypedText] = useState('');
-  const expiry = certificate.expiresAt !== null && t('connect.mismatch.expires', { date: formatDate(certificate.expiresAt) });
+  const expiry =
+    certificate.expiresAt !== null &&
+    t('connect.mismatch.expires', { date: formatDate(certificate.expiresAt) });
 
   function replacePin(): void {
     pinFingerprint(profile, certificate.fingerprint);
@@ -31,16 +38,38 @@ export function MismatchPrompt({ profile, certificate, onRetry, onCancel }: Conn
       footer={
         <>
           <Button label={t('common.cancel')} onPress={onCancel} />
-          <Button variant="secondaryDanger" label={t('connect.mismatch.replace')} isDisabled={!matchesConfirmation(typedText, profile.host)} onPress={replacePin} />
+          <Button
+            variant="secondaryDanger"
+            label={t('connect.mismatch.replace')}
+            isDisabled={!matchesConfirmation(typedText, profile.host)}
+            onPress={replacePin}
+          />
         </>
       }
     >
-      <Callout isProminent tone="danger" icon={ShieldAlert} title={t('errors.pinMismatch.title')} detail={t('errors.pinMismatch.detail')} />
+      <Callout
+        isProminent
+        tone="danger"
+        icon={ShieldAlert}
+        title={t('errors.pinMismatch.title')}
+        detail={t('errors.pinMismatch.detail')}
+      />
       <RowGroup>
-        <Fingerprint label={t('connect.mismatch.pinned', { date: formatDate(profile.pinnedAt) })} value={profile.pinnedFingerprint ?? ''} />
-        <Fingerprint tone="danger" label={joinDetails(t('connect.mismatch.presented'), certificate.subject, expiry)} value={certificate.fingerprint} />
+        <Fingerprint
+          label={t('connect.mismatch.pinned', { date: formatDate(profile.pinnedAt) })}
+          value={profile.pinnedFingerprint ?? ''}
+        />
+        <Fingerprint
+          tone="danger"
+          label={joinDetails(t('connect.mismatch.presented'), certificate.subject, expiry)}
+          value={certificate.fingerprint}
+        />
       </RowGroup>
-      <TypedConfirmation prompt={t('connect.mismatch.prompt')} expectedText={profile.host} onChangeText={setTypedText} />
+      <TypedConfirmation
+        prompt={t('connect.mismatch.prompt')}
+        expectedText={profile.host}
+        onChangeText={setTypedText}
+      />
     </ConnectFrame>
   );
 }

@@ -11,7 +11,12 @@ import { formatDate } from '../../lib/format/time';
 import type { PeerCertificate } from '../../lib/transport/SwitchTransport';
 import { ConnectFrame, type ConnectStepProps } from './ConnectFrame';
 
-export function TrustPrompt({ profile, certificate, onRetry, onCancel }: ConnectStepProps & { certificate: PeerCertificate }) {
+export function TrustPrompt({
+  profile,
+  certificate,
+  onRetry,
+  onCancel,
+}: ConnectStepProps & { certificate: PeerCertificate }) {
   const { t } = useTranslation();
   const pinFingerprint = usePinFingerprint();
 
@@ -31,7 +36,13 @@ export function TrustPrompt({ profile, certificate, onRetry, onCancel }: Connect
         </>
       }
     >
-      <Callout isProminent tone="accent" icon={ShieldQuestionMark} title={t('connect.trust.title')} detail={t('connect.trust.detail')} />
+      <Callout
+        isProminent
+        tone="accent"
+        icon={ShieldQuestionMark}
+        title={t('connect.trust.title')}
+        detail={t('connect.trust.detail')}
+      />
       <RowGroup>
         <Fingerprint label={t('connect.trust.fingerprint')} value={certificate.fingerprint} />
         <KeyValueRow label={t('connect.trust.subject')} value={certificate.subject} isMono />

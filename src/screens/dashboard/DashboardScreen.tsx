@@ -25,7 +25,12 @@ export function DashboardScreen() {
   };
 
   return (
-    <SwitchScreen title={profile.name} subtitle={formatEndpoint(profile)} query={query} actions={<ModePill />}>
+    <SwitchScreen
+      title={profile.name}
+      subtitle={formatEndpoint(profile)}
+      query={query}
+      actions={<ModePill />}
+    >
       <QueryContent query={query} skeleton="dashboard">
         {(overview) => (
           <>
@@ -34,7 +39,9 @@ export function DashboardScreen() {
           </>
         )}
       </QueryContent>
-      {savedState === 'unsaved' && <Callout tone="accent" icon={Save} title={t('dashboard.unsaved')} action={saveAction} />}
+      {savedState === 'unsaved' && (
+        <Callout tone="accent" icon={Save} title={t('dashboard.unsaved')} action={saveAction} />
+      )}
       <ViewTiles />
     </SwitchScreen>
   );

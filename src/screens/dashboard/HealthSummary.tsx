@@ -14,7 +14,11 @@ import { describeAlarm } from '../../lib/format/describeAlarm';
 import { describeError } from '../../lib/format/describeError';
 import { formatPercent } from '../../lib/format/numbers';
 import { type Alarm, listAlarms } from '../../lib/model/alarms';
-import { computeMemoryPercent, HIGH_USAGE_PERCENT, type OverviewWithHistory } from '../../lib/model/overviewHistory';
+import {
+  computeMemoryPercent,
+  HIGH_USAGE_PERCENT,
+  type OverviewWithHistory,
+} from '../../lib/model/overviewHistory';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const MAX_LISTED_ALARMS = 4;
@@ -41,11 +45,25 @@ export function HealthSummary({ overview }: { overview: OverviewWithHistory }) {
       </TileGrid>
       {alarms.length > 0 && (
         <RowGroup>
-          {alarms.slice(0, MAX_LISTED_ALARMS).map((alarm, index) => <AlarmRow key={index} alarm={alarm} />)}
-          {hiddenAlarmCount > 0 && <ListRow title={t('dashboard.moreAlarms', { count: hiddenAlarmCount })} titleTone="accent" hasChevron onPress={openDiagnostics} />}
+          {alarms.slice(0, MAX_LISTED_ALARMS).map((alarm, index) => (
+            <AlarmRow key={index} alarm={alarm} />
+          ))}
+          {hiddenAlarmCount > 0 && (
+            <ListRow
+              title={t('dashboard.moreAlarms', { count: hiddenAlarmCount })}
+              titleTone="accent"
+              hasChevron
+              onPress={openDiagnostics}
+            />
+          )}
         </RowGroup>
       )}
-      {environment.error && <Footnote icon={Info} text={t('dashboard.environmentUnread', { cause: describeError(environment.error).title })} />}
+      {environment.error && (
+        <Footnote
+          icon={Info}
+          text={t('dashboard.environmentUnread', { cause: describeError(environment.error).title })}
+        />
+      )}
     </>
   );
 }
@@ -53,7 +71,14 @@ export function HealthSummary({ overview }: { overview: OverviewWithHistory }) {
 function UsageTile({ label, percent }: { label: string; percent: number | null }) {
   const navigation = useAppNavigation();
   const tone = percent !== null && percent >= HIGH_USAGE_PERCENT ? 'warning' : 'accent';
-  return <StatTile value={formatPercent(percent)} label={label} graphic={<Gauge percent={percent} tone={tone} />} onPress={() => navigation.navigate('Hardware')} />;
+  return (
+    <StatTile
+      value={formatPercent(percent)}
+      label={label}
+      graphic={<Gauge percent={percent} tone={tone} />}
+      onPress={() => navigation.navigate('Hardware')}
+    />
+  );
 }
 
 function AlarmRow({ alarm }: { alarm: Alarm }) {
@@ -62,9 +87,19 @@ function AlarmRow({ alarm }: { alarm: Alarm }) {
   const isCritical = alarm.severity === 'critical';
 
   function openCause(): void {
-    if ('switchInterface' in alarm) navigation.navigate('InterfaceDetail', { interfaceName: alarm.switchInterface.name });
+    if ('switchInterface' in alarm)
+      navigation.navigate('InterfaceDetail', { interfaceName: alarm.switchInterface.name });
     else navigation.navigate('Hardware');
   }
 
-  return <ListRow icon={isCritical ? CircleX : TriangleAlert} iconTone={isCritical ? 'danger' : 'warning'} title={title} subtitle={detail} hasChevron onPress={openCause} />;
+  return (
+    <ListRow
+      icon={isCritical ? CircleX : TriangleAlert}
+      iconTone={isCritical ? 'danger' : 'warning'}
+      title={title}
+      subtitle={detail}
+      hasChevron
+      onPress={openCause}
+    />
+  );
 }

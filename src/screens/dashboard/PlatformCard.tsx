@@ -22,7 +22,11 @@ export function PlatformCard({ overview }: { overview: OverviewWithHistory }) {
   const { platformInfo, interfaces } = overview;
   return (
     <Card>
-      {platformInfo.data ? <PlatformHeading {...platformInfo.data} /> : <ErrorState isCompact error={platformInfo.error} />}
+      {platformInfo.data ? (
+        <PlatformHeading {...platformInfo.data} />
+      ) : (
+        <ErrorState isCompact error={platformInfo.error} />
+      )}
       {interfaces.data ? (
         <>
           <PortMap ports={mapPortsByHealth(overview)} onPress={() => navigation.navigate('FrontPanel')} />
@@ -42,13 +46,21 @@ function PlatformHeading({ model, osVersion, serial, uptimeSeconds }: PlatformIn
   return (
     <VStack gap="none">
       <HStack justify="space-between" canWrap>
-        <Text variant="headline" selectable>{model ?? t('dashboard.unknownModel')}</Text>
-        {uptimeSeconds !== null && <Text variant="footnote" tone="muted">{t('dashboard.uptime', { duration: formatDuration(uptimeSeconds) })}</Text>}
+        <Text variant="headline" selectable>
+          {model ?? t('dashboard.unknownModel')}
+        </Text>
+        {uptimeSeconds !== null && (
+          <Text variant="footnote" tone="muted">
+            {t('dashboard.uptime', { duration: formatDuration(uptimeSeconds) })}
+          </Text>
+        )}
       </HStack>
       <Text variant="footnote" tone="muted" selectable>
         {platformName} {osVersion}
         {serial && ' · '}
-        <Text variant="footnote" tone="muted" isMono>{serial}</Text>
+        <Text variant="footnote" tone="muted" isMono>
+          {serial}
+        </Text>
       </Text>
     </VStack>
   );
@@ -61,7 +73,9 @@ function PortCounts({ interfaces }: { interfaces: SwitchInterface[] }) {
     <HStack gap="lg" canWrap>
       {(['up', 'down', 'disabled'] as const).map((status) => (
         <Text key={status} variant="footnote">
-          <Text variant="footnote" weight="semibold" tone={status === 'up' ? 'success' : 'default'}>{counts[status]}</Text>{' '}
+          <Text variant="footnote" weight="semibold" tone={status === 'up' ? 'success' : 'default'}>
+            {counts[status]}
+          </Text>{' '}
           {t(`dashboard.portCounts.${status}`)}
         </Text>
       ))}

@@ -40,11 +40,21 @@ export function ViewTiles() {
     <>
       <TileGrid>
         {VIEWS.map(({ routeName, icon }) => (
-          <Tile key={routeName} icon={icon} label={t(`dashboard.views.${routeName}`)} onPress={() => navigation.navigate(routeName)} />
+          <Tile
+            key={routeName}
+            icon={icon}
+            label={t(`dashboard.views.${routeName}`)}
+            onPress={() => navigation.navigate(routeName)}
+          />
         ))}
       </TileGrid>
       <RowGroup>
-        <ListRow icon={FileCode} title={t('dashboard.views.RunningConfig')} hasChevron onPress={() => navigation.navigate('RunningConfig')} />
+        <ListRow
+          icon={FileCode}
+          title={t('dashboard.views.RunningConfig')}
+          hasChevron
+          onPress={() => navigation.navigate('RunningConfig')}
+        />
       </RowGroup>
     </>
   );

@@ -1,5 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 import { SheetHost } from '../../components/SheetHost';
 import type { RouteName, ScreenComponents } from './routeParams';
@@ -14,7 +17,13 @@ function ScreenSheetHost({ children }: { children: ReactNode }) {
   return <SheetHost isFocused={useIsFocused()}>{children}</SheetHost>;
 }
 
-export function AppStack({ initialRouteName, screens }: { initialRouteName: RouteName; screens: ScreenComponents }) {
+export function AppStack({
+  initialRouteName,
+  screens,
+}: {
+  initialRouteName: RouteName;
+  screens: ScreenComponents;
+}) {
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}

@@ -13,8 +13,16 @@ export function HomeTabs() {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
-      <Tabs.Screen name="Switches" component={SwitchListScreen} options={{ title: t('switches.title'), tabBarIcon: createTabBarIcon(Server) }} />
-      <Tabs.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title'), tabBarIcon: createTabBarIcon(Settings) }} />
+      <Tabs.Screen
+        name="Switches"
+        component={SwitchListScreen}
+        options={{ title: t('switches.title'), tabBarIcon: createTabBarIcon(Server) }}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{ title: t('settings.title'), tabBarIcon: createTabBarIcon(Settings) }}
+      />
     </Tabs.Navigator>
   );
 }

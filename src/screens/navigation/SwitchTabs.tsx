@@ -13,8 +13,16 @@ export function SwitchTabs() {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()} backBehavior="none">
-      <Tabs.Screen name="Dashboard" component={DashboardScreen} options={{ title: t('dashboard.title'), tabBarIcon: createTabBarIcon(Gauge) }} />
-      <Tabs.Screen name="Configure" component={ConfigureScreen} options={{ title: t('configure.title'), tabBarIcon: createTabBarIcon(SlidersHorizontal) }} />
+      <Tabs.Screen
+        name="Dashboard"
+        component={DashboardScreen}
+        options={{ title: t('dashboard.title'), tabBarIcon: createTabBarIcon(Gauge) }}
+      />
+      <Tabs.Screen
+        name="Configure"
+        component={ConfigureScreen}
+        options={{ title: t('configure.title'), tabBarIcon: createTabBarIcon(SlidersHorizontal) }}
+      />
     </Tabs.Navigator>
   );
 }

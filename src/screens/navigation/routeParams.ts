@@ -59,7 +59,10 @@ export type SwitchRouteParams = {
 
 export type RootRouteParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
-  ProfileEditor: { profileId?: string; suggestedFields?: Partial<Pick<ProfileFields, 'name' | 'host' | 'site'>> };
+  ProfileEditor: {
+    profileId?: string;
+    suggestedFields?: Partial<Pick<ProfileFields, 'name' | 'host' | 'site'>>;
+  };
   Switch: { profileId: string } & Partial<NavigatorScreenParams<SwitchRouteParams>>;
   ApiHelp: undefined;
   Paywall: undefined;

@@ -20,12 +20,21 @@ export function PaywallBenefits() {
     <VStack gap="lg">
       <VStack align="center" gap="sm">
         <ChassisIllustration />
-        <Text role="heading" variant="title" align="center">{t('paywall.headline')}</Text>
-        <Text tone="muted" align="center">{t('paywall.viewingIsFree')}</Text>
+        <Text role="heading" variant="title" align="center">
+          {t('paywall.headline')}
+        </Text>
+        <Text tone="muted" align="center">
+          {t('paywall.viewingIsFree')}
+        </Text>
       </VStack>
       <RowGroup>
         {BENEFITS.map(({ id, icon }) => (
-          <ListRow key={id} icon={icon} title={t(`paywall.benefits.${id}.title`)} subtitle={t(`paywall.benefits.${id}.detail`)} />
+          <ListRow
+            key={id}
+            icon={icon}
+            title={t(`paywall.benefits.${id}.title`)}
+            subtitle={t(`paywall.benefits.${id}.detail`)}
+          />
         ))}
       </RowGroup>
     </VStack>

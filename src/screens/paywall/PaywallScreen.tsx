@@ -26,14 +26,26 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
     <Screen
       title={t('paywall.title')}
       onClose={closePaywall}
-      footer={isUnavailable ? <Button variant="secondary" label={t('paywall.continueReadOnly')} onPress={closePaywall} /> : <PurchaseButtons product={product} />}
+      footer={
+        isUnavailable ? (
+          <Button variant="secondary" label={t('paywall.continueReadOnly')} onPress={closePaywall} />
+        ) : (
+          <PurchaseButtons product={product} />
+        )
+      }
     >
       <PaywallBenefits />
       {product && <PlanCard product={product} />}
       {!product && !error && <Skeleton variant="card" />}
-      {isUnavailable && <Callout tone="muted" title={t('paywall.unavailable')} detail={t('paywall.unavailableDetail')} />}
+      {isUnavailable && (
+        <Callout tone="muted" title={t('paywall.unavailable')} detail={t('paywall.unavailableDetail')} />
+      )}
       {!product && error && !isUnavailable && (
-        <Callout tone="warning" title={t('paywall.notices.unreachable')} action={{ label: t('common.retry'), onPress: () => void refetch() }} />
+        <Callout
+          tone="warning"
+          title={t('paywall.notices.unreachable')}
+          action={{ label: t('common.retry'), onPress: () => void refetch() }}
+        />
       )}
     </Screen>
   );

@@ -10,9 +10,13 @@ export function PlanCard({ product }: { product: Product }) {
     <Card gap="sm">
       <HStack justify="space-between" canWrap>
         <Text variant="headline">{t('paywall.annualPlan')}</Text>
-        <Text variant="headline" tone="accent">{t('paywall.pricePerYear', { price: product.displayPrice })}</Text>
+        <Text variant="headline" tone="accent">
+          {t('paywall.pricePerYear', { price: product.displayPrice })}
+        </Text>
       </HStack>
-      <Text variant="footnote" tone="muted">{t('paywall.renewalTerms', { price: product.displayPrice })}</Text>
+      <Text variant="footnote" tone="muted">
+        {t('paywall.renewalTerms', { price: product.displayPrice })}
+      </Text>
     </Card>
   );
 }

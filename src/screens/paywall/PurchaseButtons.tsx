@@ -31,20 +31,43 @@ export function PurchaseButtons({ product }: { product: Product | undefined }) {
   function startPurchase(): void {
     if (!product) return;
     setNotice(null);
-    purchase.mutate(product.id, { onSuccess: ({ outcome }) => setNotice(outcome === 'purchased' ? null : outcome), onError: showError });
+    purchase.mutate(product.id, {
+      onSuccess: ({ outcome }) => setNotice(outcome === 'purchased' ? null : outcome),
+      onError: showError,
+    });
   }
 
   function startRestoration(): void {
     setNotice(null);
-    restoration.mutate(undefined, { onSuccess: ({ active }) => setNotice(active ? null : 'nothingToRestore'), onError: showError });
+    restoration.mutate(undefined, {
+      onSuccess: ({ active }) => setNotice(active ? null : 'nothingToRestore'),
+      onError: showError,
+    });
   }
 
   return (
     <>
-      {notice && <Callout icon={Info} tone={notice === 'refused' || notice === 'unreachable' ? 'danger' : 'accent'} title={t(`paywall.notices.${notice}`)} />}
+      {notice && (
+        <Callout
+          icon={Info}
+          tone={notice === 'refused' || notice === 'unreachable' ? 'danger' : 'accent'}
+          title={t(`paywall.notices.${notice}`)}
+        />
+      )}
       <ButtonRow>
-        <Button variant="secondary" label={t('paywall.restore')} isLoading={restoration.isPending} isDisabled={purchase.isPending} onPress={startRestoration} />
-        <Button label={t('paywall.subscribe')} isLoading={purchase.isPending} isDisabled={!product || restoration.isPending} onPress={startPurchase} />
+        <Button
+          variant="secondary"
+          label={t('paywall.restore')}
+          isLoading={restoration.isPending}
+          isDisabled={purchase.isPending}
+          onPress={startRestoration}
+        />
+        <Button
+          label={t('paywall.subscribe')}
+          isLoading={purchase.isPending}
+          isDisabled={!product || restoration.isPending}
+          onPress={startPurchase}
+        />
       </ButtonRow>
     </>
   );

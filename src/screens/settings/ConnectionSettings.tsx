@@ -22,8 +22,16 @@ export function ConnectionSettings() {
   return (
     <Section title={t('settings.connections')}>
       <RowGroup>
-        <KeyValueRow label={t('settings.defaultTrustMode')} value={t(`switches.trustModes.${defaultTrustMode}.label`)} onPress={() => setOpenSheet('trustMode')} />
-        <KeyValueRow label={t('settings.pollInterval')} value={formatDuration(pollIntervalSeconds)} onPress={() => setOpenSheet('pollInterval')} />
+        <KeyValueRow
+          label={t('settings.defaultTrustMode')}
+          value={t(`switches.trustModes.${defaultTrustMode}.label`)}
+          onPress={() => setOpenSheet('trustMode')}
+        />
+        <KeyValueRow
+          label={t('settings.pollInterval')}
+          value={formatDuration(pollIntervalSeconds)}
+          onPress={() => setOpenSheet('pollInterval')}
+        />
       </RowGroup>
       <SelectSheet
         isOpen={openSheet === 'trustMode'}

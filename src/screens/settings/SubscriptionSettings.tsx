@@ -26,8 +26,15 @@ export function SubscriptionSettings() {
 
   function restorePurchases(): void {
     restoration.mutate(undefined, {
-      onSuccess: ({ active }) => (active ? showToast(t('settings.restored')) : showToast(t('paywall.notices.nothingToRestore'), 'danger')),
-      onError: (error) => showToast(isStoreUnavailable(error) ? t('paywall.unavailable') : t('paywall.notices.unreachable'), 'danger'),
+      onSuccess: ({ active }) =>
+        active
+          ? showToast(t('settings.restored'))
+          : showToast(t('paywall.notices.nothingToRestore'), 'danger'),
+      onError: (error) =>
+        showToast(
+          isStoreUnavailable(error) ? t('paywall.unavailable') : t('paywall.notices.unreachable'),
+          'danger',
+        ),
     });
   }
 
@@ -35,12 +42,34 @@ export function SubscriptionSettings() {
     <Section title={t('settings.subscription')}>
       <RowGroup>
         {isEntitled ? (
-          <ListRow icon={BadgeCheck} iconTone="success" title={t('settings.subscribed')} subtitle={t('settings.paidUntil', { date: formatDate(expiresAt) })} />
+          <ListRow
+            icon={BadgeCheck}
+            iconTone="success"
+            title={t('settings.subscribed')}
+            subtitle={t('settings.paidUntil', { date: formatDate(expiresAt) })}
+          />
         ) : (
-          <ListRow icon={Eye} title={expiresAt ? t('settings.expired') : t('settings.notSubscribed')} subtitle={t('settings.subscribeHint')} hasChevron onPress={() => navigation.navigate('Paywall')} />
+          <ListRow
+            icon={Eye}
+            title={expiresAt ? t('settings.expired') : t('settings.notSubscribed')}
+            subtitle={t('settings.subscribeHint')}
+            hasChevron
+            onPress={() => navigation.navigate('Paywall')}
+          />
         )}
-        {managementUrl && expiresAt && <ListRow icon={ExternalLink} title={t('settings.manageSubscription')} onPress={() => void openURL(managementUrl)} />}
-        <ListRow icon={RotateCcw} title={t('settings.restorePurchases')} isDisabled={restoration.isPending} onPress={restorePurchases} />
+        {managementUrl && expiresAt && (
+          <ListRow
+            icon={ExternalLink}
+            title={t('settings.manageSubscription')}
+            onPress={() => void openURL(managementUrl)}
+          />
+        )}
+        <ListRow
+          icon={RotateCcw}
+          title={t('settings.restorePurchases')}
+          isDisabled={restoration.isPending}
+          onPress={restorePurchases}
+        />
       </RowGroup>
     </Section>
   );

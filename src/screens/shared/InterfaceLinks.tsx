@@ -13,7 +13,11 @@ export function InterfaceLinks({ interfaceNames }: { interfaceNames: readonly st
   return (
     <HStack gap="sm" canWrap>
       {interfaceNames.map((interfaceName) => (
-        <Touchable key={interfaceName} style={styles.chip} onPress={() => navigation.push('InterfaceDetail', { interfaceName })}>
+        <Touchable
+          key={interfaceName}
+          style={styles.chip}
+          onPress={() => navigation.push('InterfaceDetail', { interfaceName })}
+        >
           <Text variant="footnote" weight="medium" tone="accent" isMono>
             {abbreviateInterfaceName(interfaceName)}
           </Text>

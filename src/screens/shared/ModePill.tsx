@@ -11,6 +11,11 @@ export function ModePill() {
   return useIsEntitled() ? (
     <Pill label={t('session.configMode')} tone="accent" icon={Pencil} />
   ) : (
-    <Pill label={t('session.readOnlyMode')} tone="muted" icon={Eye} onPress={() => navigation.navigate('Paywall')} />
+    <Pill
+      label={t('session.readOnlyMode')}
+      tone="muted"
+      icon={Eye}
+      onPress={() => navigation.navigate('Paywall')}
+    />
   );
 }

@@ -20,6 +20,7 @@ export function QueryContent<Data>({ query, skeleton, isCompact, children }: Que
   const isLinkUp = useAppSelector((state) => state.connection.isLinkUp);
   if (query.data !== undefined) return children(query.data);
   if (!isLinkUp) return <ErrorState error={OFFLINE_ERROR} isCompact={isCompact} />;
-  if (query.error) return <ErrorState error={query.error} isCompact={isCompact} onRetry={() => void query.refetch()} />;
+  if (query.error)
+    return <ErrorState error={query.error} isCompact={isCompact} onRetry={() => void query.refetch()} />;
   return <Skeleton variant={skeleton ?? (isCompact ? 'card' : 'list')} />;
 }

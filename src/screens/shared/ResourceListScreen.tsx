@@ -31,7 +31,17 @@ interface ResourceListScreenProps<Row> {
 
 /** A searchable, virtualised list of one switch resource, with all its states. */
 export function ResourceListScreen<Row>({
-  rows, getKey, getSearchFields, renderRow, searchPlaceholder, initialSearchText = '', emptyState, filters, listHeader, children, ...screenProps
+  rows,
+  getKey,
+  getSearchFields,
+  renderRow,
+  searchPlaceholder,
+  initialSearchText = '',
+  emptyState,
+  filters,
+  listHeader,
+  children,
+  ...screenProps
 }: ResourceListScreenProps<Row>) {
   const refreshSwitch = useRefreshSwitch();
   const [searchText, setSearchText] = useState(initialSearchText);

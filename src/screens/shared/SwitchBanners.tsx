@@ -26,8 +26,18 @@ export function SwitchBanners({ dataAge, isStale, onRetry }: SwitchBannersProps)
   return (
     <>
       {profile.trustMode === 'lab' && <UnverifiedTlsBanner />}
-      {isDisconnected && <Banner tone="danger" icon={Unplug} title={t('session.disconnected')} detail={detail} action={retryAction} />}
-      {!isDisconnected && isStale && <Banner tone="warning" icon={Clock} title={t('session.stale')} detail={detail} action={retryAction} />}
+      {isDisconnected && (
+        <Banner
+          tone="danger"
+          icon={Unplug}
+          title={t('session.disconnected')}
+          detail={detail}
+          action={retryAction}
+        />
+      )}
+      {!isDisconnected && isStale && (
+        <Banner tone="warning" icon={Clock} title={t('session.stale')} detail={detail} action={retryAction} />
+      )}
     </>
   );
 }

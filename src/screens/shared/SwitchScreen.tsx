@@ -20,7 +20,13 @@ export interface SwitchScreenProps extends Omit<ScreenProps, 'banners' | 'isInsi
 }
 
 /** The frame of every screen of a connected switch: it names the switch and shows the session's banners. */
-export function SwitchScreen({ query, subtitle, onClose, hasBackButton = !onClose, ...screenProps }: SwitchScreenProps) {
+export function SwitchScreen({
+  query,
+  subtitle,
+  onClose,
+  hasBackButton = !onClose,
+  ...screenProps
+}: SwitchScreenProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { profile } = useSwitchSession();
@@ -32,7 +38,9 @@ export function SwitchScreen({ query, subtitle, onClose, hasBackButton = !onClos
   return (
     <Screen
       subtitle={joinDetails(subtitle ?? profile.name, dataAge && t('session.updated', { dataAge }))}
-      banners={<SwitchBanners dataAge={dataAge} isStale={query?.isRefetchError ?? false} onRetry={refreshSwitch} />}
+      banners={
+        <SwitchBanners dataAge={dataAge} isStale={query?.isRefetchError ?? false} onRetry={refreshSwitch} />
+      }
       onBack={hasBackButton ? () => navigation.goBack() : undefined}
       onClose={onClose}
       onRefresh={query && refreshSwitch}

@@ -14,6 +14,10 @@ export const PORT_TONES: Record<PortHealth, PortTone> = {
 export function mapPortsByHealth(overview: OverviewWithHistory): MappedPort[] {
   return (overview.interfaces.data ?? []).map((switchInterface) => {
     const health = getPortHealth(switchInterface, overview);
-    return { name: switchInterface.name, tone: PORT_TONES[health], label: t(`dashboard.portHealth.${health}`) };
+    return {
+      name: switchInterface.name,
+      tone: PORT_TONES[health],
+      label: t(`dashboard.portHealth.${health}`),
+    };
   });
 }

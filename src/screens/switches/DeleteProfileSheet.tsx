@@ -4,7 +4,13 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useDeleteProfile } from '../../hooks/useProfiles';
 import type { SwitchProfile } from '../../lib/profiles/SwitchProfile';
 
-export function DeleteProfileSheet({ profile, onClose }: { profile: SwitchProfile | undefined; onClose: () => void }) {
+export function DeleteProfileSheet({
+  profile,
+  onClose,
+}: {
+  profile: SwitchProfile | undefined;
+  onClose: () => void;
+}) {
   const { t } = useTranslation();
   const deletion = useDeleteProfile();
   return (

@@ -54,7 +54,11 @@ export function ProfileEditorScreen({ navigation, route }: RouteProps<'ProfileEd
       footer={
         <>
           {isError && <Callout tone="danger" title={t('connect.credentials.saveFailed')} />}
-          <Button label={t('common.save')} isLoading={isPending || isSuccess} onPress={() => void submitForm()} />
+          <Button
+            label={t('common.save')}
+            isLoading={isPending || isSuccess}
+            onPress={() => void submitForm()}
+          />
         </>
       }
     >

@@ -38,7 +38,12 @@ export function ProfileFormFields<Output>({ form, hasSavedLogin }: ProfileFormFi
 
   return (
     <>
-      <TextField control={control} name="name" label={t('common.name')} placeholder={t('switches.editor.namePlaceholder')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('switches.editor.namePlaceholder')}
+      />
       <FieldRow weights={[3, 1]}>
         <TextField
           control={control}
@@ -51,17 +56,44 @@ export function ProfileFormFields<Output>({ form, hasSavedLogin }: ProfileFormFi
         />
         <TextField control={control} name="port" label={t('switches.editor.port')} keyboard="number" />
       </FieldRow>
-      <TextField control={control} name="username" label={t('connect.credentials.username')} placeholder={loginPlaceholder} autoComplete="username" />
-      <SecretField control={control} name="password" label={t('connect.credentials.password')} placeholder={loginPlaceholder} hint={t('connect.credentials.storageHint')} />
+      <TextField
+        control={control}
+        name="username"
+        label={t('connect.credentials.username')}
+        placeholder={loginPlaceholder}
+        autoComplete="username"
+      />
+      <SecretField
+        control={control}
+        name="password"
+        label={t('connect.credentials.password')}
+        placeholder={loginPlaceholder}
+        hint={t('connect.credentials.storageHint')}
+      />
       <SegmentedField
         control={control}
         name="apiType"
         label={t('switches.editor.apiType')}
         options={API_TYPES.map((apiType) => ({ value: apiType, label: t(`switches.apiTypes.${apiType}`) }))}
       />
-      <RadioCardField control={control} name="trustMode" label={t('switches.editor.trustMode')} options={TRUST_MODES.map(createTrustModeOption)} />
-      <TextField control={control} name="site" label={t('switches.editor.site')} hint={t('switches.editor.siteHint')} />
-      <TextField control={control} name="vrfNote" label={t('switches.editor.vrfNote')} hint={t('switches.editor.vrfNoteHint')} />
+      <RadioCardField
+        control={control}
+        name="trustMode"
+        label={t('switches.editor.trustMode')}
+        options={TRUST_MODES.map(createTrustModeOption)}
+      />
+      <TextField
+        control={control}
+        name="site"
+        label={t('switches.editor.site')}
+        hint={t('switches.editor.siteHint')}
+      />
+      <TextField
+        control={control}
+        name="vrfNote"
+        label={t('switches.editor.vrfNote')}
+        hint={t('switches.editor.vrfNoteHint')}
+      />
     </>
   );
 }

@@ -15,12 +15,22 @@ import type { SwitchProfile } from '../../lib/profiles/SwitchProfile';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { TRUST_MODE_ICONS } from '../shared/trustModes';
 
-export function SwitchCard({ profile, onDelete }: { profile: SwitchProfile; onDelete: (profile: SwitchProfile) => void }) {
+export function SwitchCard({
+  profile,
+  onDelete,
+}: {
+  profile: SwitchProfile;
+  onDelete: (profile: SwitchProfile) => void;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { id: profileId, platform, trustMode, lastConnectedAt } = profile;
   const actions = [
-    { label: t('common.edit'), icon: Pencil, onPress: () => navigation.navigate('ProfileEditor', { profileId }) },
+    {
+      label: t('common.edit'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('ProfileEditor', { profileId }),
+    },
     { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: () => onDelete(profile) },
   ];
 
@@ -29,15 +39,25 @@ export function SwitchCard({ profile, onDelete }: { profile: SwitchProfile; onDe
       <Card gap="sm" onPress={() => navigation.navigate('Switch', { profileId })}>
         <HStack justify="space-between" canWrap>
           <Text variant="headline">{profile.name}</Text>
-          {!profile.credentialRef && <Pill tone="warning" icon={KeyRound} label={t('switches.needsCredentials')} />}
+          {!profile.credentialRef && (
+            <Pill tone="warning" icon={KeyRound} label={t('switches.needsCredentials')} />
+          )}
         </HStack>
         <HStack justify="space-between" canWrap>
           <HStack canWrap>
-            <Icon icon={TRUST_MODE_ICONS[trustMode]} tone={trustMode === 'lab' ? 'warning' : 'muted'} size={16} />
-            <Text variant="footnote" tone="muted" isMono>{formatEndpoint(profile)}</Text>
+            <Icon
+              icon={TRUST_MODE_ICONS[trustMode]}
+              tone={trustMode === 'lab' ? 'warning' : 'muted'}
+              size={16}
+            />
+            <Text variant="footnote" tone="muted" isMono>
+              {formatEndpoint(profile)}
+            </Text>
             {platform !== 'unknown' && <Pill tone="muted" label={PLATFORM_NAMES[platform]} />}
           </HStack>
-          <Text variant="footnote" tone="muted">{lastConnectedAt ? formatTimeSince(lastConnectedAt) : t('switches.neverConnected')}</Text>
+          <Text variant="footnote" tone="muted">
+            {lastConnectedAt ? formatTimeSince(lastConnectedAt) : t('switches.neverConnected')}
+          </Text>
         </HStack>
       </Card>
     </SwipeActions>

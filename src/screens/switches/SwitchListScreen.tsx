@@ -21,16 +21,39 @@ export function SwitchListScreen() {
   const navigation = useAppNavigation();
   const profiles = useAppSelector(selectProfiles);
   const [profileToDelete, setProfileToDelete] = useState<SwitchProfile>();
-  const renderProfile = useCallback((profile: SwitchProfile) => <SwitchCard profile={profile} onDelete={setProfileToDelete} />, []);
-  const addAction = { label: t('switches.add'), icon: Plus, onPress: () => navigation.navigate('ProfileEditor', {}) };
+  const renderProfile = useCallback(
+    (profile: SwitchProfile) => <SwitchCard profile={profile} onDelete={setProfileToDelete} />,
+    [],
+  );
+  const addAction = {
+    label: t('switches.add'),
+    icon: Plus,
+    onPress: () => navigation.navigate('ProfileEditor', {}),
+  };
   const isEmpty = profiles.length === 0;
 
   return (
-    <Screen title={t('switches.title')} hasLargeTitle isInsideTabBar isScrollable={isEmpty} leading={<ModePill />} actions={!isEmpty && <IconButton {...addAction} />}>
+    <Screen
+      title={t('switches.title')}
+      hasLargeTitle
+      isInsideTabBar
+      isScrollable={isEmpty}
+      leading={<ModePill />}
+      actions={!isEmpty && <IconButton {...addAction} />}
+    >
       <StorageNoticeCallout />
       {isEmpty ? (
-        <EmptyState illustration={<ChassisIllustration />} title={t('switches.emptyTitle')} detail={t('switches.emptyDetail')} action={addAction}>
-          <Button variant="plain" label={t('connect.apiHelp.link')} onPress={() => navigation.navigate('ApiHelp')} />
+        <EmptyState
+          illustration={<ChassisIllustration />}
+          title={t('switches.emptyTitle')}
+          detail={t('switches.emptyDetail')}
+          action={addAction}
+        >
+          <Button
+            variant="plain"
+            label={t('connect.apiHelp.link')}
+            onPress={() => navigation.navigate('ApiHelp')}
+          />
         </EmptyState>
       ) : (
         <CardList variant="cards" items={profiles} getKey={({ id }) => id} renderItem={renderProfile} />

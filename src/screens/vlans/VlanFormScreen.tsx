@@ -21,7 +21,15 @@ export function VlanFormScreen({ route }: RouteProps<'VlanForm'>) {
   );
 }
 
-function VlanForm({ title, config, vlanId }: { title: string; config: VlanConfig; vlanId: number | undefined }) {
+function VlanForm({
+  title,
+  config,
+  vlanId,
+}: {
+  title: string;
+  config: VlanConfig;
+  vlanId: number | undefined;
+}) {
   const { t } = useTranslation();
   const isNew = vlanId === undefined;
   const vlan = isNew ? undefined : config.vlans[vlanId];
@@ -37,11 +45,34 @@ function VlanForm({ title, config, vlanId }: { title: string; config: VlanConfig
       title={title}
       config={config}
       form={form}
-      buildDesiredConfig={(values) => setObject(config, 'vlans', String(values.id), createVlanSettings(values))}
-      deletion={!isNew && { label: t('vlans.form.delete'), buildDesiredConfig: () => removeObject(config, 'vlans', String(vlanId)) }}
+      buildDesiredConfig={(values) =>
+        setObject(config, 'vlans', String(values.id), createVlanSettings(values))
+      }
+      deletion={
+        !isNew && {
+          label: t('vlans.form.delete'),
+          buildDesiredConfig: () => removeObject(config, 'vlans', String(vlanId)),
+        }
+      }
     >
-      {isNew && <TextField control={form.control} name="id" label={t('vlans.form.id')} hint={t('vlans.form.idHint')} keyboard="number" autoFocus />}
-      <TextField control={form.control} name="name" label={t('vlans.form.name')} hint={t('vlans.form.nameHint')} keyboard="name" isMono />
+      {isNew && (
+        <TextField
+          control={form.control}
+          name="id"
+          label={t('vlans.form.id')}
+          hint={t('vlans.form.idHint')}
+          keyboard="number"
+          autoFocus
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('vlans.form.name')}
+        hint={t('vlans.form.nameHint')}
+        keyboard="name"
+        isMono
+      />
       <SegmentedField
         control={form.control}
         name="state"

@@ -26,7 +26,10 @@ export function VlanList({ title, onSelectVlan, actions, children }: VlanListPro
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const query = useVlans();
-  const renderRow = useCallback((vlan: Vlan) => <VlanRow vlan={vlan} onPress={() => onSelectVlan(vlan.id)} />, [onSelectVlan]);
+  const renderRow = useCallback(
+    (vlan: Vlan) => <VlanRow vlan={vlan} onPress={() => onSelectVlan(vlan.id)} />,
+    [onSelectVlan],
+  );
   const addAction = { label: t('vlans.add'), icon: Plus, onPress: () => openEditor('VlanForm', {}) };
 
   return (
@@ -38,7 +41,14 @@ export function VlanList({ title, onSelectVlan, actions, children }: VlanListPro
       getSearchFields={getSearchFields}
       renderRow={renderRow}
       searchPlaceholder={t('vlans.searchPlaceholder')}
-      emptyState={<EmptyState icon={Layers} title={t('vlans.emptyTitle')} detail={t('vlans.emptyDetail')} action={addAction} />}
+      emptyState={
+        <EmptyState
+          icon={Layers}
+          title={t('vlans.emptyTitle')}
+          detail={t('vlans.emptyDetail')}
+          action={addAction}
+        />
+      }
       actions={
         <>
           <IconButton {...addAction} />

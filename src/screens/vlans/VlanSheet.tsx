@@ -31,7 +31,11 @@ export function VlanSheet({ vlan, onClose }: { vlan: Vlan | undefined; onClose: 
         <>
           <RowGroup>
             <KeyValueRow label={t('common.name')} value={vlan.name} isMono />
-            <KeyValueRow label={t('vlans.macAddresses')} value="" onPress={() => navigation.navigate('MacTable', { searchText: `vlan${vlan.id}` })} />
+            <KeyValueRow
+              label={t('vlans.macAddresses')}
+              value=""
+              onPress={() => navigation.navigate('MacTable', { searchText: `vlan${vlan.id}` })}
+            />
           </RowGroup>
           <Section title={t('vlans.portCount', { count: vlan.interfaceNames.length })}>
             <InterfaceLinks interfaceNames={vlan.interfaceNames} />

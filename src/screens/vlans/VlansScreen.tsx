@@ -16,7 +16,13 @@ export function VlansScreen({ route }: RouteProps<'Vlans'>) {
     <VlanList
       title={t('vlans.title')}
       onSelectVlan={setSelectedVlanId}
-      actions={<Button variant="plain" label={t('common.edit')} onPress={() => openEditor('ConfigArea', { areaId: 'vlan' })} />}
+      actions={
+        <Button
+          variant="plain"
+          label={t('common.edit')}
+          onPress={() => openEditor('ConfigArea', { areaId: 'vlan' })}
+        />
+      }
     >
       <VlanSheet vlan={selectedVlan} onClose={() => setSelectedVlanId(undefined)} />
     </VlanList>

@@ -7,11 +7,13 @@ export const connect = {
   stages: { nameLookup: 'Name lookup', connection: 'Connection', tls: 'TLS', login: 'Login', api: 'API' },
   trust: {
     title: 'Trust this switch?',
-    detail: 'This is the first connection. Compare the fingerprint with the switch’s own. Your password has not been sent.',
+    detail:
+      'This is the first connection. Compare the fingerprint with the switch’s own. Your password has not been sent.',
     fingerprint: 'SHA-256 fingerprint',
     subject: 'Subject',
     expires: 'Expires',
-    footnote: 'From now on only this certificate is accepted, even after it expires. You will be warned if it changes.',
+    footnote:
+      'From now on only this certificate is accepted, even after it expires. You will be warned if it changes.',
     confirm: 'Trust and Pin',
   },
   mismatch: {
@@ -25,14 +27,16 @@ export const connect = {
     username: 'Username',
     password: 'Password',
     storageHint: 'Kept in this phone’s secure store. Never synced or shown again.',
-    refusedDetail: 'The switch did not accept the saved login. Trunkline has stopped trying, so that the account is not locked.',
+    refusedDetail:
+      'The switch did not accept the saved login. Trunkline has stopped trying, so that the account is not locked.',
     submit: 'Save and connect',
     saveFailed: 'The login could not be saved on this phone. Enter the username and password, and try again.',
   },
   apiHelp: {
     link: 'How to turn on NX-API or RESTCONF',
     title: 'Prepare a switch',
-    introduction: 'Trunkline uses the switch’s HTTPS management API. Turn it on once from the console or over SSH.',
+    introduction:
+      'Trunkline uses the switch’s HTTPS management API. Turn it on once from the console or over SSH.',
     nxapi: 'Turn on NX-API (NX-OS)',
     nxapiNote: 'The network-operator role can view. Changes need network-admin.',
     restconf: 'Turn on RESTCONF (IOS-XE)',

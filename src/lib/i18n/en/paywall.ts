@@ -5,7 +5,10 @@ export const paywall = {
   benefits: {
     workflows: { title: 'Forms for everyday changes', detail: 'VLANs, ports, ACLs, routing, vPC and more' },
     preview: { title: 'See the impact first', detail: 'The exact commands, and what they affect' },
-    rollback: { title: 'A checkpoint before every change', detail: 'Verified afterwards, with one-tap rollback' },
+    rollback: {
+      title: 'A checkpoint before every change',
+      detail: 'Verified afterwards, with one-tap rollback',
+    },
   },
   annualPlan: 'Annual plan',
   pricePerYear: '{{price}} a year',

@@ -15,10 +15,12 @@ export const session = {
   reopen: 'Back to switches',
   renderError: {
     title: 'This screen could not be shown',
-    detail: 'Your switches and change history are safe. If a change was running, its result is in that switch’s history.',
+    detail:
+      'Your switches and change history are safe. If a change was running, its result is in that switch’s history.',
   },
   newerData: {
     title: 'Update Trunkline',
-    detail: 'The data on this phone was saved by a newer version. It has not been changed, and opens again after you update.',
+    detail:
+      'The data on this phone was saved by a newer version. It has not been changed, and opens again after you update.',
   },
 } as const;

@@ -2,17 +2,22 @@ export const switches = {
   title: 'Switches',
   add: 'Add switch',
   emptyTitle: 'No switches yet',
-  emptyDetail: 'Add an NX-OS or IOS-XE switch. Your phone talks to it directly, and your password stays on this device.',
+  emptyDetail:
+    'Add an NX-OS or IOS-XE switch. Your phone talks to it directly, and your password stays on this device.',
   needsCredentials: 'Needs credentials',
   neverConnected: 'Never connected',
   deleteTitle: 'Delete {{name}}?',
-  deleteMessage: 'Its saved login, pinned certificate and change history are removed from this phone. The switch is not changed.',
+  deleteMessage:
+    'Its saved login, pinned certificate and change history are removed from this phone. The switch is not changed.',
   deleteFailed: 'The saved login could not be removed. Try again.',
   apiTypes: { auto: 'Auto-detect', nxapi: 'NX-API', restconf: 'RESTCONF' },
   trustModes: {
     tofu: { label: 'Trust on first use', detail: 'Pin the certificate and warn if it changes' },
     strict: { label: 'Strict', detail: 'Require a certificate from a trusted authority' },
-    lab: { label: 'Lab override', detail: 'Accept any certificate. Anyone on the path could read your password.' },
+    lab: {
+      label: 'Lab override',
+      detail: 'Accept any certificate. Anyone on the path could read your password.',
+    },
   },
   editor: {
     newTitle: 'New switch',

@@ -11,6 +11,14 @@ export type Layer2RouteParams = {
 
 export const layer2Group: AreaGroup = {
   title: t('configure.groups.layer2'),
-  entries: [{ area: vlanArea, title: t('vlans.title'), summary: t('vlans.summary'), icon: Layers, ListScreen: VlanAreaScreen }],
+  entries: [
+    {
+      area: vlanArea,
+      title: t('vlans.title'),
+      summary: t('vlans.summary'),
+      icon: Layers,
+      ListScreen: VlanAreaScreen,
+    },
+  ],
   formScreens: { VlanForm: VlanFormScreen },
 };

@@ -3,4 +3,8 @@ import type { AreaGroup } from '../AreaGroup';
 
 export type ManagementRouteParams = Record<never, never>;
 
-export const managementGroup: AreaGroup = { title: t('configure.groups.management'), entries: [], formScreens: {} };
+export const managementGroup: AreaGroup = {
+  title: t('configure.groups.management'),
+  entries: [],
+  formScreens: {},
+};
