@@ -11,7 +11,7 @@ export interface ServerProcess {
 interface ServerProcessOptions {
   serverDirectory: string;
   environment: Record<string, string>;
-  /** Runs the output of `npm run build` instead of the TypeScript source. */
+  /** Runs `npm start`, which needs a build, instead of the TypeScript source. */
   isCompiled?: boolean;
 }
 
@@ -21,7 +21,10 @@ export function startServerProcess({
   environment,
   isCompiled,
 }: ServerProcessOptions): Promise<ServerProcess> {
-  const child = spawn(process.execPath, isCompiled ? ['dist/main.js'] : ['--import', 'tsx', 'src/main.ts'], {
+  const [command, commandArguments] = isCompiled
+    ? ['npm', ['start', '--silent']]
+    : [process.execPath, ['--import', 'tsx', 'src/main.ts']];
+  const child = spawn(command, commandArguments, {
     cwd: serverDirectory,
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
