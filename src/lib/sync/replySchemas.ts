@@ -1,19 +1,21 @@
 import { z } from 'zod';
+import { switchProfileSchema } from '../profiles/SwitchProfile';
 import type { LinkCode, LinkedDevice, ProfilePage, ServerErrorCode, SyncedProfile } from './SyncApi';
 
-export const profileReplySchema: z.ZodType<SyncedProfile> = z.object({
-  id: z.guid(),
-  name: z.string().min(1),
-  host: z.string().min(1),
-  port: z.int().min(1).max(65_535),
-  apiType: z.enum(['nxapi', 'restconf', 'auto']),
-  platform: z.enum(['nxos', 'iosxe', 'unknown']),
-  trustMode: z.enum(['strict', 'tofu', 'lab']),
-  vrfNote: z.string(),
-  site: z.string(),
-  updatedAt: z.iso.datetime(),
-  deleted: z.boolean(),
-});
+export const profileReplySchema: z.ZodType<SyncedProfile> = switchProfileSchema
+  .pick({
+    name: true,
+    host: true,
+    port: true,
+    apiType: true,
+    platform: true,
+    trustMode: true,
+    vrfNote: true,
+    site: true,
+    updatedAt: true,
+    deleted: true,
+  })
+  .extend({ id: z.guid() });
 
 export const profilePageReplySchema: z.ZodType<ProfilePage> = z.object({
   profiles: z.array(profileReplySchema),
