@@ -86,17 +86,13 @@ async function verifyPlan(
   plan: ChangePlan,
   record: ChangeRecord,
 ): Promise<ChangeRecord> {
-  const { runtime } = context;
   const isRefused = record.reply === 'refused';
   const needsLoginCheck =
     affectsOwnLogin(plan.scope, record.username) && (!isRefused || record.appliedCount > 0);
-  const { connection, loginCheck } = needsLoginCheck
-    ? await checkLogin(context, plan.draft.newLoginPassword)
-    : { connection: context.connection, loginCheck: null };
-
-  const deadline = isRefused ? 0 : runtime.services.clock.getCurrentTime() + READ_BACK_TIMEOUT_MS;
-  const readBack = (await readBackUntil({ runtime, connection }, record, deadline)) ?? record.readBack;
-  return concludeChange({ runtime, connection }, { ...record, readBack, loginCheck });
+  const loginCheck = needsLoginCheck ? await checkLogin(context, plan.draft.newLoginPassword) : null;
+  const deadline = isRefused ? 0 : context.runtime.services.clock.getCurrentTime() + READ_BACK_TIMEOUT_MS;
+  const readBack = (await readBackUntil(context, record, deadline)) ?? record.readBack;
+  return concludeChange(context, { ...record, readBack, loginCheck });
 }
 
 async function runSteps(

@@ -1,45 +1,36 @@
-import { createSwitchConnection, type SwitchConnection } from '../connection/createSwitchConnection';
+import { createSwitchConnection } from '../connection/createSwitchConnection';
+import { isSameEndpoint } from '../profiles/endpoint';
 import { replaceCredential } from '../store/profileCommands';
 import { selectProfile } from '../store/profilesSlice';
 import type { ChangeContext } from './ChangeDefinition';
 import type { ChangeRecord } from './history/ChangeRecord';
-import { isSameEndpoint } from '../profiles/endpoint';
 
-interface LoginResult {
-  loginCheck: ChangeRecord['loginCheck'];
-  /** The connection to read back with. */
-  connection: SwitchConnection;
-}
-
-/** The password is stored only if it logs in; a TACACS+ account can share its name with the local one that changed. */
-async function adoptPassword(
-  { runtime, connection }: ChangeContext,
-  password: string,
-): Promise<SwitchConnection | null> {
+/** The password is adopted only if it logs in; a TACACS+ account can share its name with the local one that changed. */
+async function adoptPassword({ runtime, connection }: ChangeContext, password: string): Promise<boolean> {
   const profile = selectProfile(runtime.store.getState(), connection.profileId);
-  if (!profile || !isSameEndpoint(profile, connection.endpoint)) return null;
+  if (!profile || !isSameEndpoint(profile, connection.endpoint)) return false;
   const credential = { username: connection.username, password };
   const credentialStore = { ...runtime.credentialStore, loadCredential: async () => credential };
-  const newConnection = await createSwitchConnection(
+  const { driver } = await createSwitchConnection(
     { ...runtime, credentialStore },
     { ...profile, platform: connection.driver.platform },
   );
-  if (!(await newConnection.driver.verifyLogin())) return null;
+  if (!(await driver.verifyLogin())) return false;
+  // Every screen shares this connection, and its next poll with the old password would be a failed login.
+  connection.driver = driver;
   await replaceCredential(runtime, profile, credential);
-  return newConnection;
+  return true;
 }
 
 /** Logs in afresh after a change that affects logins. The existing session is kept for a rollback. */
 export async function checkLogin(
   context: ChangeContext,
   newPassword: string | undefined,
-): Promise<LoginResult> {
-  const { connection } = context;
+): Promise<ChangeRecord['loginCheck']> {
   try {
-    const newConnection = newPassword === undefined ? null : await adoptPassword(context, newPassword);
-    if (newConnection) return { loginCheck: 'passwordUpdated', connection: newConnection };
-    return { loginCheck: (await connection.driver.verifyLogin()) ? 'accepted' : 'refused', connection };
+    if (newPassword !== undefined && (await adoptPassword(context, newPassword))) return 'passwordUpdated';
+    return (await context.connection.driver.verifyLogin()) ? 'accepted' : 'refused';
   } catch {
-    return { loginCheck: 'unknown', connection };
+    return 'unknown';
   }
 }

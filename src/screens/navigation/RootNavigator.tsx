@@ -1,3 +1,4 @@
+import { OfflineDetailScreen, OfflineHistoryScreen } from '../changes/OfflineHistoryScreens';
 import { ApiHelpScreen } from '../connect/ApiHelpScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { ProfileEditorScreen } from '../switches/ProfileEditorScreen';
@@ -10,6 +11,8 @@ const screens: ScreenComponents = {
   Home: HomeTabs,
   ProfileEditor: ProfileEditorScreen,
   Switch: SwitchSessionScreen,
+  ChangeHistory: OfflineHistoryScreen,
+  ChangeHistoryDetail: OfflineDetailScreen,
   ApiHelp: ApiHelpScreen,
   Paywall: PaywallScreen,
 };

@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Gauge from 'lucide-react-native/icons/gauge';
+import History from 'lucide-react-native/icons/history';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 import { createTabBarIcon, useTabBarOptions } from '../../components/tabBar';
+import { useChangeRecovery } from '../../hooks/useChangeRecords';
+import { ChangesScreen } from '../changes/ChangesScreen';
 import { ConfigureScreen } from '../configure/ConfigureScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
 import type { SwitchTabParams } from './routeParams';
@@ -11,6 +14,7 @@ const Tabs = createBottomTabNavigator<SwitchTabParams>();
 
 export function SwitchTabs() {
   const { t } = useTranslation();
+  useChangeRecovery();
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()} backBehavior="none">
       <Tabs.Screen
@@ -22,6 +26,11 @@ export function SwitchTabs() {
         name="Configure"
         component={ConfigureScreen}
         options={{ title: t('configure.title'), tabBarIcon: createTabBarIcon(SlidersHorizontal) }}
+      />
+      <Tabs.Screen
+        name="Changes"
+        component={ChangesScreen}
+        options={{ title: t('changes.title'), tabBarIcon: createTabBarIcon(History) }}
       />
     </Tabs.Navigator>
   );

@@ -64,6 +64,9 @@ export type RootRouteParams = {
     suggestedFields?: Partial<Pick<ProfileFields, 'name' | 'host' | 'site'>>;
   };
   Switch: { profileId: string } & Partial<NavigatorScreenParams<SwitchRouteParams>>;
+  /** The stored history of a switch, without connecting to it. */
+  ChangeHistory: { profileId: string };
+  ChangeHistoryDetail: { profileId: string; recordId: string };
   ApiHelp: undefined;
   Paywall: undefined;
 };

@@ -66,3 +66,7 @@ export function mayHaveChangedSwitch({ reply, readBack, state, stateBeforeRollba
 export function isAwaitingReadBack({ state, readBack }: ChangeRecord): boolean {
   return state === 'outcomeUnknown' && readBack !== 'unverifiable';
 }
+
+export function isRunning({ state }: ChangeRecord): boolean {
+  return state === 'checkpointing' || state === 'applying' || state === 'verifying';
+}

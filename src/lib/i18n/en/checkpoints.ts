@@ -1,4 +1,22 @@
 export const checkpoints = {
+  title: 'Checkpoints',
+  emptyTitle: 'No checkpoints yet',
+  emptyDetail: 'One is taken before every change. Create your own before larger work.',
+  origins: { auto: 'Auto', manual: 'Manual', foreign: 'External', system: 'System' },
+  createdBy: 'by {{username}}',
+  slotUsage: '{{usedCount}} of {{maxCount}} slots used.',
+  retention:
+    'The {{retainedCount}} newest automatic checkpoints from this phone are kept. Others stay until someone deletes them.',
+  create: 'Create checkpoint',
+  newTitle: 'New checkpoint',
+  label: 'Label',
+  labelHint: 'Optional. The label stays on this phone.',
+  created: 'Checkpoint created',
+  rollBackDetail: 'Preview a return to this configuration',
+  deleteTitle: 'Delete this checkpoint?',
+  deleteMessage: 'Nobody will be able to roll back to it.',
+  deleteForeignMessage: 'It was not made on this phone, so another operator may depend on it.',
+  deleted: 'Checkpoint deleted',
   tableFull:
     'The switch holds {{maxCount}} checkpoints, and none is safe to remove automatically. Delete one in Checkpoints, then try again.',
   rollback: {

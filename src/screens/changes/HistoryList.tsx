@@ -1,0 +1,74 @@
+import History from 'lucide-react-native/icons/history';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../components/CardList';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { NoResults } from '../../components/NoResults';
+import { Pill } from '../../components/Pill';
+import { SearchField } from '../../components/SearchField';
+import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
+import { classifyOutcome } from '../../lib/changes/history/classifyOutcome';
+import { joinDetails } from '../../lib/format/joinDetails';
+import { formatDateTime } from '../../lib/format/time';
+import { createRowSearch } from '../../lib/search/createRowSearch';
+import { OUTCOME_APPEARANCES } from './outcomeAppearances';
+
+function HistoryRow({ record, onPress }: { record: ChangeRecord; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { icon, tone } = OUTCOME_APPEARANCES[classifyOutcome(record)];
+  return (
+    <ListRow
+      icon={icon}
+      iconTone={tone}
+      title={record.title}
+      subtitle={joinDetails(formatDateTime(record.createdAt), record.note)}
+      numberOfLines={2}
+      trailing={<Pill tone={tone} label={t(`changes.states.${record.state}`)} />}
+      onPress={onPress}
+    />
+  );
+}
+
+interface HistoryListProps {
+  records: ChangeRecord[];
+  /** Must keep its identity between renders. */
+  onSelectRecord: (recordId: string) => void;
+}
+
+export function HistoryList({ records, onSelectRecord }: HistoryListProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchRecords = useMemo(
+    () => createRowSearch(records, ({ title, note, checkpointName }) => [title, note, checkpointName]),
+    [records],
+  );
+  const renderRow = useCallback(
+    (record: ChangeRecord) => <HistoryRow record={record} onPress={() => onSelectRecord(record.id)} />,
+    [onSelectRecord],
+  );
+
+  if (records.length === 0)
+    return (
+      <EmptyState
+        icon={History}
+        title={t('changes.history.emptyTitle')}
+        detail={t('changes.history.emptyDetail')}
+      />
+    );
+  return (
+    <>
+      <SearchField
+        placeholder={t('changes.history.searchPlaceholder')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <CardList
+        items={searchRecords(searchText)}
+        getKey={({ id }) => id}
+        renderItem={renderRow}
+        emptyState={<NoResults query={searchText} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,154 @@
+import History from 'lucide-react-native/icons/history';
+import Info from 'lucide-react-native/icons/info';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Callout } from '../../components/Callout';
+import { DiffView } from '../../components/DiffView';
+import { ListRow } from '../../components/ListRow';
+import { Pill } from '../../components/Pill';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { TypedConfirmation } from '../../components/TypedConfirmation';
+import type { PreviewStep } from '../../hooks/useChangeFlow';
+import { useIsEntitled } from '../../hooks/useEntitlement';
+import { useConnectionStatus } from '../../hooks/useSwitchSession';
+import type { ChangePlan } from '../../lib/changes/ChangeDefinition';
+import { matchesConfirmation } from '../../lib/format/matchesConfirmation';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { ChangeErrorCallout } from './ChangeErrorCallout';
+import { ChangeFrame } from './ChangeFrame';
+import { NoteRow } from './NoteRow';
+import { OperationsView } from './OperationsView';
+
+const IMPACT_APPEARANCES = {
+  danger: { tone: 'danger', icon: OctagonAlert },
+  warning: { tone: 'warning', icon: TriangleAlert },
+  info: { tone: 'accent', icon: Info },
+} as const;
+
+const PATH_APPEARANCES = {
+  offPath: { iconTone: 'success', icon: ShieldCheck },
+  undetermined: { iconTone: 'warning', icon: ShieldQuestionMark },
+} as const;
+
+/** Memoised, so that typing the confirmation does not render a long diff again. */
+const PlanContent = memo(function PlanContent({ plan }: { plan: ChangePlan }) {
+  const { t } = useTranslation();
+  const { status, detail } = plan.managementPath;
+  return (
+    <>
+      {plan.impacts.map((impact, index) => (
+        <Callout
+          key={index}
+          {...IMPACT_APPEARANCES[impact.severity]}
+          title={impact.title}
+          detail={impact.detail}
+        />
+      ))}
+      {plan.diffLines.length > 0 && (
+        <Section title={t('changes.configuration')}>
+          <DiffView lines={plan.diffLines} />
+        </Section>
+      )}
+      <Section title={t('changes.sentToSwitch')}>
+        <OperationsView request={plan.request} operationTexts={plan.operationTexts} />
+      </Section>
+      <RowGroup>
+        {plan.needsCheckpoint && (
+          <ListRow
+            icon={History}
+            title={t('changes.preview.checkpointFirst')}
+            subtitle={t(
+              status === 'onPath'
+                ? 'changes.preview.checkpointNeedsAccess'
+                : 'changes.preview.checkpointFirstDetail',
+            )}
+          />
+        )}
+        {(status === 'offPath' || status === 'undetermined') && (
+          <ListRow
+            {...PATH_APPEARANCES[status]}
+            title={t(`changes.pathStatus.${status}`)}
+            subtitle={detail}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+});
+
+interface PlanPreviewProps {
+  step: PreviewStep;
+  note: string;
+  onChangeNote: (note: string) => void;
+  onApply: () => void;
+  onCancel: () => void;
+}
+
+export function PlanPreview({ step, note, onChangeNote, onApply, onCancel }: PlanPreviewProps) {
+  const { t } = useTranslation();
+  const { plan, hasDrifted, isCheckingDrift, error } = step;
+  const navigation = useAppNavigation();
+  const isEntitled = useIsEntitled();
+  const isConnected = useConnectionStatus() === 'connected';
+  const [typedText, setTypedText] = useState('');
+  const isConfirmed = plan.confirmationText === null || matchesConfirmation(typedText, plan.confirmationText);
+
+  function handleApply(): void {
+    Keyboard.dismiss();
+    if (isEntitled) onApply();
+    else navigation.navigate('Paywall');
+  }
+
+  return (
+    <ChangeFrame
+      title={plan.title}
+      isBusy={isCheckingDrift}
+      onClose={onCancel}
+      actions={
+        plan.isDestructive && <Pill tone="danger" icon={TriangleAlert} label={t('changes.destructive')} />
+      }
+      footer={
+        <>
+          <ChangeErrorCallout error={error} />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              isDisabled={isCheckingDrift}
+              onPress={onCancel}
+            />
+            <Button
+              variant={plan.isDestructive ? 'danger' : 'primary'}
+              label={t('common.apply')}
+              isLoading={isCheckingDrift}
+              isDisabled={!isConnected || !isConfirmed}
+              onPress={handleApply}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      {hasDrifted && (
+        <Callout
+          icon={RefreshCw}
+          title={t('changes.preview.drifted')}
+          detail={t('changes.preview.driftedDetail')}
+        />
+      )}
+      <PlanContent plan={plan} />
+      {plan.confirmationText !== null && (
+        <TypedConfirmation expectedText={plan.confirmationText} onChangeText={setTypedText} />
+      )}
+      <NoteRow note={note} onSave={onChangeNote} />
+    </ChangeFrame>
+  );
+}
