@@ -1,3 +1,4 @@
+import type { LiveState } from '../src/lib/config/impact';
 import type { InterfaceCounters, SwitchInterface } from '../src/lib/model/interfaces';
 import type { Overview } from '../src/lib/model/overview';
 
@@ -49,6 +50,20 @@ export function buildOverview(interfaces: SwitchInterface[], overrides: Partial<
     environment: { data: { fans: [], powerSupplies: [], temperatureSensors: [] }, error: null },
     deviceAlarms: [],
     savedState: 'saved',
+    ...overrides,
+  };
+}
+
+export function buildLiveState(overrides: Partial<LiveState> = {}): LiveState {
+  return {
+    interfaces: [],
+    switchports: [],
+    ipInterfaces: [],
+    portChannels: [],
+    neighbours: [],
+    spanningTree: { mode: 'rapidPvst', instances: [] },
+    vpcStatus: null,
+    macEntries: [],
     ...overrides,
   };
 }

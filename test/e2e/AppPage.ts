@@ -18,7 +18,8 @@ export class AppPage {
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.consoleProblems.push(error.message));
     page.on('console', (message) => {
-      if (['error', 'warning'].includes(message.type())) this.consoleProblems.push(message.text());
+      if (['error', 'warning'].includes(message.type()))
+        this.consoleProblems.push(`${message.text()} (${message.location().url})`);
     });
   }
 

@@ -2,6 +2,7 @@ import type { IosxeConfigReader } from '../drivers/iosxe/IosxeConfigReader';
 import type { IosxeRelease } from '../drivers/iosxe/release';
 import type { NxosConfigReader } from '../drivers/nxos/NxosConfigReader';
 import type { CliCommand, RestconfWrite } from '../drivers/operation';
+import type { SwitchDriver } from '../drivers/SwitchDriver';
 import type { ChangeScope, Impact, LiveState } from './impact';
 
 export const CONFIG_AREA_IDS = [
@@ -54,6 +55,13 @@ export interface ChangeSummary {
   scope: ChangeScope;
 }
 
+/** Something wrong in an area's operational state, in plain words. */
+export interface AreaProblem {
+  severity: 'critical' | 'warning';
+  title: string;
+  evidence: string;
+}
+
 /**
  * One configuration area. `Config` is platform-neutral JSON of two levels, `config[section][key]`. Each
  * second-level value is one object: the unit of drift checks, read-back and undo. Values are canonical, so that
@@ -71,6 +79,8 @@ export interface ConfigArea<Config extends object = object> {
   /** Why the change must not be made, in the user's words, or null. Checked in the form and again on fresh data. */
   findRefusal?(currentConfig: Config, desiredConfig: Config, login: { username: string }): string | null;
   assessImpact?(currentConfig: Config, desiredConfig: Config, liveState: LiveState): Impact[];
+  /** For Diagnostics. An area that is switched off or not configured has no problems. */
+  readProblems?(driver: SwitchDriver): Promise<AreaProblem[]>;
   /** Combines the user's and another operator's edit of one field, or returns undefined to report a conflict. */
   mergeField?(fieldName: string, values: { before: unknown; after: unknown; fresh: unknown }): unknown;
 }

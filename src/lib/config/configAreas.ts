@@ -6,7 +6,7 @@ import { portAreas } from './areaGroups/portAreas';
 import { routingAreas } from './areaGroups/routingAreas';
 import type { ConfigArea, ConfigAreaId } from './ConfigArea';
 
-const configAreas = [
+export const configAreas = [
   ...portAreas,
   ...layer2Areas,
   ...policyAreas,

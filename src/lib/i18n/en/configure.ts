@@ -18,6 +18,8 @@ export const configure = {
   vpcPeerDetail: 'Until both switches match, vPC may suspend the affected VLANs or ports.',
   preview: 'Preview change',
   nothingChanged: 'Nothing has changed yet.',
+  unmodelled: 'Also configured',
+  unmodelledDetail: 'Trunkline shows these settings but does not edit them.',
   invalidFields: 'Correct the marked fields to continue.',
   otherPlatform: 'Not available on {{platform}}',
   releaseTooOld: 'Changes need IOS-XE 17.12 or later',
