@@ -12,6 +12,7 @@ function readVlansWithDriver({ definition: { platform, host } }) {
     trustPolicy: { mode: 'lab' },
     credential: adminCredential,
     assertWriteAllowed: () => undefined,
+    getCurrentTime: Date.now,
     waitForDelay: async () => undefined,
   }).getVlans();
 }

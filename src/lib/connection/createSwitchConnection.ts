@@ -55,6 +55,7 @@ export async function createSwitchConnection(
     signal,
     assertWriteAllowed,
     onRequestSettled: recordRequestOutcome,
+    getCurrentTime: () => services.clock.getCurrentTime(),
     waitForDelay: (delayMs) => services.clock.waitForDelay(delayMs),
   };
   const platform = profile.platform === 'unknown' ? await detectPlatform(options) : profile.platform;

@@ -22,6 +22,8 @@ export interface DriverOptions extends Omit<SwitchHttpClientOptions, 'isReadRequ
   credential: Credential;
   /** Called after every request: null for any reply that proves the login, otherwise the connection error. */
   onRequestSettled?(connectionError: unknown): void;
+  /** Epoch milliseconds, for stamping an overview. */
+  getCurrentTime(): number;
   /** Waits between polls of a datastore lock. Tests pass one that does not sleep. */
   waitForDelay(delayMs: number): Promise<void>;
 }

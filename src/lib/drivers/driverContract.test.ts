@@ -36,6 +36,7 @@ describe.each([
       trustPolicy: { mode: 'lab' },
       credential: adminCredential,
       assertWriteAllowed: () => {},
+      getCurrentTime: Date.now,
       waitForDelay: async () => {},
     };
     driver = createDriver(platform, options);

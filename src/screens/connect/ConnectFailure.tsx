@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Callout } from '../../components/Callout';
 import { KeyValueRow } from '../../components/KeyValueRow';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { getFailedStage } from '../../lib/connection/getFailedStage';
 import { describeError } from '../../lib/format/describeError';
@@ -57,6 +58,14 @@ export function ConnectFailure({ profile, error, onRetry, onCancel }: ConnectSte
         {profile.vrfNote !== '' && (
           <KeyValueRow label={t('switches.editor.vrfNote')} value={profile.vrfNote} />
         )}
+      </RowGroup>
+      <RowGroup>
+        <ListRow
+          title={t('connect.changeHistory')}
+          subtitle={t('connect.changeHistoryDetail')}
+          hasChevron
+          onPress={() => navigation.navigate('ChangeHistory', { profileId: profile.id })}
+        />
       </RowGroup>
       {isApiMissing && <ApiCommands apiType={profile.apiType} />}
     </ConnectFrame>

@@ -7,4 +7,5 @@ export interface DriverContext {
   client: RestconfClient;
   system: SystemReader;
   flash: FlashReader;
+  getCurrentTime(): number;
 }

@@ -15,7 +15,12 @@ import { parseRestconfReply } from './restconfReply';
 export function createIosxeDriver(options: DriverOptions): SwitchDriver & { platform: 'iosxe' } {
   const client = createRestconfClient(options);
   const system = createSystemReader(client);
-  const context = { client, system, flash: createFlashReader(client, system) };
+  const context = {
+    client,
+    system,
+    flash: createFlashReader(client, system),
+    getCurrentTime: options.getCurrentTime,
+  };
 
   return {
     platform: 'iosxe',

@@ -63,7 +63,7 @@ export function createSystemReads(context: DriverContext) {
   } satisfies Partial<SwitchReads>;
 }
 
-async function readOverview({ client, system }: DriverContext): Promise<Overview> {
+async function readOverview({ client, system, getCurrentTime }: DriverContext): Promise<Overview> {
   // The first request goes alone: it proves the login and gives the release that selects the other paths.
   const hardwareResult = await captureReadResult(system.readHardware);
   const hardware = hardwareResult.data;
@@ -83,7 +83,7 @@ async function readOverview({ client, system }: DriverContext): Promise<Overview
   ]);
 
   return {
-    capturedAt: Date.now(),
+    capturedAt: getCurrentTime(),
     platformInfo: hardwareResult.error
       ? hardwareResult
       : { data: hardwareResult.data.platformInfo, error: null },

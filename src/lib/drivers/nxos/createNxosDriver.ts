@@ -23,7 +23,7 @@ export function createNxosDriver(options: DriverOptions): SwitchDriver & { platf
       readStructured: client.readStructured,
       readText: client.readText,
     },
-    ...createNxosReads(client),
+    ...createNxosReads(client, options.getCurrentTime),
     ...createNxosWrites(client),
   };
 }

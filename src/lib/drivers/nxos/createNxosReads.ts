@@ -26,7 +26,7 @@ import { readOverview } from './readOverview';
 
 const LOG_LINE_COUNT = 500;
 
-export function createNxosReads(client: NxapiClient): SwitchReads {
+export function createNxosReads(client: NxapiClient, getCurrentTime: () => number): SwitchReads {
   const { readBody } = client;
 
   async function readText(command: string): Promise<string> {
@@ -39,7 +39,7 @@ export function createNxosReads(client: NxapiClient): SwitchReads {
   }
 
   return {
-    getOverview: () => readOverview(client),
+    getOverview: () => readOverview(client, getCurrentTime),
     getInterfaces: () => readBody('show interface').then(parseInterfaces),
     getSwitchports: () => readBody('show interface switchport').then(parseSwitchports),
     getTransceivers: () => readBody('show interface transceiver details').then(parseTransceivers),

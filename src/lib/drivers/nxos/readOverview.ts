@@ -16,11 +16,11 @@ const OVERVIEW_COMMANDS = [
   'show environment',
 ];
 
-export async function readOverview(client: NxapiClient): Promise<Overview> {
+export async function readOverview(client: NxapiClient, getCurrentTime: () => number): Promise<Overview> {
   const getBody = await client.readIndependently(OVERVIEW_COMMANDS);
   const inventory = await captureReadResult(() => parseInventory(getBody('show inventory')));
   return {
-    capturedAt: Date.now(),
+    capturedAt: getCurrentTime(),
     platformInfo: await captureReadResult(() => parsePlatformInfo(getBody('show version'), inventory.data)),
     interfaces: await captureReadResult(() => parseInterfaces(getBody('show interface'))),
     resources: await captureReadResult(() => parseSystemResources(getBody('show system resources'))),

@@ -3,6 +3,8 @@ export const connect = {
   connecting: 'Connecting',
   connectingDetail: 'Your phone is contacting the switch directly.',
   openSettings: 'Open system settings',
+  changeHistory: 'Change history',
+  changeHistoryDetail: 'Available without a connection',
   failedStage: 'Failed at',
   stages: { nameLookup: 'Name lookup', connection: 'Connection', tls: 'TLS', login: 'Login', api: 'API' },
   trust: {
