@@ -81,6 +81,8 @@ export interface ConfigArea<Config extends object = object> {
   assessImpact?(currentConfig: Config, desiredConfig: Config, liveState: LiveState): Impact[];
   /** For Diagnostics. An area that is switched off or not configured has no problems. */
   readProblems?(driver: SwitchDriver): Promise<AreaProblem[]>;
+  /** Returns `desiredConfig` as it will read back, where that depends on secrets that a form cannot see. */
+  normalizeConfig?(desiredConfig: Config): Config;
   /** Combines the user's and another operator's edit of one field, or returns undefined to report a conflict. */
   mergeField?(fieldName: string, values: { before: unknown; after: unknown; fresh: unknown }): unknown;
 }

@@ -5,6 +5,9 @@ export interface Secret {
   secret: string;
 }
 
+/** Stands for a password or key that the switch keeps hashed or encrypted. It is never sent. */
+export const STORED_SECRET: Secret = { secret: SECRET_MASK };
+
 export function isSecret(value: unknown): value is Secret {
   return typeof value === 'object' && value !== null && 'secret' in value && typeof value.secret === 'string';
 }

@@ -4,7 +4,7 @@ import { parseHost } from '../model/host';
 import { getAddressFamily, parseIpAddress, parseIpPrefix } from '../model/ipAddress';
 import type { AddressFamily } from '../model/layer3';
 import { isSafeText } from '../model/safeText';
-import type { Secret } from '../model/secret';
+import { type Secret, SECRET_MASK } from '../model/secret';
 import { formatVlanList, parseVlanList } from '../model/vlanList';
 
 /** Every schema here takes the text of one form field and returns its clean value. */
@@ -51,6 +51,7 @@ export function createSecretSchema(maxLength: number) {
   return z
     .string()
     .regex(/^\S*$/, t('validation.noSpaces'))
+    .refine((text) => text !== SECRET_MASK, t('validation.secretIsMask'))
     .pipe(createWordSchema(maxLength))
     .transform((secret): Secret => ({ secret }));
 }

@@ -4,6 +4,7 @@ export const validation = {
   integer: 'Enter a whole number from {{min}} to {{max}}.',
   unsafeText: 'Use unaccented letters, digits and plain punctuation, without ; ? or |.',
   noSpaces: 'Spaces and quotation marks are not allowed here.',
+  secretIsMask: 'Enter the real value, not the asterisks that hide it.',
   host: 'Enter a host name or an IP address.',
   vlanList: 'Enter VLAN IDs from 1 to 4094, such as 10, 20-25.',
   ipAddress: {
