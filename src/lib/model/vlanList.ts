@@ -3,6 +3,11 @@ export const ALL_VLANS = `1-${MAX_VLAN_ID}`;
 
 /** Parses `10, 20-22 30` into ascending unique IDs. Returns null for anything else. */
 export function parseVlanList(text: string): number[] | null {
+  return parseIdList(text, 1);
+}
+
+/** As parseVlanList, for a list that may start below 1, such as MST instances. */
+export function parseIdList(text: string, minId: number): number[] | null {
   const vlanIds = new Set<number>();
   const ranges = text
     .replace(/\s*[-–]\s*/g, '-')
@@ -13,7 +18,7 @@ export function parseVlanList(text: string): number[] | null {
     if (!match) return null;
     const firstId = Number(match[1]);
     const lastId = Number(match[2] ?? match[1]);
-    if (firstId < 1 || lastId > MAX_VLAN_ID || firstId > lastId) return null;
+    if (firstId < minId || lastId > MAX_VLAN_ID || firstId > lastId) return null;
     for (let vlanId = firstId; vlanId <= lastId; vlanId++) vlanIds.add(vlanId);
   }
   return [...vlanIds].sort((left, right) => left - right);
@@ -38,4 +43,9 @@ export function isVlanInList(vlanId: number, vlanList: string): boolean {
     const [firstId = 0, lastId = firstId] = range.split('-').map(Number);
     return vlanId >= firstId && vlanId <= lastId;
   });
+}
+
+export function subtractVlanIds(vlanIds: number[], excludedIds: number[]): number[] {
+  const excludedSet = new Set(excludedIds);
+  return vlanIds.filter((vlanId) => !excludedSet.has(vlanId));
 }

@@ -1,0 +1,28 @@
+import { t } from '../../i18n/i18n';
+import type { BootInfo } from '../../model/system';
+import type { AreaProblem } from '../ConfigArea';
+
+export type ImageUse = 'running' | 'nextReload' | 'configured';
+
+/** The earliest boot that uses the file, or null. */
+export function findImageUse(fileName: string, bootInfo: BootInfo): ImageUse | null {
+  if (bootInfo.activePackages.includes(fileName)) return 'running';
+  const uses = ['running', 'nextReload', 'configured'] as const;
+  return uses.find((use) => Object.values(bootInfo[use]).includes(fileName)) ?? null;
+}
+
+export function listBootProblems({ running, nextReload }: BootInfo): AreaProblem[] {
+  const runningImage = running.systemImage;
+  const nextImage = nextReload.systemImage;
+  if (nextImage === null) {
+    return [{ severity: 'warning', title: t('boot.problem.unset'), evidence: t('boot.problem.unsetDetail') }];
+  }
+  if (runningImage === null || runningImage === nextImage) return [];
+  return [
+    {
+      severity: 'warning',
+      title: t('boot.problem.otherImage'),
+      evidence: t('boot.problem.otherImageDetail', { runningImage, nextImage }),
+    },
+  ];
+}
