@@ -117,6 +117,14 @@ test('failed changes and their history', async ({ app }) => {
   await app.captureScreen('changes-history');
   await app.pressButton(/Create VLAN 31/);
   await app.captureScreen('changes-detail');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await setFaults(app, LEAF, { connectionError: 'unreachable' });
+  await app.pressButton(new RegExp(LEAF));
+  await app.pressButton(/history/i);
+  await app.captureScreen('changes-history-offline');
+  await app.pressButton(/Create VLAN 31/);
+  await app.captureScreen('changes-detail-offline');
 });
 
 test('an unknown outcome', async ({ app }) => {

@@ -2,6 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { SwitchConnection } from '../connection/createSwitchConnection';
 import type { AppRuntime } from '../createAppRuntime';
 import { isUnappliedWriteError } from '../drivers/isUnappliedWriteError';
+import { t } from '../i18n/i18n';
 import type { SwitchCheckpoint } from '../model/system';
 import { WRITE_TIMEOUT_MS } from '../transport/timeouts';
 import type { ChangeContext, ChangeDraft, ChangePlan } from './ChangeDefinition';
@@ -108,7 +109,11 @@ async function runSteps(
   try {
     if (pendingCheckpoints) {
       onProgress?.(record);
-      const label = { origin: 'auto', text: plan.title, sequence: record.sequence } as const;
+      const label = {
+        origin: 'auto',
+        text: t('checkpoints.autoLabel', { title: plan.title }),
+        sequence: record.sequence,
+      } as const;
       record = {
         ...record,
         checkpointName: await createCheckpoint(context, await pendingCheckpoints, label),

@@ -46,6 +46,20 @@ it.each([true, false])(
   },
 );
 
+it('expects the access ports of a deleted VLAN to go down', () => {
+  const before = {
+    ...createSnapshot(),
+    switchports: [{ interfaceName: 'Ethernet1/1', mode: 'access', accessVlanId: 10 }],
+  };
+
+  const [finding] = compareHealth(before, createSnapshot({ status: 'down' }), {
+    scope: { vlanIds: [10] },
+    isDestructive: true,
+  });
+
+  expect(finding.isExpected).toBe(true);
+});
+
 it('reports nothing for a table that could not be read again', () => {
   expect(
     compareHealth(createSnapshot(), { ...createSnapshot(), portChannels: null }, UNRELATED_CHANGE),

@@ -5,9 +5,11 @@ import { t } from '../i18n/i18n';
 import type { VpcStatus } from '../model/layer2';
 import { readOptional } from './readLiveState';
 
-export type HealthSnapshot = Pick<LiveState, 'interfaces' | 'portChannels' | 'spanningTree' | 'vpcStatus'>;
+type HealthSnapshot = Pick<LiveState, 'interfaces' | 'portChannels' | 'spanningTree' | 'vpcStatus'>;
 
-export interface HealthFinding {
+type HealthBaseline = HealthSnapshot & Pick<LiveState, 'switchports'>;
+
+interface HealthFinding {
   text: string;
   /** True for a recovery, and for an effect on something that the change named. */
   isExpected: boolean;
@@ -67,24 +69,26 @@ function compareSpanningTree(before: HealthSnapshot, after: HealthSnapshot) {
   return { blockedNames: [...blockedNames], rerootedInstances };
 }
 
-/** The interfaces that a change names, with the members of its channels and the SVIs of its VLANs. */
+/** The interfaces that a change names, the access ports and SVIs of its VLANs, and the members of those channels. */
 function listScopeNames(
   { interfaceNames = [], vlanIds = [] }: ChangeScope,
-  { portChannels }: HealthSnapshot,
+  { portChannels, switchports }: HealthBaseline,
 ): string[] {
+  const accessPortNames = (switchports ?? [])
+    .filter(
+      ({ mode, accessVlanId }) =>
+        mode === 'access' && accessVlanId !== null && vlanIds.includes(accessVlanId),
+    )
+    .map(({ interfaceName }) => interfaceName);
+  const names = [...interfaceNames, ...accessPortNames, ...vlanIds.map((vlanId) => `Vlan${vlanId}`)];
   const members =
-    portChannels?.filter(({ name }) => interfaceNames.includes(name)).flatMap((channel) => channel.members) ??
-    [];
-  return [
-    ...interfaceNames,
-    ...members.map(({ interfaceName }) => interfaceName),
-    ...vlanIds.map((vlanId) => `Vlan${vlanId}`),
-  ];
+    portChannels?.filter(({ name }) => names.includes(name)).flatMap((channel) => channel.members) ?? [];
+  return [...names, ...members.map(({ interfaceName }) => interfaceName)];
 }
 
 /** Lists what differs in ports, channel members, STP and vPC. Only a destructive change is expected to take anything down. */
 export function compareHealth(
-  before: HealthSnapshot,
+  before: HealthBaseline,
   after: HealthSnapshot,
   change: { scope: ChangeScope; isDestructive: boolean },
 ): HealthFinding[] {

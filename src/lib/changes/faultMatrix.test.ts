@@ -31,6 +31,7 @@ const LASTING_FAULTS = {
 const FAULT_NAMES = [
   ...REQUEST_FAULTS,
   ...Object.keys(LASTING_FAULTS),
+  'operatorEdit',
   'terminationBeforeRequest',
   'terminationAfterRequest',
 ];
@@ -48,8 +49,7 @@ const FLOWS = {
   },
   save: {
     preparePlan: ({ runtime, connection }) => prepareChange(runtime, connection, { type: 'saveConfig' }),
-    isOnSwitch: async ({ simulatedSwitch: { device } }) =>
-      device.getStartupConfig() === device.getRunningConfig(),
+    isOnSwitch: async ({ simulatedSwitch: { device } }) => device.getStartupConfig().includes('FIRST'),
   },
 };
 
@@ -57,7 +57,7 @@ const FLOWS = {
 const MINIMAL_DEFINITION = { interfaces: [], routes: [], vpc: undefined, stpRoot: undefined };
 
 /** Resolves when the app is terminated, which leaves the interrupted request pending for ever. */
-function injectFault({ services, simulatedSwitch: { faults } }, faultName, faultIndex) {
+function injectFault({ services, simulatedSwitch: { faults, device } }, faultName, faultIndex) {
   const { switchTransport } = services;
   const { sendRequest } = switchTransport;
   let requestIndex = 0;
@@ -68,6 +68,7 @@ function injectFault({ services, simulatedSwitch: { faults } }, faultName, fault
     switchTransport.sendRequest = async (request) => {
       if (requestIndex++ !== faultIndex) return sendRequest(request);
       Object.assign(faults, LASTING_FAULTS[faultName]);
+      if (faultName === 'operatorEdit') device.setVlanName(10, 'THEIRS');
       if (!faultName.startsWith('termination')) return sendRequest(request);
       if (faultName === 'terminationAfterRequest') await sendRequest(request);
       reportTermination();

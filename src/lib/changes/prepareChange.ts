@@ -6,6 +6,7 @@ import type { ChangeContext, ChangePlan } from './ChangeDefinition';
 import { getChangeDefinition } from './changeDefinitions';
 import type { ChangeRequest } from './ChangeRequest';
 import { selectObsoleteCheckpoints } from './checkpoints/retention';
+import { attachSecrets } from './config/detachedSecrets';
 import { formatOperation } from './formatOperation';
 import { isAwaitingReadBack } from './history/ChangeRecord';
 import type { PathAssessment } from './managementPath/assessManagementPath';
@@ -41,9 +42,10 @@ function assessUnresolvedChange({ runtime, connection }: ChangeContext): Impact[
 export async function prepareChange(
   runtime: AppRuntime,
   connection: SwitchConnection,
-  request: ChangeRequest,
+  routeRequest: ChangeRequest,
 ): Promise<ChangePlan> {
   const context = { runtime, connection };
+  const request = attachSecrets(routeRequest);
   const definition = getChangeDefinition(request);
   const draft = await definition.draftChange(context, request);
   const { title, objectName, scope, operations } = draft;

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { SwitchConnection } from '../connection/createSwitchConnection';
 import type { AppRuntime } from '../createAppRuntime';
 import type { ChangeContext } from './ChangeDefinition';
@@ -21,10 +22,8 @@ async function readBackInterruptedChange(
   if (!(await isSameSwitch(context.connection, record))) return 'unverifiable';
   const isRepeated = context.runtime.changeStore.records
     .listDocuments(record.profileId)
-    .some(
-      ({ sequence, title, state }) =>
-        sequence > record.sequence && title === record.title && state === 'applied',
-    );
+    .filter(({ sequence, state }) => sequence > record.sequence && state === 'applied')
+    .some(({ operationTexts }) => isEqual(operationTexts, record.operationTexts));
   // Once the user has repeated the change, the switch shows the second attempt, so the earlier read stands.
   return isRepeated ? (record.readBack ?? 'unverifiable') : readBackUntil(context, record, 0);
 }

@@ -58,6 +58,17 @@ it('shows an updated preview when another operator edits the VLAN first', async 
   expect(screen.getByText('name GUESTS')).toBeOnTheScreen();
 });
 
+it('offers no way to leave while the change is being applied', async () => {
+  const { simulatedSwitch } = await renderSwitch(LEAF);
+  await previewNewVlan();
+  simulatedSwitch.faults.latencyMs = 1000;
+
+  await pressButton('Apply');
+
+  await screen.findByText('Applying the change');
+  expect(screen.queryAllByRole('button')).toEqual([]);
+});
+
 it('opens the Paywall when the subscription lapses before Apply', async () => {
   const { services, simulatedSwitch } = await renderSwitch(LEAF);
   await previewNewVlan();
@@ -135,7 +146,7 @@ describe('with one change in the history', () => {
 
   it('undoes it through a preview', async () => {
     await pressButton(/Create VLAN 30/);
-    await pressButton('Undo this change');
+    await pressButton('Undo change');
     await fillField('To confirm, type VLAN 30', 'VLAN 30');
 
     await pressButton('Apply');

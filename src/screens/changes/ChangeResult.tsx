@@ -15,6 +15,7 @@ import { type ChangeRecord, mayHaveChangedSwitch } from '../../lib/changes/histo
 import { classifyOutcome } from '../../lib/changes/history/classifyOutcome';
 import { ChangeFrame } from './ChangeFrame';
 import { FollowUpCallout } from './FollowUpCallout';
+import { RecordNote } from './RecordNote';
 import { RecordOperations } from './RecordOperations';
 import { createHealthStep } from './recordSteps';
 import { RecordSummary } from './RecordSummary';
@@ -105,6 +106,7 @@ export function ChangeResult({ plan, record, lowestRouteKey, onClose }: ChangeRe
       ) : (
         <DiffView lines={record.diffLines} />
       )}
+      {!isBusy && <RecordNote record={record} />}
     </ChangeFrame>
   );
 }

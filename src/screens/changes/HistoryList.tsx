@@ -22,7 +22,11 @@ function HistoryRow({ record, onPress }: { record: ChangeRecord; onPress: () => 
       icon={icon}
       iconTone={tone}
       title={record.title}
-      subtitle={joinDetails(formatDateTime(record.createdAt), record.note)}
+      subtitle={joinDetails(
+        formatDateTime(record.createdAt),
+        record.request.type === 'rollback' && record.request.checkpointName,
+        record.note,
+      )}
       numberOfLines={2}
       trailing={<Pill tone={tone} label={t(`changes.states.${record.state}`)} />}
       onPress={onPress}

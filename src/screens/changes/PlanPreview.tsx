@@ -12,6 +12,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Callout } from '../../components/Callout';
 import { DiffView } from '../../components/DiffView';
+import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { RowGroup } from '../../components/RowGroup';
@@ -119,6 +120,7 @@ export function PlanPreview({ step, note, onChangeNote, onApply, onCancel }: Pla
       footer={
         <>
           <ChangeErrorCallout error={error} />
+          {!isConfirmed && <Footnote text={t('changes.preview.confirmationNeeded')} />}
           <ButtonRow>
             <Button
               variant="secondary"

@@ -4,6 +4,7 @@ import { Callout } from '../../components/Callout';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useChangeRecords } from '../../hooks/useChangeRecords';
 import type { ChangePlan } from '../../lib/changes/ChangeDefinition';
+import { detachSecrets } from '../../lib/changes/config/detachedSecrets';
 import { findVpcPeerProfile } from '../../lib/changes/findVpcPeerProfile';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
 import { selectProfiles } from '../../lib/store/profilesSlice';
@@ -27,7 +28,7 @@ export function VpcPeerOffer({ plan, record }: { plan: ChangePlan; record: Chang
     navigation.push('Switch', {
       profileId: peer.id,
       screen: 'ChangePreview',
-      params: { request: plan.request },
+      params: { request: detachSecrets(plan.request) },
     });
   return (
     <Callout

@@ -84,9 +84,11 @@ export function createHealthStep({
   const duration = formatDuration(elapsedSeconds);
   if (findings.length === 0)
     return { status: 'done', title: t('changes.result.healthClear', { duration }), detail: summary };
-  const expectedTexts = findings.filter(({ isExpected }) => isExpected).map(({ text }) => text);
-  const detail = expectedTexts.join('\n');
-  return expectedTexts.length === findings.length
-    ? { status: 'done', title: t('changes.result.healthExpected', { duration }), detail }
-    : { status: 'warning', title: t('changes.result.healthUnexpected', { duration }), detail };
+  if (findings.some(({ isExpected }) => !isExpected))
+    return { status: 'warning', title: t('changes.result.healthUnexpected', { duration }) };
+  return {
+    status: 'done',
+    title: t('changes.result.healthExpected', { duration }),
+    detail: findings.map(({ text }) => text).join('\n'),
+  };
 }

@@ -6,7 +6,7 @@ import type { CheckpointEntry } from '../../lib/changes/checkpoints/listCheckpoi
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatDateTime } from '../../lib/format/time';
 
-const ORIGIN_TONES = { auto: 'muted', manual: 'accent', foreign: 'warning', system: 'muted' } as const;
+const ORIGIN_TONES = { auto: 'accent', manual: 'success', foreign: 'muted', system: 'muted' } as const;
 
 export function CheckpointRow({ checkpoint, onPress }: { checkpoint: CheckpointEntry; onPress: () => void }) {
   const { t } = useTranslation();

@@ -28,16 +28,17 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
     const label = runtime.changeStore.labels.findDocument(connection.profileId, checkpointName);
     const effect = label ? findRollbackEffect(context, label) : null;
     // A rollback is the way out of a bad change, so a part of the preview that cannot be read does not prevent it.
-    const [checkpoints, patch, { data: predictions }] = await Promise.all([
+    const [checkpoints, patch, predictions] = await Promise.all([
       driver.getCheckpoints(),
       captureReadResult(() => driver.getRollbackPatch(checkpointName)),
-      captureReadResult(() => effect && predictRollbackEdits(driver, effect)),
+      effect ? predictRollbackEdits(driver, effect) : [],
     ]);
     if (!checkpoints.some(({ name }) => name === checkpointName)) {
       throw new ChangeRefusedError(t('checkpoints.rollback.missing', { checkpointName }));
     }
 
-    const expectedEdits = predictions?.map(({ areaId, edits }) => ({ areaId, edits })) ?? [];
+    const expectedEdits = predictions.map(({ areaId, edits }) => ({ areaId, edits }));
+    const predictedLines = predictions.flatMap(({ diffLines }) => diffLines);
     const operations = [
       ...(await driver.planAction(request)),
       ...(await planVtpOperations(driver, expectedEdits)),
@@ -45,7 +46,7 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
     const currentTime = runtime.services.clock.getCurrentTime();
     return {
       area: 'rollback',
-      title: t('checkpoints.rollback.title', { checkpointName }),
+      title: t('checkpoints.rollback.title'),
       objectName: checkpointName,
       isDestructive: true,
       isConfirmationWaived:
@@ -55,12 +56,11 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
         isLimitedToRecentChange(effect, patch.data, currentTime),
       scope: {},
       operations,
-      diffLines: patch.data
-        ? formatPatchLines(patch.data)
-        : predictions?.flatMap(({ diffLines }) => diffLines),
+      diffLines: patch.data ? formatPatchLines(patch.data, predictedLines) : predictedLines,
       expectedEdits,
       assessImpact: () =>
         assessRollback({
+          checkpointName,
           effect,
           hasPatch: patch.data !== null,
           hasVlanOperations: hasVtpOperations(operations),

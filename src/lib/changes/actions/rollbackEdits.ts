@@ -5,6 +5,7 @@ import { listConfigEdits } from '../../config/configEdits';
 import { vlanArea } from '../../config/vlan/area';
 import type { Operation } from '../../drivers/operation';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
+import { captureReadResult } from '../../model/readResult';
 import { maskSecrets } from '../../model/secret';
 import type { AreaEdits } from '../ChangeRequest';
 import { diffConfigLines } from '../config/diffConfigLines';
@@ -37,14 +38,16 @@ async function predictAreaEdits(
   };
 }
 
-/** What a rollback should do to the objects that this install has changed. */
+/** What a rollback should do to the objects that this install has changed, in the areas that can be read. */
 export async function predictRollbackEdits(
   driver: SwitchDriver,
   effect: RollbackEffect,
 ): Promise<AreaPrediction[]> {
   const areaIds = listAreaIds([...effect.revertedRecords, ...effect.restoredRecords]);
-  const predictions = await Promise.all(areaIds.map((areaId) => predictAreaEdits(driver, effect, areaId)));
-  return predictions.filter(({ edits }) => edits.length > 0);
+  const predictions = await Promise.all(
+    areaIds.map((areaId) => captureReadResult(() => predictAreaEdits(driver, effect, areaId))),
+  );
+  return predictions.flatMap(({ data }) => (data?.edits.length ? [data] : []));
 }
 
 /** A VTP server keeps its VLANs in vlan.dat, which a checkpoint does not contain. */

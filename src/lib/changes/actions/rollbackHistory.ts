@@ -74,7 +74,8 @@ export async function markRecordsByReading(context: ChangeContext): Promise<void
       const edits = listAreaEdits([record], areaId).filter(
         (edit) => !explainedPaths.has(getObjectPath(edit)),
       );
-      if (edits.length === 0) continue;
+      // An edit of a secret alone cannot be seen, so its record is left as it is.
+      if (edits.every(({ before, after }) => isEqualIgnoringSecrets(before, after))) continue;
       const isSwitchAt = (side: 'before' | 'after') =>
         edits.every((edit) => isEqualIgnoringSecrets(getConfigObject(config, edit), edit[side]));
       const isCompleteChange = (record.stateBeforeRollback ?? record.state) === 'applied';

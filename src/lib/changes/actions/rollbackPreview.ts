@@ -35,13 +35,14 @@ export function isLimitedToRecentChange(
   return isRecent && isPatchWithinChange(patch ?? [], record);
 }
 
-export function formatPatchLines(patch: string[]): DiffLine[] {
+/** A patch enters an existing object and creates a missing one with the same line; the prediction tells them apart. */
+export function formatPatchLines(patch: string[], predictedLines: DiffLine[]): DiffLine[] {
+  const createdTexts = new Set(predictedLines.filter(({ kind }) => kind === 'added').map(({ text }) => text));
   const lines = patch.filter((line) => !PATCH_SYNTAX_PATTERN.test(line.trim()));
   return lines.map((text, index) => {
-    if (/^\s*no /.test(text)) return { kind: 'removed', text };
-    const isParent =
-      text.startsWith('interface ') || (lines[index + 1]?.search(/\S/) ?? 0) > text.search(/\S/);
-    return { kind: isParent ? 'context' : 'added', text };
+    if (/^\s*no /.test(text)) return { kind: 'removed', text: text.replace('no ', '') };
+    const isParent = (lines[index + 1]?.search(/\S/) ?? 0) > text.search(/\S/);
+    return { kind: isParent && !createdTexts.has(text) ? 'context' : 'added', text };
   });
 }
 
@@ -60,13 +61,19 @@ function assessRecords(records: ChangeRecord[], titleKey: 'reverts' | 'restores'
 }
 
 interface RollbackFacts {
+  checkpointName: string;
   /** null for a checkpoint that this install did not create. */
   effect: RollbackEffect | null;
   hasPatch: boolean;
   hasVlanOperations: boolean;
 }
 
-export function assessRollback({ effect, hasPatch, hasVlanOperations }: RollbackFacts): Impact[] {
+export function assessRollback({
+  checkpointName,
+  effect,
+  hasPatch,
+  hasVlanOperations,
+}: RollbackFacts): Impact[] {
   const unlistedKey = effect ? 'othersUnlisted' : 'contentUnknown';
   const vtpImpact: Impact = {
     severity: 'warning',
@@ -77,7 +84,7 @@ export function assessRollback({ effect, hasPatch, hasVlanOperations }: Rollback
     {
       severity: 'warning',
       title: t('checkpoints.rollback.wholeConfig'),
-      detail: t(`checkpoints.rollback.${hasPatch ? 'patchListed' : unlistedKey}`),
+      detail: t(`checkpoints.rollback.${hasPatch ? 'patchListed' : unlistedKey}`, { checkpointName }),
     },
     ...(hasVlanOperations ? [vtpImpact] : []),
     ...assessRecords(effect?.revertedRecords ?? [], 'reverts'),

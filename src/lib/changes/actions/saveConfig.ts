@@ -1,31 +1,10 @@
+import isEqual from 'fast-deep-equal';
 import { t } from '../../i18n/i18n';
 import { captureReadResult } from '../../model/readResult';
 import type { ChangeDefinition } from '../ChangeDefinition';
 import type { RequestOfType } from '../ChangeRequest';
-import type { DiffLine } from '../history/ChangeRecord';
+import { parseContextDiff } from './parseContextDiff';
 import { sendAction } from './sendAction';
-
-/** A hunk of a context diff has a startup half under `***` and a running half under `---`. `!` marks an edited line. */
-export function parseContextDiff(diffText: string): DiffLine[] {
-  const diffLines: DiffLine[] = [];
-  let editedKind: DiffLine['kind'] = 'removed';
-  for (const line of diffText.split('\n')) {
-    if (line.startsWith('***')) editedKind = 'removed';
-    else if (line.startsWith('---')) editedKind = 'added';
-    else if (line.slice(1).trim() !== '') {
-      const kindByMarker: Record<string, DiffLine['kind']> = {
-        '+': 'added',
-        '-': 'removed',
-        '!': editedKind,
-      };
-      diffLines.push({
-        kind: kindByMarker[line.charAt(0)] ?? 'context',
-        text: line.replace(/^[-+! ] ?/, ''),
-      });
-    }
-  }
-  return diffLines;
-}
 
 export const saveConfigAction: ChangeDefinition<RequestOfType<'saveConfig'>> = {
   type: 'saveConfig',
@@ -49,11 +28,17 @@ export const saveConfigAction: ChangeDefinition<RequestOfType<'saveConfig'>> = {
 
   sendChange: ({ connection }, request) => sendAction(connection.driver, request),
 
-  async verifyOutcome({ connection: { driver } }, _request, { reply }) {
+  async verifyOutcome({ connection: { driver } }, _request, { reply, diffLines }) {
     const savedState = await driver.getSavedState();
-    if (savedState === 'saved') return 'matches';
+    if (savedState !== 'unsaved') return savedState === 'saved' ? 'matches' : 'unverifiable';
+    if (reply === 'refused') return 'unchanged';
+    const diffText = await driver.getUnsavedDiff();
     // IOS-XE can flag unsaved changes without a real difference, so the flag does not overrule its reply.
-    const isFlagUnreliable = driver.platform === 'iosxe' && reply === 'accepted';
-    return savedState === 'unknown' || isFlagUnreliable ? 'unverifiable' : 'unchanged';
+    if (diffText === null) return reply === 'accepted' ? 'unverifiable' : 'unchanged';
+    // Edits made since the save are unsaved too, so only the previewed ones count.
+    const previewedEdits = diffLines.filter(({ kind }) => kind !== 'context');
+    const unsavedLines = parseContextDiff(diffText);
+    const isStillUnsaved = previewedEdits.some((edit) => unsavedLines.some((line) => isEqual(line, edit)));
+    return isStillUnsaved ? 'unchanged' : 'matches';
   },
 };

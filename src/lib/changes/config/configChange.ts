@@ -36,9 +36,10 @@ export const configChange: ChangeDefinition<ConfigChangeRequest> = {
     if (support !== 'supported') throw new ChangeRefusedError(t(`changes.refusal.${support}`));
 
     const currentConfig = await readAreaConfig(area, driver);
-    const { desiredConfig, hasConflict } = rebaseEdits(area, currentConfig, edits);
-    const refusal = area.findRefusal?.(currentConfig, desiredConfig, { username });
+    const { desiredConfig: rebasedConfig, hasConflict } = rebaseEdits(area, currentConfig, edits);
+    const refusal = area.findRefusal?.(currentConfig, rebasedConfig, { username });
     if (refusal) throw new ChangeRefusedError(refusal);
+    const desiredConfig = area.normalizeConfig?.(rebasedConfig) ?? rebasedConfig;
 
     const planOperations = (current: object, desired: object) =>
       planAreaChange(area, driver, current, desired);

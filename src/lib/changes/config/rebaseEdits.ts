@@ -51,12 +51,14 @@ export function rebaseEdits(area: Pick<ConfigArea, 'mergeField'>, freshConfig: o
   }
 
   const desiredConfig = { ...freshConfig } as ConfigSections;
-  for (const edit of edits) {
-    const { section, key, before, after } = edit;
-    const value = mergeValue(key, { before, after, fresh: getConfigObject(freshConfig, edit) });
-    const objects = { ...desiredConfig[section], [key]: value };
-    if (value === undefined) delete objects[key];
-    desiredConfig[section] = objects;
+  for (const section of new Set(edits.map((edit) => edit.section))) {
+    const objects = new Map(Object.entries(desiredConfig[section] ?? {}));
+    for (const { key, before, after } of edits.filter((edit) => edit.section === section)) {
+      const value = mergeValue(key, { before, after, fresh: objects.get(key) });
+      if (value === undefined) objects.delete(key);
+      else objects.set(key, value);
+    }
+    desiredConfig[section] = Object.fromEntries(objects);
   }
   return { desiredConfig, hasConflict };
 }

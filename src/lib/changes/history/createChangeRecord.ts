@@ -48,8 +48,8 @@ export function createChangeRecord(
 /** Keeps the switch's text apart from the app's wording, so that a log can be shown in a fixed-width font. */
 export function createRecordError(error: unknown, secrets: string[] = []): ChangeRecord['error'] {
   if (!(error instanceof SwitchError)) return { ...describeChangeError(error), switchMessage: null };
-  return {
-    ...describeChangeError(new SwitchError(error.kind, error.message)),
-    switchMessage: error.switchMessage && scrubSecrets(error.switchMessage, secrets),
-  };
+  const { title, detail } = describeChangeError(new SwitchError(error.kind, error.message));
+  const switchMessage = error.switchMessage && scrubSecrets(error.switchMessage, secrets);
+  // The switch's own reason replaces the general advice for a refusal.
+  return { title, detail: error.kind === 'rejected' && switchMessage ? '' : detail, switchMessage };
 }

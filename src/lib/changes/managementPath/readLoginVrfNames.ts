@@ -20,11 +20,15 @@ async function readNxosLoginVrfNames(reader: NxosConfigReader): Promise<string[]
 async function readIosxeLoginVrfNames(reader: IosxeConfigReader): Promise<string[]> {
   const aaa = await reader.readNode(`${NATIVE_PATH}/aaa`);
   const methodLists = readRows(getMember(aaa, 'Cisco-IOS-XE-aaa:authentication', 'login'), 'login');
-  if (!methodLists.flatMap(Object.values).some((method) => getMember(method, 'group'))) return [];
+  const groupNames = methodLists
+    .flatMap(Object.values)
+    .flatMap((method) => readString(getMember(method, 'group')) ?? []);
+  if (groupNames.length === 0) return [];
   const vrfNames = ['radius', 'tacacsplus']
     .flatMap((protocol) => readRows(getMember(aaa, 'Cisco-IOS-XE-aaa:group', 'server', protocol), protocol))
     .map((group) => readString(getMember(group, 'ip', 'vrf', 'forwarding')) ?? DEFAULT_VRF_NAME);
-  return vrfNames.length > 0 ? vrfNames : [DEFAULT_VRF_NAME];
+  const usesBuiltInGroup = groupNames.some((name) => name === 'radius' || name === 'tacacs+');
+  return usesBuiltInGroup ? [...vrfNames, DEFAULT_VRF_NAME] : vrfNames;
 }
 
 /** The VRFs through which logins reach TACACS+ or RADIUS servers. Empty when logins are local. */

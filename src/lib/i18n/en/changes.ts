@@ -12,6 +12,7 @@ export const changes = {
     checkpointFirst: 'A checkpoint is taken first',
     checkpointFirstDetail: 'Roll back with one tap afterwards',
     checkpointNeedsAccess: 'Rolling back needs access to the switch',
+    confirmationNeeded: 'To apply, type the confirmation at the end.',
     drifted: 'The switch changed after your preview',
     driftedDetail: 'Nothing was sent. Check the updated preview.',
     openCheckpoints: 'Open Checkpoints',
@@ -38,7 +39,7 @@ export const changes = {
     incomplete: { title: 'Change failed partway', detail: 'Part of it may be on the switch' },
     unknown: {
       title: 'Outcome unknown',
-      detail: 'Nothing will be sent again. Trunkline keeps checking while the switch is open.',
+      detail: 'Nothing will be sent again. The result is read as soon as the switch can tell.',
     },
     unknowable: {
       title: 'Outcome unknown',
@@ -104,7 +105,7 @@ export const changes = {
     user: 'User',
     result: 'Result',
     checkpoint: 'Checkpoint',
-    undo: 'Undo this change',
+    undo: 'Undo change',
     waysBack: 'Undo reverses only this change. Roll back reverts the whole configuration to its checkpoint.',
     checkpointGone: 'The checkpoint of this change is no longer on the switch.',
     connectToRevert: 'Connect to the switch to undo or roll back this change.',

@@ -3,6 +3,7 @@ export const checkpoints = {
   emptyTitle: 'No checkpoints yet',
   emptyDetail: 'One is taken before every change. Create your own before larger work.',
   origins: { auto: 'Auto', manual: 'Manual', foreign: 'External', system: 'System' },
+  autoLabel: 'Before “{{title}}”',
   createdBy: 'by {{username}}',
   slotUsage: '{{usedCount}} of {{maxCount}} slots used.',
   retention:
@@ -20,13 +21,15 @@ export const checkpoints = {
   tableFull:
     'The switch holds {{maxCount}} checkpoints, and none is safe to remove automatically. Delete one in Checkpoints, then try again.',
   rollback: {
-    title: 'Roll back to {{checkpointName}}',
+    title: 'Roll back to checkpoint',
     missing: 'Checkpoint {{checkpointName}} is no longer on the switch.',
     wholeConfig: 'The whole configuration is reverted',
-    patchListed: 'That includes other operators’ work. The switch lists every difference below.',
-    othersUnlisted: 'That includes other operators’ work, which this switch cannot list.',
+    patchListed:
+      'It returns to {{checkpointName}}, which also undoes other operators’ work. The switch lists every difference below.',
+    othersUnlisted:
+      'It returns to {{checkpointName}}, which also undoes other operators’ work. This switch cannot list theirs.',
     contentUnknown:
-      'This checkpoint was not made on this phone, and the switch cannot list what it would change. On a VTP server, VLANs stay as they are.',
+      '{{checkpointName}} was not made on this phone, and the switch cannot list what it would change. On a VTP server, VLANs stay as they are.',
     reverts_one: 'Reverts 1 change from this phone',
     reverts_other: 'Reverts {{count}} changes from this phone',
     restores_one: 'Restores 1 change that was rolled back',
