@@ -1,5 +1,5 @@
-import { useSwitchQuery } from './useSwitchQuery';
+import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 
-export function usePoePorts() {
-  return useSwitchQuery(['poePorts'], (driver) => driver.getPoePorts());
+export function usePoePorts(options?: SwitchQueryOptions) {
+  return useSwitchQuery(['poePorts'], (driver) => driver.getPoePorts(), options);
 }

@@ -1,5 +1,5 @@
-import { useSwitchQuery } from './useSwitchQuery';
+import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 
-export function usePortChannels() {
-  return useSwitchQuery(['portChannels'], (driver) => driver.getPortChannels());
+export function usePortChannels(options?: SwitchQueryOptions) {
+  return useSwitchQuery(['portChannels'], (driver) => driver.getPortChannels(), options);
 }

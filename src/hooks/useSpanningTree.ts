@@ -1,5 +1,5 @@
-import { useSwitchQuery } from './useSwitchQuery';
+import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 
-export function useSpanningTree() {
-  return useSwitchQuery(['spanningTree'], (driver) => driver.getSpanningTree());
+export function useSpanningTree(options?: SwitchQueryOptions) {
+  return useSwitchQuery(['spanningTree'], (driver) => driver.getSpanningTree(), options);
 }

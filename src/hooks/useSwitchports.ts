@@ -1,5 +1,5 @@
-import { useSwitchQuery } from './useSwitchQuery';
+import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 
-export function useSwitchports() {
-  return useSwitchQuery(['switchports'], (driver) => driver.getSwitchports());
+export function useSwitchports(options?: SwitchQueryOptions) {
+  return useSwitchQuery(['switchports'], (driver) => driver.getSwitchports(), options);
 }

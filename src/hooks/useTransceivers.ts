@@ -1,5 +1,5 @@
-import { useSwitchQuery } from './useSwitchQuery';
+import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 
-export function useTransceivers() {
-  return useSwitchQuery(['transceivers'], (driver) => driver.getTransceivers());
+export function useTransceivers(options?: SwitchQueryOptions) {
+  return useSwitchQuery(['transceivers'], (driver) => driver.getTransceivers(), options);
 }

@@ -11,6 +11,8 @@ export interface InterfaceActivity {
   inErrorDelta: number | null;
   outErrorDelta: number | null;
   crcErrorDelta: number | null;
+  /** In plus out. */
+  discardDelta: number | null;
   /** A counter decreased, because it was cleared or the switch reloaded. The deltas are then null. */
   wereCountersReset: boolean;
 }
@@ -28,6 +30,8 @@ const MONOTONIC_COUNTERS: CounterName[] = [
   'inErrors',
   'outErrors',
   'crcErrors',
+  'inDiscards',
+  'outDiscards',
   'inBroadcasts',
 ];
 
@@ -54,6 +58,8 @@ export function computeInterfaceActivity(
       : (delta * multiplier) / intervalSeconds;
   }
 
+  const inDiscardDelta = getDelta('inDiscards');
+  const outDiscardDelta = getDelta('outDiscards');
   return {
     capturedAt,
     intervalSeconds,
@@ -63,6 +69,7 @@ export function computeInterfaceActivity(
     inErrorDelta: getDelta('inErrors'),
     outErrorDelta: getDelta('outErrors'),
     crcErrorDelta: getDelta('crcErrors'),
+    discardDelta: inDiscardDelta === null ? outDiscardDelta : inDiscardDelta + (outDiscardDelta ?? 0),
     wereCountersReset,
   };
 }

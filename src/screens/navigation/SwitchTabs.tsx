@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import Gauge from 'lucide-react-native/icons/gauge';
 import History from 'lucide-react-native/icons/history';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -8,6 +9,7 @@ import { useChangeRecovery } from '../../hooks/useChangeRecords';
 import { ChangesScreen } from '../changes/ChangesScreen';
 import { ConfigureScreen } from '../configure/ConfigureScreen';
 import { DashboardScreen } from '../dashboard/DashboardScreen';
+import { InterfacesScreen } from '../interfaces/InterfacesScreen';
 import type { SwitchTabParams } from './routeParams';
 
 const Tabs = createBottomTabNavigator<SwitchTabParams>();
@@ -21,6 +23,11 @@ export function SwitchTabs() {
         name="Dashboard"
         component={DashboardScreen}
         options={{ title: t('dashboard.title'), tabBarIcon: createTabBarIcon(Gauge) }}
+      />
+      <Tabs.Screen
+        name="Interfaces"
+        component={InterfacesScreen}
+        options={{ title: t('interfaces.title'), tabBarIcon: createTabBarIcon(EthernetPort) }}
       />
       <Tabs.Screen
         name="Configure"

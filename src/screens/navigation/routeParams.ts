@@ -11,6 +11,7 @@ import type { ManagementRouteParams } from '../configure/groups/managementGroup'
 import type { PolicyRouteParams } from '../configure/groups/policyGroup';
 import type { PortRouteParams } from '../configure/groups/portGroup';
 import type { RoutingRouteParams } from '../configure/groups/routingGroup';
+import type { PortColorMode } from '../interfaces/frontPanel/portColoring';
 
 export type HomeTabParams = {
   Switches: undefined;
@@ -31,7 +32,7 @@ type TableParams = { searchText?: string } | undefined;
 export type SwitchRouteParams = {
   SwitchTabs: NavigatorScreenParams<SwitchTabParams> | undefined;
   InterfaceDetail: { interfaceName: string };
-  FrontPanel: undefined;
+  FrontPanel: { colorMode: PortColorMode } | undefined;
   Vlans: { vlanId?: number } | undefined;
   MacTable: TableParams;
   ArpTable: TableParams;

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { CardList } from '../../components/CardList';
 import { NoResults } from '../../components/NoResults';
 import { SearchField } from '../../components/SearchField';
+import { HStack, VStack } from '../../components/Stack';
 import { useRefreshSwitch } from '../../hooks/useRefreshSwitch';
 import { createRowSearch, type SearchFields } from '../../lib/search/createRowSearch';
 import { QueryContent } from './QueryContent';
@@ -14,13 +15,20 @@ interface ResourceListScreenProps<Row> {
   /** The query's rows, sorted and filtered; undefined until it has data. Memoise a computed array. */
   rows: readonly Row[] | undefined;
   getKey: (row: Row, index: number) => string;
-  /** Both must keep their identity between renders. */
+  /** A new value returns the list to its top, as after sorting. */
+  listKey?: string;
+  /** These three must keep their identity between renders. */
   getSearchFields: (row: Row) => SearchFields;
+  isInVlan?: (row: Row, vlanId: number) => boolean;
   renderRow: (row: Row) => ReactNode;
   searchPlaceholder: string;
   initialSearchText?: string;
+  /** An IconButton beside the search field. */
+  searchAccessory?: ReactNode;
   emptyState: ReactNode;
   actions?: ReactNode;
+  /** Replaces the back button with a close button. */
+  onClose?: () => void;
   /** Below the search field: FilterChips or a SegmentedControl. */
   filters?: ReactNode;
   listHeader?: ReactNode;
@@ -33,10 +41,13 @@ interface ResourceListScreenProps<Row> {
 export function ResourceListScreen<Row>({
   rows,
   getKey,
+  listKey,
   getSearchFields,
+  isInVlan,
   renderRow,
   searchPlaceholder,
   initialSearchText = '',
+  searchAccessory,
   emptyState,
   filters,
   listHeader,
@@ -45,7 +56,10 @@ export function ResourceListScreen<Row>({
 }: ResourceListScreenProps<Row>) {
   const refreshSwitch = useRefreshSwitch();
   const [searchText, setSearchText] = useState(initialSearchText);
-  const searchRows = useMemo(() => createRowSearch(rows ?? [], getSearchFields), [rows, getSearchFields]);
+  const searchRows = useMemo(
+    () => createRowSearch(rows ?? [], getSearchFields, isInVlan),
+    [rows, getSearchFields, isInVlan],
+  );
   const matchingRows = useMemo(() => searchRows(searchText), [searchRows, searchText]);
 
   return (
@@ -54,7 +68,12 @@ export function ResourceListScreen<Row>({
       isScrollable={false}
       toolbar={
         <>
-          <SearchField placeholder={searchPlaceholder} value={searchText} onChange={setSearchText} />
+          <HStack gap="xs">
+            <VStack flex={1}>
+              <SearchField placeholder={searchPlaceholder} value={searchText} onChange={setSearchText} />
+            </VStack>
+            {searchAccessory}
+          </HStack>
           {filters}
         </>
       }
@@ -62,6 +81,7 @@ export function ResourceListScreen<Row>({
       <QueryContent query={screenProps.query}>
         {() => (
           <CardList
+            key={listKey}
             items={matchingRows}
             getKey={getKey}
             renderItem={renderRow}

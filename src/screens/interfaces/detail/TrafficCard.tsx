@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { AreaChart } from '../../../components/charts/AreaChart';
+import { HStack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+import { formatBitRate } from '../../../lib/format/numbers';
+import { formatDuration } from '../../../lib/format/time';
+import type { InterfaceActivity } from '../../../lib/model/interfaceActivity';
+
+const DIRECTIONS = [
+  { direction: 'in', rateName: 'inBitsPerSecond', tone: 'accent' },
+  { direction: 'out', rateName: 'outBitsPerSecond', tone: 'success' },
+] as const;
+
+/** Whole minutes from the first minute on, because polls drift by a few seconds. */
+function computeSpanSeconds(activities: readonly InterfaceActivity[]): number {
+  const spanSeconds = ((activities.at(-1)?.capturedAt ?? 0) - (activities[0]?.capturedAt ?? 0)) / 1000;
+  return spanSeconds < 60 ? spanSeconds : Math.round(spanSeconds / 60) * 60;
+}
+
+export function TrafficCard({ activities }: { activities: readonly InterfaceActivity[] }) {
+  const { t } = useTranslation();
+  const spanSeconds = computeSpanSeconds(activities);
+  const series = DIRECTIONS.map(({ direction, rateName, tone }) => ({
+    direction,
+    tone,
+    values: activities.map((activity) => activity[rateName]),
+  }));
+  return (
+    <Card gap="sm">
+      <HStack align="flex-start">
+        <HStack gap="lg" flex={1} canWrap>
+          {series.map(({ direction, tone, values }) => (
+            <View key={direction} accessible>
+              <Text variant="footnote" tone={tone}>
+                {t(`portDetail.traffic.${direction}`)}
+              </Text>
+              <Text variant="title">{formatBitRate(values.at(-1) ?? null)}</Text>
+            </View>
+          ))}
+        </HStack>
+        {spanSeconds > 0 && (
+          <Text variant="footnote" tone="muted">
+            {formatDuration(spanSeconds)}
+          </Text>
+        )}
+      </HStack>
+      <AreaChart label={t('portDetail.traffic.chart')} series={series} height={64} />
+    </Card>
+  );
+}
