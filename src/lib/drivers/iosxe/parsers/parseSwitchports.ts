@@ -72,7 +72,7 @@ function isSwitchport({ interfaceName, config }: InterfaceConfig): boolean {
 }
 
 /** `switchport-config` replaces `switchport` from 17.4; a reply can hold both. */
-function getSwitchportNode(config: ReplyObject, nodeName: string): unknown {
+export function getSwitchportNode(config: ReplyObject, nodeName: string): unknown {
   const memberName = `Cisco-IOS-XE-switch:${nodeName}`;
   return (
     getMember(config, 'switchport-config', 'switchport', memberName) ??

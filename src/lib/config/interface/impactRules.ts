@@ -1,0 +1,159 @@
+import { t } from '../../i18n/i18n';
+import { abbreviateInterfaceName } from '../../model/interfaceName';
+import type { Neighbour } from '../../model/layer2';
+import { formatVlanList } from '../../model/vlanList';
+import type { Impact, LiveState } from '../impact';
+import { formatInterfaceNames } from '../impactText';
+
+/** An interface together with its port-channel, or with its members. */
+function listRelatedNames(name: string, { portChannels }: LiveState): string[] {
+  const relatedNames = (portChannels ?? []).flatMap((channel) => {
+    const memberNames = channel.members.map(({ interfaceName }) => interfaceName);
+    if (channel.name === name) return memberNames;
+    return memberNames.includes(name) ? channel.name : [];
+  });
+  return [name, ...relatedNames];
+}
+
+function listNeighbours(name: string, liveState: LiveState): Neighbour[] {
+  const relatedNames = listRelatedNames(name, liveState);
+  return (liveState.neighbours ?? []).filter(({ localInterfaceName }) =>
+    relatedNames.includes(localInterfaceName),
+  );
+}
+
+function isAccessPoint({ capabilities }: Neighbour): boolean {
+  return capabilities.includes('accessPoint');
+}
+
+/** Phones and access points advertise their built-in bridge too. */
+function isNetworkDevice(neighbour: Neighbour): boolean {
+  const { capabilities } = neighbour;
+  const isEndDevice = capabilities.includes('phone') || isAccessPoint(neighbour);
+  return !isEndDevice && (capabilities.includes('switch') || capabilities.includes('router'));
+}
+
+function formatDeviceNames(neighbours: Neighbour[]): string {
+  return [...new Set(neighbours.map(({ deviceName }) => deviceName))].join(', ');
+}
+
+export function assessUplink(interfaceName: string, liveState: LiveState): Impact[] {
+  const name = abbreviateInterfaceName(interfaceName);
+  const relatedNames: (string | null | undefined)[] = listRelatedNames(interfaceName, liveState);
+  if (relatedNames.includes(liveState.vpcStatus?.peerLinkName)) {
+    return [
+      {
+        severity: 'danger',
+        title: t('portAreas.impact.peerLink', { name }),
+        detail: t('portAreas.impact.peerLinkDetail'),
+      },
+    ];
+  }
+  const deviceNames = formatDeviceNames(listNeighbours(interfaceName, liveState).filter(isNetworkDevice));
+  const isRootPort = liveState.spanningTree?.instances.some(({ rootInterfaceName }) =>
+    relatedNames.includes(rootInterfaceName),
+  );
+  if (!deviceNames && !isRootPort) return [];
+  const detail = deviceNames
+    ? t('portAreas.impact.uplinkDetail', { deviceNames })
+    : t('portAreas.impact.rootPortDetail');
+  return [{ severity: 'warning', title: t('portAreas.impact.uplink', { name }), detail }];
+}
+
+export function assessAccessPoints(interfaceNames: string[], liveState: LiveState): Impact[] {
+  const portNames = interfaceNames.filter((name) => listNeighbours(name, liveState).some(isAccessPoint));
+  if (portNames.length === 0) return [];
+  const count = portNames.length;
+  return [
+    {
+      severity: 'warning',
+      title: t('portAreas.impact.accessPoint', { count, names: formatInterfaceNames(portNames) }),
+      detail: t('portAreas.impact.accessPointDetail', { count }),
+    },
+  ];
+}
+
+/** `stoppedNames` are the ports that go down or leave their channel. */
+export function assessLastMembers(stoppedNames: string[], { portChannels }: LiveState): Impact[] {
+  return (portChannels ?? []).flatMap(({ name, members }): Impact[] => {
+    // Some releases do not say which members with a link are bundled.
+    const activeNames = members
+      .filter(({ state }) => state === 'bundled' || state === 'unknown')
+      .map(({ interfaceName }) => interfaceName);
+    if (activeNames.length === 0 || !activeNames.every((activeName) => stoppedNames.includes(activeName)))
+      return [];
+    return [
+      {
+        severity: 'danger',
+        title: t('portAreas.impact.lastMember', { name: abbreviateInterfaceName(name) }),
+        detail: t('portAreas.impact.lastMemberDetail', {
+          count: activeNames.length,
+          names: formatInterfaceNames(activeNames),
+        }),
+      },
+    ];
+  });
+}
+
+export function assessActiveInterfaces(
+  stoppedNames: string[],
+  { interfaces, macEntries }: LiveState,
+): Impact[] {
+  const upNames = stoppedNames.filter((name) =>
+    interfaces?.some((port) => port.name === name && port.status === 'up'),
+  );
+  if (upNames.length === 0) return [];
+  const count = upNames.length;
+  const macCount =
+    macEntries?.filter(({ interfaceName }) => upNames.includes(interfaceName ?? '')).length ?? 0;
+  return [
+    {
+      severity: 'warning',
+      title: t('portAreas.impact.active', { count, names: formatInterfaceNames(upNames) }),
+      detail:
+        macCount > 0
+          ? t('portAreas.impact.macCount', { count: macCount })
+          : t('portAreas.impact.activeDetail', { count }),
+    },
+  ];
+}
+
+export function assessLostVlans(
+  interfaceName: string,
+  vlanIds: number[],
+  { macEntries }: LiveState,
+): Impact[] {
+  if (vlanIds.length === 0) return [];
+  const lostIds = new Set<number | null>(vlanIds);
+  const macCount = macEntries?.filter(
+    (entry) => entry.interfaceName === interfaceName && lostIds.has(entry.vlanId),
+  ).length;
+  const count = vlanIds.length;
+  return [
+    {
+      severity: 'warning',
+      title: t('portAreas.impact.lostVlans', {
+        count,
+        name: abbreviateInterfaceName(interfaceName),
+        vlans: formatVlanList(vlanIds),
+      }),
+      detail: macCount
+        ? t('portAreas.impact.macCount', { count: macCount })
+        : t('portAreas.impact.lostVlansDetail', { count }),
+    },
+  ];
+}
+
+/** `affectedNames` are all interfaces whose traffic may be interrupted, and include `stoppedNames`. */
+export function assessInterruption(
+  affectedNames: string[],
+  stoppedNames: string[],
+  liveState: LiveState,
+): Impact[] {
+  return [
+    ...assessLastMembers(stoppedNames, liveState),
+    ...assessActiveInterfaces(stoppedNames, liveState),
+    ...affectedNames.flatMap((name) => assessUplink(name, liveState)),
+    ...assessAccessPoints(affectedNames, liveState),
+  ];
+}

@@ -1,0 +1,138 @@
+import { formatConfigOutline } from '../../drivers/iosxe/parsers/formatConfigOutline';
+import { parseInterfaceConfigs } from '../../drivers/iosxe/parsers/parseInterfaceConfigs';
+import { getSwitchportNode, parseSwitchportConfigs } from '../../drivers/iosxe/parsers/parseSwitchports';
+import type { IosxeRelease } from '../../drivers/iosxe/release';
+import {
+  getMember,
+  isReplyObject,
+  readNumber,
+  readRows,
+  readString,
+  type ReplyObject,
+} from '../../drivers/replyValues';
+import { parseIpPrefix } from '../../model/ipAddress';
+import { DEFAULT_VRF_NAME } from '../../model/layer3';
+import { ALL_VLANS } from '../../model/vlanList';
+import { getPortfastNode, NODES } from './iosxeNodes';
+import {
+  BPDU_GUARD_STATES,
+  type ConfiguredInterface,
+  DUPLEX_MODES,
+  isConfigurableInterface,
+  type PortMode,
+  type StpPortType,
+} from './schema';
+
+const POWER_INLINE = 'Cisco-IOS-XE-power:power/inline';
+/** The list key, and deprecated copies of modelled nodes. */
+const REDUNDANT_NODES = [
+  'name',
+  'switchport',
+  ...['auto', 'static', 'never'].map((name) => `${POWER_INLINE}/${name}`),
+];
+
+function getNode(entry: unknown, path: string): unknown {
+  return getMember(entry, ...path.split('/'));
+}
+
+/** Also drops the containers that held nothing else. */
+function omitNodes(container: ReplyObject, paths: string[]): ReplyObject {
+  const members = Object.entries(container).flatMap(([name, value]) => {
+    if (paths.includes(name)) return [];
+    const childPaths = paths
+      .filter((path) => path.startsWith(`${name}/`))
+      .map((path) => path.slice(name.length + 1));
+    if (childPaths.length === 0 || !isReplyObject(value)) return [[name, value]];
+    const remainder = omitNodes(value, childPaths);
+    return Object.keys(remainder).length > 0 ? [[name, remainder]] : [];
+  });
+  return Object.fromEntries(members);
+}
+
+function listUnmodelledLines(entry: ReplyObject, mode: PortMode): string[] {
+  const modelledNodes = Object.values(NODES).filter((path) => mode !== 'other' || path !== NODES.mode);
+  const remainder = omitNodes(entry, [...modelledNodes, ...REDUNDANT_NODES]);
+  return Object.keys(remainder).length === 0 ? [] : formatConfigOutline(remainder).split('\n');
+}
+
+function parseMode(modeNode: unknown): PortMode {
+  if (getMember(modeNode, 'access')) return 'access';
+  if (getMember(modeNode, 'trunk')) return 'trunk';
+  const dynamicMode = getMember(modeNode, 'dynamic');
+  if (dynamicMode === 'desirable') return 'dynamic desirable';
+  return modeNode === undefined || dynamicMode === 'auto' ? 'dynamic auto' : 'other';
+}
+
+function parsePortType(portfast: unknown): StpPortType {
+  if (portfast === undefined) return 'default';
+  if (getMember(portfast, 'disable')) return 'normal';
+  if (getMember(portfast, 'network')) return 'network';
+  return getMember(portfast, 'trunk') || getMember(portfast, 'edge', 'trunk') ? 'edge trunk' : 'edge';
+}
+
+function parsePoeMode(entry: ReplyObject): string {
+  if (getNode(entry, NODES.poeNever)) return 'never';
+  const staticNode = getNode(entry, NODES.poeStatic);
+  const maxMilliwatts = readNumber(getMember(staticNode ?? getNode(entry, NODES.poeAuto), 'max'));
+  return (staticNode ? 'static' : 'auto') + (maxMilliwatts ? ` max ${maxMilliwatts}` : '');
+}
+
+function parseIpv4Addresses(rows: unknown): string[] {
+  return readRows(rows, 'ip/address').flatMap(
+    ({ address, mask }) => parseIpPrefix(`${readString(address)} ${readString(mask)}`) ?? [],
+  );
+}
+
+/** Maps each canonical prefix to its list key, which the switch spells in upper case. */
+function parseIpv6Keys(rows: unknown): Record<string, string> {
+  const keys = readRows(rows, 'prefix-list').flatMap((row) =>
+    row['eui-64'] || row.anycast ? [] : (readString(row.prefix) ?? []),
+  );
+  return Object.fromEntries(keys.map((key) => [parseIpPrefix(key) ?? key, key]));
+}
+
+function parseInterface(name: string, entry: ReplyObject, release: IosxeRelease): ConfiguredInterface {
+  const [switchport] = parseSwitchportConfigs([{ interfaceName: name, config: entry }]);
+  const mode = switchport ? parseMode(getSwitchportNode(entry, 'mode')) : 'routed';
+  const [speedLeaf = 'auto'] = Object.keys(getNode(entry, NODES.speed) ?? {});
+  const channelGroup = getNode(entry, NODES.channelGroup);
+  const channelId = readNumber(getMember(channelGroup, 'number'));
+  const ipv6Keys = parseIpv6Keys(getNode(entry, NODES.ipv6Addresses));
+
+  return {
+    name,
+    settings: {
+      description: readString(entry.description),
+      adminState: entry.shutdown ? 'shutdown' : 'enabled',
+      poeMode: parsePoeMode(entry),
+      speed: speedLeaf.replace('value-', ''),
+      duplex: DUPLEX_MODES.find((duplex) => duplex === getNode(entry, NODES.duplex)) ?? 'auto',
+      mtu: readNumber(entry.mtu),
+      mode,
+      accessVlanId: switchport?.accessVlanId ?? 1,
+      voiceVlanId: switchport?.voiceVlanId ?? null,
+      nativeVlanId: switchport?.nativeVlanId ?? 1,
+      allowedVlans: switchport?.allowedVlans ?? ALL_VLANS,
+      portType: parsePortType(getNode(entry, getPortfastNode(release))),
+      bpduGuard:
+        BPDU_GUARD_STATES.find((state) => getNode(entry, `${NODES.bpduGuard}/${state}`)) ?? 'default',
+      vrfName: readString(getNode(entry, NODES.vrf) ?? getNode(entry, NODES.legacyVrf)) ?? DEFAULT_VRF_NAME,
+      ipv4Address: parseIpv4Addresses(getNode(entry, NODES.primaryAddress))[0] ?? null,
+      secondaryAddresses: parseIpv4Addresses(getNode(entry, NODES.secondaryAddresses)).sort(),
+      ipv6Addresses: Object.keys(ipv6Keys).sort(),
+    },
+    channel: channelId
+      ? { name: `Port-channel${channelId}`, mode: readString(getMember(channelGroup, 'mode')) ?? 'on' }
+      : null,
+    isVpc: false,
+    addressTexts: ipv6Keys,
+    unmodelledLines: listUnmodelledLines(entry, mode),
+  };
+}
+
+/** Parses `native/interface`. */
+export function parseIosxeInterfaces(interfaceNode: unknown, release: IosxeRelease): ConfiguredInterface[] {
+  return parseInterfaceConfigs(interfaceNode)
+    .filter(({ interfaceName }) => isConfigurableInterface(interfaceName))
+    .map(({ interfaceName, config }) => parseInterface(interfaceName, config, release));
+}
