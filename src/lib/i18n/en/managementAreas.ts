@@ -1,1 +1,31 @@
-export const managementAreas = {} as const;
+import { aaa } from './management/aaa';
+import { logging } from './management/logging';
+import { ntp } from './management/ntp';
+import { snmp } from './management/snmp';
+
+export const managementAreas = {
+  settings: 'Settings',
+  servers: 'Servers',
+  addServer: 'Add server',
+  deleteServer: 'Delete server',
+  addUser: 'Add user',
+  deleteUser: 'Delete user',
+  username: 'Username',
+  host: 'Address or host name',
+  hostExists: 'This host is already configured.',
+  port: 'Port',
+  vrf: 'VRF',
+  vrfHint: 'The routing table through which the switch reaches it.',
+  vrfDetail: 'VRF {{vrfName}}',
+  portDetail: 'port {{port}}',
+  source: 'Source interface',
+  sourceHint: 'Servers see this interface’s address as the sender.',
+  automatic: 'Automatic',
+  automaticSourceDetail: 'The interface that faces the server',
+  unchanged: 'Unchanged',
+  keepSecretHint: 'Leave it empty to keep the present one.',
+  snmp,
+  ntp,
+  logging,
+  aaa,
+} as const;

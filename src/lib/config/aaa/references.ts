@@ -1,0 +1,17 @@
+import { type AaaConfig, type AaaServer, getMethodGroupName, PROTOCOL_KEYWORDS } from './schema';
+
+export function isGroupUsed({ methodLists, context }: AaaConfig, groupName: string): boolean {
+  const loginGroupNames = Object.values(methodLists).flat().map(getMethodGroupName);
+  return [...loginGroupNames, ...context.otherUsedGroupNames].includes(groupName);
+}
+
+export function listServerGroupNames({ groups }: AaaConfig, server: AaaServer): string[] {
+  return Object.entries(groups).flatMap(([groupName, { protocol, serverNames }]) =>
+    protocol === server.protocol && serverNames.includes(server.name) ? groupName : [],
+  );
+}
+
+export function isServerUsed(config: AaaConfig, server: AaaServer): boolean {
+  const groupNames = [PROTOCOL_KEYWORDS[server.protocol], ...listServerGroupNames(config, server)];
+  return groupNames.some((groupName) => isGroupUsed(config, groupName));
+}

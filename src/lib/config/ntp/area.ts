@@ -1,0 +1,26 @@
+import type { ConfigArea } from '../ConfigArea';
+import { assessLastServer, describeServerChange, formatVrfKeyword } from '../remoteServers';
+import { joinKeywords } from '../unmodelledOptions';
+import { iosxeNtpPlanner } from './iosxe';
+import { nxosNtpPlanner } from './nxos';
+import type { NtpConfig } from './schema';
+import { listNtpProblems, readNtpPeers } from './status';
+
+export const ntpArea: ConfigArea<NtpConfig> = {
+  id: 'ntp',
+  nxos: nxosNtpPlanner,
+  iosxe: iosxeNtpPlanner,
+
+  formatConfig: ({ servers, settings: { sourceInterface } }) => [
+    ...Object.values(servers).map(({ host, vrfName, isPreferred }) =>
+      joinKeywords(`ntp server ${host}`, formatVrfKeyword(vrfName), isPreferred && 'prefer'),
+    ),
+    ...(sourceInterface ? [`ntp source ${sourceInterface}`] : []),
+  ],
+
+  describeChange: (currentConfig, desiredConfig) => describeServerChange('ntp', currentConfig, desiredConfig),
+
+  assessImpact: (currentConfig, desiredConfig) => assessLastServer('ntp', currentConfig, desiredConfig),
+
+  readProblems: async (driver) => listNtpProblems(await readNtpPeers(driver)),
+};

@@ -1,0 +1,37 @@
+import { formatConfigOutline } from '../drivers/iosxe/parsers/formatConfigOutline';
+import type { ReplyObject } from '../drivers/replyValues';
+
+/** Options of one object that its form does not show. A plan that recreates the object repeats them. Never secret. */
+export interface UnmodelledOptions {
+  /** Part of an NX-OS command. */
+  otherKeywords?: string;
+  /** Members of an IOS-XE list entry. */
+  otherLeaves?: ReplyObject;
+}
+
+export function keepKeywords(text: string): UnmodelledOptions {
+  const otherKeywords = joinKeywords(...text.split(' '));
+  return otherKeywords ? { otherKeywords } : {};
+}
+
+export function keepLeaves(otherLeaves: ReplyObject): UnmodelledOptions {
+  return Object.keys(otherLeaves).length > 0 ? { otherLeaves } : {};
+}
+
+/** Builds a command from the parts that are present. */
+export function joinKeywords(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' ');
+}
+
+/** Members of the native model as text, with secrets masked. */
+export function formatNativeLines(members: ReplyObject): string[] {
+  const entries = Object.entries(members).filter(([, value]) => value !== undefined);
+  return formatConfigOutline(Object.fromEntries(entries)).split('\n').filter(Boolean);
+}
+
+export function formatUnmodelledOptions({
+  otherKeywords,
+  otherLeaves = {},
+}: UnmodelledOptions = {}): string[] {
+  return otherKeywords ? [otherKeywords] : formatNativeLines(otherLeaves);
+}
