@@ -4,7 +4,6 @@ import { RowGroup } from '../../../components/RowGroup';
 import { useMacEntries } from '../../../hooks/useMacEntries';
 import type { PortDetail } from '../../../hooks/usePortDetail';
 import { formatAge } from '../../../lib/format/time';
-import { abbreviateInterfaceName } from '../../../lib/model/interfaceName';
 import type { PoePort } from '../../../lib/model/interfaces';
 import type { Neighbour } from '../../../lib/model/layer2';
 import { findWorstOpticalFault, listOpticalMeasurements } from '../../../lib/model/optics';
@@ -103,19 +102,13 @@ function PoeRow({ poePort: { status, watts } }: { poePort: PoePort }) {
   );
 }
 
-/** A host's own name for its port, such as `eth0`, keeps its spelling. */
-function shortenRemoteName(remoteName: string): string {
-  const shortName = abbreviateInterfaceName(remoteName);
-  return shortName.length < remoteName.length ? shortName : remoteName;
-}
-
 function NeighbourRow({ neighbour: { deviceName, remoteInterfaceName } }: { neighbour: Neighbour }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
     <KeyValueRow
       label={t('portDetail.neighbour')}
-      value={remoteInterfaceName ? `${deviceName} ${shortenRemoteName(remoteInterfaceName)}` : deviceName}
+      value={remoteInterfaceName ? `${deviceName} ${remoteInterfaceName}` : deviceName}
       isMono
       onPress={() => navigation.navigate('Neighbours', { searchText: deviceName })}
     />
