@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSwitchSession } from '../../hooks/useSwitchSession';
+import { detachSecrets } from '../../lib/changes/config/detachedSecrets';
 import type { ConfigArea } from '../../lib/config/ConfigArea';
 import { listConfigEdits } from '../../lib/config/configEdits';
 import { useOpenEditor } from '../navigation/useAppNavigation';
@@ -20,7 +21,10 @@ export function usePreviewChange<Config extends object>(area: ConfigArea<Config>
         : area.findRefusal?.(currentConfig, desiredConfig, connection);
     setRefusal(reason ?? null);
     if (!reason)
-      openEditor('ChangePreview', { request: { type: 'config', areaId: area.id, edits }, formRouteKey });
+      openEditor('ChangePreview', {
+        request: detachSecrets({ type: 'config', areaId: area.id, edits }),
+        formRouteKey,
+      });
   }
 
   return { previewChange, refusal };
