@@ -28,6 +28,8 @@ export interface ChangeDraft extends ChangeSummary {
   secrets?: string[];
   /** The password that the change gives to the logged-in account. */
   newLoginPassword?: string;
+  /** Replaces the assessment of `scope`, for a change whose scope cannot be listed. */
+  managementPath?: PathAssessment;
   /** Lets a destructive change be applied without typing `objectName`. */
   isConfirmationWaived?: boolean;
   /** Pure. May throw a ChangeRefusedError, for example when `managementPath.status` is `onPath`. */

@@ -17,7 +17,7 @@ import { affectsOwnLogin } from './managementPath/assessManagementPath';
 import { resolveUnknownOutcomes } from './recoverChanges';
 import { concludeChange, READ_BACK_TIMEOUT_MS, readBackUntil } from './verifyChange';
 
-export type ApplyResult = { outcome: 'drifted' } | { outcome: 'finished'; record: ChangeRecord };
+type ApplyResult = { outcome: 'drifted' } | { outcome: 'finished'; record: ChangeRecord };
 
 interface ApplyOptions {
   /** Called with the stored record as each step begins. */

@@ -55,7 +55,7 @@ export async function prepareChange(
     : Promise.resolve(UNREAD_LIVE_STATE);
   const [liveState, managementPath] = await Promise.all([
     pendingLiveState,
-    readManagementPath(connection, scope, pendingLiveState),
+    draft.managementPath ?? readManagementPath(connection, scope, pendingLiveState),
     definition.needsCheckpoint && assertCheckpointSlot(context),
   ]);
 

@@ -55,6 +55,7 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
         !patch.error &&
         isLimitedToRecentChange(effect, patch.data, currentTime),
       scope: {},
+      managementPath: { status: 'undetermined', detail: t('changes.path.rollback') },
       operations,
       diffLines: patch.data ? formatPatchLines(patch.data, predictedLines) : predictedLines,
       expectedEdits,

@@ -10,8 +10,6 @@ import { createDocumentCollection } from './createDocumentCollection';
 export const MAX_RECORD_COUNT = 200;
 const MAX_HISTORY_CHARACTERS = 4_000_000;
 
-export type ChangeStore = ReturnType<typeof createChangeStore>;
-
 /** Each record is loaded once per process, so one that is mid-step was interrupted by termination. */
 function parseStoredRecord(data: unknown): ChangeRecord {
   const record = changeRecordSchema.parse(data);

@@ -159,6 +159,7 @@ export const changes = {
     defaultRoute: 'The switch may use this default route to reply to you.',
     otherRoute: 'Your access depends on this route if this phone or a login server is in {{prefix}}.',
     login: 'It affects how {{username}} logs in. A new login is tested afterwards.',
+    rollback: 'Addresses, routes and logins also return to what they were.',
     unreadable: 'The switch did not report everything needed to trace your connection.',
     connectedThrough_one: 'You are connected through {{interfaceNames}}',
     connectedThrough_other: 'You are connected through one of {{interfaceNames}}',
