@@ -55,6 +55,20 @@ test('the screen of an err-disabled port, with one failed part', async ({ app, p
   await app.captureScreen('port-err-disabled-log');
 });
 
+test('a port-channel and a routed port', async ({ app }) => {
+  await app.openSwitch('dc1-leaf-01');
+  await app.openTab('Interfaces');
+  await app.fillField('Name, description or VLAN', 'po10');
+  await app.pressButton(/^Po10 /);
+  await scrollToText(app, 'Member');
+  await app.captureScreen('port-sheet-channel');
+  await app.getControl('button', 'Close').click({ position: { x: 200, y: 10 } });
+  await app.fillField('Name, description or VLAN', 'edge');
+  await app.pressButton(/^Eth1\/51 /);
+  await scrollToText(app, 'VRF');
+  await app.captureScreen('port-sheet-routed');
+});
+
 test('the front panel', async ({ app }) => {
   await app.openSwitch('hq-floor2');
   await app.pressButton('Status');

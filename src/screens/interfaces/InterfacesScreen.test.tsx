@@ -72,10 +72,31 @@ describe.each(SCENARIOS)('interfaces on $platform', (scenario) => {
     expect(await screen.findByText(/counters reset/)).toBeOnTheScreen();
   });
 
+  it('previews a bounce of the port', async () => {
+    await openPortSheet(scenario);
+    await pressButton('Bounce port');
+    expect(await screen.findByText(`Bounce ${scenario.portName}`)).toBeOnTheScreen();
+  });
+
   it('explains the err-disabled port of an alarm', async () => {
     await renderSwitch(scenario.switchName);
     await pressButton(/is err-disabled/);
     expect(await screen.findByText('Err-disabled: BPDU guard')).toBeOnTheScreen();
+  });
+});
+
+describe('the port sheet on NX-OS', () => {
+  it('asks for the MAC addresses of its own port only', async () => {
+    const { simulatedSwitch } = await openPortSheet(SCENARIOS[0]);
+    await screen.findByText('MAC in VLAN 20');
+    const macCommands = simulatedSwitch.requestLog.flatMap(({ body }) => body.match(/show mac[^"]*/) ?? []);
+    expect(macCommands).toEqual(['show mac address-table interface Ethernet1/3']);
+  });
+
+  it('opens the Paywall when a viewer bounces the port', async () => {
+    await openPortSheet(SCENARIOS[0], { isSubscriber: false });
+    await pressButton('Bounce port');
+    expect(await screen.findByText('Subscribe')).toBeOnTheScreen();
   });
 });
 

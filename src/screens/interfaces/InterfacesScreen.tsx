@@ -125,12 +125,15 @@ function NoInterfaces({ filter }: { filter: InterfaceFilter }) {
       />
     );
   if (filter !== 'problems') return <NoResults />;
+  const hasErrorDeltas = Object.values(overview?.interfaceHistories ?? {}).some(
+    ({ activities }) => activities.length > 1,
+  );
   return (
     <EmptyState
       icon={CircleCheck}
       tone="success"
       title={t('interfaces.noProblemsTitle')}
-      detail={t('interfaces.noProblemsDetail')}
+      detail={hasErrorDeltas ? t('interfaces.noProblemsDetail') : t('interfaces.noProblemsYetDetail')}
     />
   );
 }

@@ -6,7 +6,6 @@ export const frontPanel = {
   trunk: 'Trunk',
   routed: 'Routed',
   otherVlans: 'Other VLANs',
-  noPoe: 'No PoE',
   utilisation: { low: 'Under 10%', moderate: '10–49%', high: '50–79%', saturated: '80% and over' },
   emptyTitle: 'No front ports',
   emptyDetail: 'This switch reported no physical ports. Its other interfaces are on the Interfaces tab.',

@@ -23,6 +23,8 @@ export const interfaces = {
   emptyDetail: 'The switch reported none. Pull down to read it again.',
   noProblemsTitle: 'No problems',
   noProblemsDetail: 'No port is err-disabled, suspended, at half duplex or counting new errors.',
+  noProblemsYetDetail:
+    'No port is err-disabled, suspended or at half duplex. New errors show after the next reading.',
   selection: {
     title: 'Select ports',
     count: '{{count}} selected',

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ChartValues } from '../../../components/charts/chartPaths';
 import { Sparkline } from '../../../components/charts/Sparkline';
 import { Footnote } from '../../../components/Footnote';
+import { KeyValueRow } from '../../../components/KeyValueRow';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
@@ -60,6 +61,8 @@ export function ErrorCounters({ counters, activities }: ErrorCountersProps) {
 function CounterRow({ label, totals, deltas }: { label: string; totals: string; deltas: ChartValues }) {
   const copyText = useCopyText();
   const latestDelta = deltas.at(-1) ?? null;
+  const isFirstReading = deltas.length < 2;
+  if (isFirstReading) return <KeyValueRow label={label} value={totals} />;
   return (
     <ListRow
       title={label}

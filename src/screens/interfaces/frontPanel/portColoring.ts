@@ -103,9 +103,8 @@ const createPoeClassifier: ClassifierFactory = ({ poePorts }) => {
   if (!poePorts) return getUnknownCategory;
   const poePortsByName = new Map(poePorts.map((poePort) => [poePort.interfaceName, poePort]));
   return ({ name }) => {
-    const poePort = poePortsByName.get(name);
-    if (!poePort) return { label: t('frontPanel.noPoe'), tone: 'disabled', sortKey: TRAILING_SORT_KEY };
-    const { status, watts } = poePort;
+    // IOS-XE omits the ports that have no powered device.
+    const { status = 'off', watts = null } = poePortsByName.get(name) ?? {};
     return {
       label: t(`portDetail.poeStatuses.${status}`),
       tone: POE_TONES[status],

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PortLegend } from '../../../components/charts/PortLegend';
 import { RowGroup } from '../../../components/RowGroup';
@@ -18,10 +17,7 @@ export function usePortColoring(mode: PortColorMode, overview: OverviewWithHisto
   const modeQuery = mode === 'vlan' || mode === 'poe' ? queries[mode] : undefined;
   const switchports = queries.vlan.data;
   const poePorts = queries.poe.data;
-  const { ports, legend } = useMemo(
-    () => computePortColoring(mode, { overview, switchports, poePorts }),
-    [mode, overview, switchports, poePorts],
-  );
+  const { ports, legend } = computePortColoring(mode, { overview, switchports, poePorts });
   const entries = legend.map(({ label, portCount, ...appearance }) => ({
     ...appearance,
     label: t('frontPanel.legendEntry', { label, portCount }),
