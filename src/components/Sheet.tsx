@@ -60,7 +60,7 @@ function SheetOverlay({ onClose, onHidden, ...contentProps }: SheetProps & { onH
   const animationConfigs = useBottomSheetTimingConfigs({ duration: ANIMATION_MS });
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
-  useSheetModality(isOpen, onClose);
+  const { isInFront } = useSheetModality(isOpen, onClose);
 
   const reportHidden = useEffectEvent(onHidden);
   useEffect(() => {
@@ -75,8 +75,8 @@ function SheetOverlay({ onClose, onHidden, ...contentProps }: SheetProps & { onH
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isInFront}
+      aria-hidden={!isInFront}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >

@@ -4,6 +4,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useId,
   useMemo,
   useState,
   type Dispatch,
@@ -15,7 +16,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 interface SheetHostState {
   isFocused: boolean;
-  setOpenSheetCount: Dispatch<SetStateAction<number>>;
+  /** In the order of opening, so the last one is in front. */
+  openSheetIds: string[];
+  setOpenSheetIds: Dispatch<SetStateAction<string[]>>;
 }
 
 const SheetHostContext = createContext<SheetHostState | null>(null);
@@ -31,8 +34,8 @@ interface SheetHostProps {
  * own, so each screen needs a host. Sheet content sees only the contexts above its host.
  */
 export function SheetHost({ isFocused, children }: SheetHostProps) {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const hostState = useMemo(() => ({ isFocused, setOpenSheetCount }), [isFocused]);
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const hostState = useMemo(() => ({ isFocused, openSheetIds, setOpenSheetIds }), [isFocused, openSheetIds]);
   return (
     <SafeAreaProvider>
       <SheetHostContext value={hostState}>
@@ -40,7 +43,7 @@ export function SheetHost({ isFocused, children }: SheetHostProps) {
           {/* TalkBack ignores aria-modal. Without collapsable, toggling this would re-parent the native views. */}
           <View
             collapsable={false}
-            importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
+            importantForAccessibility={openSheetIds.length > 0 ? 'no-hide-descendants' : 'auto'}
             style={styles.screen}
           >
             {children}
@@ -52,26 +55,30 @@ export function SheetHost({ isFocused, children }: SheetHostProps) {
 }
 
 /** While `isOpen`, hides the host's screen from screen readers and routes Android back to `onClose`. */
-export function useSheetModality(isOpen: boolean, onClose: () => void): void {
+export function useSheetModality(isOpen: boolean, onClose: () => void): { isInFront: boolean } {
   const hostState = useContext(SheetHostContext);
   if (!hostState) throw new Error('Sheet must be rendered inside SheetHost');
-  const { isFocused, setOpenSheetCount } = hostState;
+  const { isFocused, openSheetIds, setOpenSheetIds } = hostState;
+  const sheetId = useId();
+  const isInFront = isOpen && !openSheetIds.slice(0, -1).includes(sheetId);
 
   useEffect(() => {
     if (!isOpen) return;
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
-  }, [isOpen, setOpenSheetCount]);
+    setOpenSheetIds((ids) => [...ids, sheetId]);
+    return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
+  }, [isOpen, sheetId, setOpenSheetIds]);
 
   const closeSheet = useEffectEvent(onClose);
   useEffect(() => {
-    if (!isOpen || !isFocused || Platform.OS !== 'android') return;
+    if (!isInFront || !isFocused || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [isOpen, isFocused]);
+  }, [isInFront, isFocused]);
+
+  return { isInFront };
 }
 
 const styles = StyleSheet.create({

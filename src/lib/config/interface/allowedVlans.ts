@@ -4,8 +4,8 @@ export const TRUNK_ACTIONS = ['add', 'remove', 'replace', 'all', 'none'] as cons
 
 export interface TrunkEdit {
   action: (typeof TRUNK_ACTIONS)[number];
-  /** null while no VLAN is entered, which leaves the trunk as it is. */
-  vlans: string | null;
+  /** Without VLANs, `add`, `remove` and `replace` leave the trunk as it is. */
+  vlans?: string | null;
 }
 
 export function expandVlans(vlanList: string): number[] {
@@ -23,7 +23,7 @@ export function subtractVlans(vlanList: string, removedList: string): number[] {
 export function applyTrunkEdit(allowedVlans: string, { action, vlans }: TrunkEdit): string {
   if (action === 'all') return ALL_VLANS;
   if (action === 'none') return '';
-  if (vlans === null) return allowedVlans;
+  if (!vlans) return allowedVlans;
   if (action === 'replace') return vlans;
   return formatVlanList(
     action === 'add' ? expandVlans(`${allowedVlans},${vlans}`) : subtractVlans(allowedVlans, vlans),

@@ -93,12 +93,7 @@ export const interfaceArea: ConfigArea<InterfaceConfig> = {
     };
   },
 
-  findRefusal(currentConfig, desiredConfig) {
-    const refusals = listInterfaceChanges(currentConfig, desiredConfig).map((change) =>
-      findInterfaceRefusal(change, desiredConfig),
-    );
-    return refusals.find(Boolean) ?? null;
-  },
+  findRefusal: findInterfaceRefusal,
 
   assessImpact(currentConfig, desiredConfig, liveState) {
     const changes = listInterfaceChanges(currentConfig, desiredConfig);

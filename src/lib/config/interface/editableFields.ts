@@ -1,5 +1,6 @@
 import { getInterfaceKind } from '../../model/interfaceName';
 import {
+  ADDRESS_FIELDS,
   type ConfiguredInterface,
   DEFAULT_SETTINGS,
   INTERFACE_FIELDS,
@@ -14,7 +15,6 @@ type Context = InterfaceConfig['context'];
 
 const BASIC_FIELDS: InterfaceField[] = ['description', 'adminState'];
 const SPEED_FIELDS: InterfaceField[] = ['speed', 'duplex'];
-const ADDRESS_FIELDS: InterfaceField[] = ['ipv4Address', 'secondaryAddresses', 'ipv6Addresses'];
 const ACCESS_FIELDS: InterfaceField[] = ['mode', 'accessVlanId', 'voiceVlanId', 'portType', 'bpduGuard'];
 const DYNAMIC_FIELDS: InterfaceField[] = [...ACCESS_FIELDS, 'nativeVlanId', 'allowedVlans'];
 

@@ -10,7 +10,6 @@ import {
   createTextSchema,
   vlanListSchema,
 } from '../../validation/fieldSchemas';
-import { TRUNK_ACTIONS } from './allowedVlans';
 import { createFormValues, type InterfaceFormValues, listVisibleFields } from './formValues';
 import {
   BPDU_GUARD_STATES,
@@ -61,7 +60,13 @@ function createEditSchema({ minMtu, defaultMtu }: InterfaceConfig['context']) {
       accessVlanId: z.number(),
       voiceVlanId: z.number().nullable(),
       nativeVlanId: z.number(),
-      allowedVlans: z.object({ action: z.enum(TRUNK_ACTIONS), vlans: createOptionalSchema(vlanListSchema) }),
+      allowedVlans: z.discriminatedUnion('action', [
+        z.object({
+          action: z.enum(['add', 'remove', 'replace']),
+          vlans: createOptionalSchema(vlanListSchema),
+        }),
+        z.object({ action: z.enum(['all', 'none']) }),
+      ]),
       portType: z.enum(STP_PORT_TYPES),
       bpduGuard: z.enum(BPDU_GUARD_STATES),
       vrfName: z.string(),

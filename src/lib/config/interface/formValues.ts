@@ -2,6 +2,7 @@ import { ALL_VLANS } from '../../model/vlanList';
 import type { TrunkEdit } from './allowedVlans';
 import { getChannelName, getEffectiveSettings, listOwnFields } from './editableFields';
 import {
+  ADDRESS_FIELDS,
   INTERFACE_FIELDS,
   type InterfaceConfig,
   type InterfaceField,
@@ -105,8 +106,7 @@ export function listVisibleFields(
   mode: InterfaceFormValues['mode'],
 ): InterfaceField[] {
   const targets = listEditTargets(config, interfaceNames, mode === MIXED ? undefined : mode);
-  const uniqueFields =
-    interfaceNames.length > 1 ? ['ipv4Address', 'secondaryAddresses', 'ipv6Addresses'] : [];
+  const uniqueFields: readonly InterfaceField[] = interfaceNames.length > 1 ? ADDRESS_FIELDS : [];
   return INTERFACE_FIELDS.filter(
     (field) => !uniqueFields.includes(field) && targets.some(({ fields }) => fields.includes(field)),
   );

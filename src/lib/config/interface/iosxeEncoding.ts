@@ -1,12 +1,10 @@
 import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release';
 import { formatSubnetMask, splitIpPrefix } from '../../model/ipAddress';
 import { ALL_VLANS } from '../../model/vlanList';
+import type { Leaves } from '../iosxeLeaves';
 import { EMPTY_LEAF } from '../iosxePlanning';
 import { getPortfastNode, NODES } from './iosxeNodes';
 import type { InterfaceSettings, PortMode, StpPortType } from './schema';
-
-/** Values by path, relative to an interface. An absent node is null. */
-export type NodeValues = Record<string, unknown>;
 
 const MAX_VLANS_LENGTH = 224;
 const MAX_ADDED_VLANS_LENGTH = 219;
@@ -29,7 +27,7 @@ function splitVlanList(vlanList: string, maxLength: number): string[] {
   ];
 }
 
-function encodeAllowedVlans(allowedVlans: string, release: IosxeRelease): NodeValues {
+function encodeAllowedVlans(allowedVlans: string, release: IosxeRelease): Leaves {
   if (allowedVlans === ALL_VLANS) return {};
   const encodeChoice = (vlans = '') => (vlans === '' ? { none: EMPTY_LEAF } : { vlans });
   if (!isReleaseAtLeast(release, 17, 13))
@@ -49,7 +47,7 @@ function encodePortfast(portType: StpPortType, path: string): object | null {
   return portType === 'edge' && path === NODES.portfast ? {} : { [PORTFAST_LEAVES[portType]]: EMPTY_LEAF };
 }
 
-function encodePoeMode(poeMode: string): NodeValues {
+function encodePoeMode(poeMode: string): Leaves {
   if (poeMode === 'auto') return {};
   if (poeMode === 'never') return { [NODES.poeNever]: EMPTY_LEAF };
   const [allocation, maxMilliwatts] = poeMode.split(' max ');
@@ -66,7 +64,7 @@ export function encodeIpv4Address(prefix: string): { address: string; mask: stri
 }
 
 /** Leaves and choices, whose old value a merge overwrites. */
-export function encodeMergedNodes(settings: InterfaceSettings): NodeValues {
+export function encodeMergedNodes(settings: InterfaceSettings): Leaves {
   const { speed, duplex, accessVlanId, nativeVlanId, bpduGuard, ipv4Address } = settings;
   return {
     [NODES.description]: settings.description,
@@ -88,7 +86,7 @@ export function encodeMergedNodes(settings: InterfaceSettings): NodeValues {
 export function encodeReplacedNodes(
   { allowedVlans, portType }: InterfaceSettings,
   release: IosxeRelease,
-): NodeValues {
+): Leaves {
   const portfastPath = getPortfastNode(release);
   return {
     ...encodeAllowedVlans(allowedVlans, release),

@@ -3,12 +3,13 @@ import { encodeKeys, getInterfacePath } from '../../drivers/iosxe/paths';
 import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import type { IosxeRelease } from '../../drivers/iosxe/release';
 import type { RestconfWrite } from '../../drivers/operation';
-import { isReplyObject, type ReplyObject } from '../../drivers/replyValues';
+import type { ReplyObject } from '../../drivers/replyValues';
 import { splitIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
+import { type Leaves, nestLeaves } from '../iosxeLeaves';
 import { createNodeBody, EMPTY_LEAF, planNode } from '../iosxePlanning';
 import type { ObjectChange } from '../objectChanges';
-import { encodeIpv4Address, encodeMergedNodes, encodeReplacedNodes, type NodeValues } from './iosxeEncoding';
+import { encodeIpv4Address, encodeMergedNodes, encodeReplacedNodes } from './iosxeEncoding';
 import { NODES } from './iosxeNodes';
 import {
   changesLayer,
@@ -21,21 +22,15 @@ import {
 
 type PlanningContext = Pick<InterfaceConfig['context'], 'details' | 'legacyVrfNames'>;
 
-function setNode(container: unknown, [name = '', ...childNames]: string[], value: unknown): ReplyObject {
-  const members = isReplyObject(container) ? container : {};
-  return { ...members, [name]: childNames.length === 0 ? value : setNode(members[name], childNames, value) };
-}
-
 /** Merges nodes into any number of interfaces with one request, and creates those that do not exist. */
-export function planInterfacePatch(patches: { name: string; nodes: NodeValues }[]): RestconfWrite[] {
+export function planInterfacePatch(patches: { name: string; nodes: Leaves }[]): RestconfWrite[] {
   const lists: Record<string, ReplyObject[]> = {};
   for (const { name, nodes } of patches) {
     const [listName = '', key = ''] = getInterfacePath(name)
       .slice(INTERFACE_CONFIG_PATH.length + 1)
       .split('=');
-    let entry: ReplyObject = { name: /^\d+$/.test(key) ? Number(key) : decodeURIComponent(key) };
-    for (const [path, value] of Object.entries(nodes)) entry = setNode(entry, path.split('/'), value);
-    (lists[listName] ??= []).push(entry);
+    const keyValue = /^\d+$/.test(key) ? Number(key) : decodeURIComponent(key);
+    (lists[listName] ??= []).push(nestLeaves({ name: keyValue, ...nodes }));
   }
   const path = INTERFACE_CONFIG_PATH;
   return patches.length === 0 ? [] : [{ method: 'PATCH', path, body: createNodeBody(path, lists) }];
@@ -45,11 +40,11 @@ export function planNodeDeletion(name: string, path: string): RestconfWrite {
   return { method: 'DELETE', path: `${getInterfacePath(name)}/${path}` };
 }
 
-function listRemovedPaths(before: NodeValues, after: NodeValues): string[] {
+function listRemovedPaths(before: Leaves, after: Leaves): string[] {
   return Object.keys(before).filter((path) => before[path] !== null && (after[path] ?? null) === null);
 }
 
-function pickChangedNodes(before: NodeValues, after: NodeValues): NodeValues {
+function pickChangedNodes(before: Leaves, after: Leaves): Leaves {
   return Object.fromEntries(
     Object.entries(after).filter(([path, value]) => value !== null && !isEqual(value, before[path])),
   );
@@ -59,12 +54,12 @@ function subtractAddresses(prefixes: string[], removedPrefixes: string[]): strin
   return prefixes.filter((prefix) => !removedPrefixes.includes(prefix));
 }
 
-function encodeVrf({ vrfName }: InterfaceSettings, { legacyVrfNames }: PlanningContext): NodeValues {
+function encodeVrf({ vrfName }: InterfaceSettings, { legacyVrfNames }: PlanningContext): Leaves {
   if (vrfName === DEFAULT_VRF_NAME) return {};
   return { [legacyVrfNames.includes(vrfName) ? NODES.legacyVrf : NODES.vrf]: vrfName };
 }
 
-function encodeAddedAddresses(before: InterfaceSettings, after: InterfaceSettings): NodeValues {
+function encodeAddedAddresses(before: InterfaceSettings, after: InterfaceSettings): Leaves {
   const lists = {
     [NODES.secondaryAddresses]: subtractAddresses(after.secondaryAddresses, before.secondaryAddresses).map(
       (prefix) => ({

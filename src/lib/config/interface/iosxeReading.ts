@@ -1,4 +1,3 @@
-import { formatConfigOutline } from '../../drivers/iosxe/parsers/formatConfigOutline';
 import { parseInterfaceConfigs } from '../../drivers/iosxe/parsers/parseInterfaceConfigs';
 import { getSwitchportNode, parseSwitchportConfigs } from '../../drivers/iosxe/parsers/parseSwitchports';
 import type { IosxeRelease } from '../../drivers/iosxe/release';
@@ -13,6 +12,7 @@ import {
 import { parseIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { ALL_VLANS } from '../../model/vlanList';
+import { formatUnmodelledLeaves, getLeaf } from '../iosxeLeaves';
 import { getPortfastNode, NODES } from './iosxeNodes';
 import {
   BPDU_GUARD_STATES,
@@ -31,28 +31,9 @@ const REDUNDANT_NODES = [
   ...['auto', 'static', 'never'].map((name) => `${POWER_INLINE}/${name}`),
 ];
 
-function getNode(entry: unknown, path: string): unknown {
-  return getMember(entry, ...path.split('/'));
-}
-
-/** Also drops the containers that held nothing else. */
-function omitNodes(container: ReplyObject, paths: string[]): ReplyObject {
-  const members = Object.entries(container).flatMap(([name, value]) => {
-    if (paths.includes(name)) return [];
-    const childPaths = paths
-      .filter((path) => path.startsWith(`${name}/`))
-      .map((path) => path.slice(name.length + 1));
-    if (childPaths.length === 0 || !isReplyObject(value)) return [[name, value]];
-    const remainder = omitNodes(value, childPaths);
-    return Object.keys(remainder).length > 0 ? [[name, remainder]] : [];
-  });
-  return Object.fromEntries(members);
-}
-
 function listUnmodelledLines(entry: ReplyObject, mode: PortMode): string[] {
   const modelledNodes = Object.values(NODES).filter((path) => mode !== 'other' || path !== NODES.mode);
-  const remainder = omitNodes(entry, [...modelledNodes, ...REDUNDANT_NODES]);
-  return Object.keys(remainder).length === 0 ? [] : formatConfigOutline(remainder).split('\n');
+  return formatUnmodelledLeaves(entry, [...modelledNodes, ...REDUNDANT_NODES]);
 }
 
 function parseMode(modeNode: unknown): PortMode {
@@ -71,9 +52,9 @@ function parsePortType(portfast: unknown): StpPortType {
 }
 
 function parsePoeMode(entry: ReplyObject): string {
-  if (getNode(entry, NODES.poeNever)) return 'never';
-  const staticNode = getNode(entry, NODES.poeStatic);
-  const maxMilliwatts = readNumber(getMember(staticNode ?? getNode(entry, NODES.poeAuto), 'max'));
+  if (getLeaf(entry, NODES.poeNever)) return 'never';
+  const staticNode = getLeaf(entry, NODES.poeStatic);
+  const maxMilliwatts = readNumber(getMember(staticNode ?? getLeaf(entry, NODES.poeAuto), 'max'));
   return (staticNode ? 'static' : 'auto') + (maxMilliwatts ? ` max ${maxMilliwatts}` : '');
 }
 
@@ -94,10 +75,10 @@ function parseIpv6Keys(rows: unknown): Record<string, string> {
 function parseInterface(name: string, entry: ReplyObject, release: IosxeRelease): ConfiguredInterface {
   const [switchport] = parseSwitchportConfigs([{ interfaceName: name, config: entry }]);
   const mode = switchport ? parseMode(getSwitchportNode(entry, 'mode')) : 'routed';
-  const [speedLeaf = 'auto'] = Object.keys(getNode(entry, NODES.speed) ?? {});
-  const channelGroup = getNode(entry, NODES.channelGroup);
+  const [speedLeaf = 'auto'] = Object.keys(getLeaf(entry, NODES.speed) ?? {});
+  const channelGroup = getLeaf(entry, NODES.channelGroup);
   const channelId = readNumber(getMember(channelGroup, 'number'));
-  const ipv6Keys = parseIpv6Keys(getNode(entry, NODES.ipv6Addresses));
+  const ipv6Keys = parseIpv6Keys(getLeaf(entry, NODES.ipv6Addresses));
 
   return {
     name,
@@ -106,19 +87,19 @@ function parseInterface(name: string, entry: ReplyObject, release: IosxeRelease)
       adminState: entry.shutdown ? 'shutdown' : 'enabled',
       poeMode: parsePoeMode(entry),
       speed: speedLeaf.replace('value-', ''),
-      duplex: DUPLEX_MODES.find((duplex) => duplex === getNode(entry, NODES.duplex)) ?? 'auto',
+      duplex: DUPLEX_MODES.find((duplex) => duplex === getLeaf(entry, NODES.duplex)) ?? 'auto',
       mtu: readNumber(entry.mtu),
       mode,
       accessVlanId: switchport?.accessVlanId ?? 1,
       voiceVlanId: switchport?.voiceVlanId ?? null,
       nativeVlanId: switchport?.nativeVlanId ?? 1,
       allowedVlans: switchport?.allowedVlans ?? ALL_VLANS,
-      portType: parsePortType(getNode(entry, getPortfastNode(release))),
+      portType: parsePortType(getLeaf(entry, getPortfastNode(release))),
       bpduGuard:
-        BPDU_GUARD_STATES.find((state) => getNode(entry, `${NODES.bpduGuard}/${state}`)) ?? 'default',
-      vrfName: readString(getNode(entry, NODES.vrf) ?? getNode(entry, NODES.legacyVrf)) ?? DEFAULT_VRF_NAME,
-      ipv4Address: parseIpv4Addresses(getNode(entry, NODES.primaryAddress))[0] ?? null,
-      secondaryAddresses: parseIpv4Addresses(getNode(entry, NODES.secondaryAddresses)).sort(),
+        BPDU_GUARD_STATES.find((state) => getLeaf(entry, `${NODES.bpduGuard}/${state}`)) ?? 'default',
+      vrfName: readString(getLeaf(entry, NODES.vrf) ?? getLeaf(entry, NODES.legacyVrf)) ?? DEFAULT_VRF_NAME,
+      ipv4Address: parseIpv4Addresses(getLeaf(entry, NODES.primaryAddress))[0] ?? null,
+      secondaryAddresses: parseIpv4Addresses(getLeaf(entry, NODES.secondaryAddresses)).sort(),
       ipv6Addresses: Object.keys(ipv6Keys).sort(),
     },
     channel: channelId

@@ -2,7 +2,7 @@ import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import { isAddressInPrefix, splitIpPrefix } from '../../model/ipAddress';
 import { getChannelName, listOwnFields } from './editableFields';
-import type { InterfaceChange } from './interfaceChanges';
+import { type InterfaceChange, listInterfaceChanges } from './interfaceChanges';
 import { type InterfaceConfig, isVirtualInterface, listAddresses } from './schema';
 
 function doPrefixesOverlap(left: string, right: string): boolean {
@@ -51,17 +51,29 @@ function findInapplicableEdit(
     : t('portAreas.interface.refusal.otherMode', { name: shortName });
 }
 
-export function findInterfaceRefusal(change: InterfaceChange, desiredConfig: InterfaceConfig): string | null {
-  const { after, isCreated, isDeleted } = change;
+function findChangeRefusal(change: InterfaceChange, desiredConfig: InterfaceConfig): string | null {
+  const { after, isDeleted } = change;
   const name = abbreviateInterfaceName(change.name);
   if (isDeleted)
     return isVirtualInterface(name) && name !== 'Vlan1'
       ? null
       : t('portAreas.interface.refusal.undeletable', { name });
-  if (isCreated && !isVirtualInterface(name)) return t('portAreas.interface.refusal.missing', { name });
   if (after.secondaryAddresses.length > 0 && !after.ipv4Address)
     return t('portAreas.interface.refusal.secondaryOnly');
   if (after.ipv4Address && after.secondaryAddresses.includes(after.ipv4Address))
     return t('portAreas.interface.refusal.primaryRepeated', { address: after.ipv4Address });
   return findInapplicableEdit(change, desiredConfig) ?? findOverlap(change, desiredConfig);
+}
+
+export function findInterfaceRefusal(
+  currentConfig: InterfaceConfig,
+  desiredConfig: InterfaceConfig,
+): string | null {
+  for (const [name, settings] of Object.entries(desiredConfig.interfaces)) {
+    // A request that holds only some fields edits an interface and cannot create one.
+    if (currentConfig.interfaces[name] || (isVirtualInterface(name) && 'mode' in settings)) continue;
+    return t('portAreas.interface.refusal.missing', { name: abbreviateInterfaceName(name) });
+  }
+  const changes = listInterfaceChanges(currentConfig, desiredConfig);
+  return changes.map((change) => findChangeRefusal(change, desiredConfig)).find(Boolean) ?? null;
 }

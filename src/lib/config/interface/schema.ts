@@ -108,6 +108,8 @@ export const DEFAULT_SETTINGS: InterfaceSettings = {
 
 export const INTERFACE_FIELDS = Object.keys(DEFAULT_SETTINGS) as InterfaceField[];
 
+export const ADDRESS_FIELDS = ['ipv4Address', 'secondaryAddresses', 'ipv6Addresses'] as const;
+
 const CONFIGURABLE_KINDS: InterfaceKind[] = ['physical', 'portChannel', 'svi', 'loopback', 'management'];
 
 export function isConfigurableInterface(name: string): boolean {

@@ -46,6 +46,12 @@ export function findChannelIds({ channels }: PortChannelConfig, memberName: stri
   return Object.keys(channels).filter((id) => channels[id]?.members[memberName]);
 }
 
+export function findUnusedChannelId({ channels }: PortChannelConfig): number {
+  let id = 1;
+  while (channels[id]) id++;
+  return id;
+}
+
 export function getChannelMode(channel: ChannelSettings | undefined): string {
   return Object.values(channel?.members ?? {})[0] ?? 'active';
 }

@@ -17,6 +17,7 @@ import type { SwitchInterface } from '../../../lib/model/interfaces';
 import { findByInterfaceName } from '../../../lib/ports/portRelations';
 import { radii } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
+import { ChangeVlanButton } from '../../interfaceConfig/ChangeVlanButton';
 import { useOpenEditor } from '../../navigation/useAppNavigation';
 
 /** "More" expands in place, because the actions are usually inside a sheet already. */
@@ -47,6 +48,7 @@ export function PortActions({ switchInterface }: { switchInterface: SwitchInterf
           {poePort && !isShutDown && <Button icon={Zap} {...getActionProps('cyclePoe')} />}
         </ButtonRow>
       )}
+      <ChangeVlanButton interfaceName={interfaceName} />
       <HStack align="stretch" canWrap>
         <Touchable
           aria-label={t('common.more')}

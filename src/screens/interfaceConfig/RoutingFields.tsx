@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/form/TextField';
+import { ADDRESS_FIELDS } from '../../lib/config/interface/schema';
+import { useVrfOptions } from '../configure/pickerOptions';
+import { SelectChoice } from './ChoiceFields';
+import type { InterfaceFormState } from './useInterfaceForm';
+
+export function RoutingFields({ state }: { state: InterfaceFormState }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {ADDRESS_FIELDS.filter(state.isVisible).map((name) => (
+        <TextField
+          key={name}
+          control={state.form.control}
+          name={name}
+          label={t(`portAreas.interface.form.${name}`)}
+          hint={t(`portAreas.interface.form.${name}Hint`)}
+          keyboard="address"
+        />
+      ))}
+      {state.isVisible('vrfName') && <VrfField state={state} />}
+    </>
+  );
+}
+
+/** Separate, so that the VRFs are read only for a routed interface. */
+function VrfField({ state }: { state: InterfaceFormState }) {
+  const { t } = useTranslation();
+  return (
+    <SelectChoice
+      state={state}
+      name="vrfName"
+      label={t('portAreas.interface.form.vrf')}
+      options={useVrfOptions()}
+    />
+  );
+}
