@@ -1,15 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
 import { NoResults } from '../../components/NoResults';
 import { SearchField } from '../../components/SearchField';
+import { Section } from '../../components/Section';
 import { HStack, VStack } from '../../components/Stack';
 import { useRefreshSwitch } from '../../hooks/useRefreshSwitch';
+import { formatCount } from '../../lib/format/numbers';
 import { createRowSearch, type SearchFields } from '../../lib/search/createRowSearch';
 import { QueryContent } from './QueryContent';
+import { type CsvExport, ShareCsvButton } from './ShareCsvButton';
 import { SwitchScreen } from './SwitchScreen';
 
-interface ResourceListScreenProps<Row> {
+export interface ResourceListScreenProps<Row> {
   title: string;
   query: UseQueryResult;
   /** The query's rows, sorted and filtered; undefined until it has data. Memoise a computed array. */
@@ -23,9 +27,18 @@ interface ResourceListScreenProps<Row> {
   renderRow: (row: Row) => ReactNode;
   searchPlaceholder: string;
   initialSearchText?: string;
+  onSearchTextChange?: (searchText: string) => void;
+  /** Members of `rows` to list first, whether or not their text matches the search. Memoise it. */
+  pinnedRows?: readonly Row[];
+  /** Adds a button that shares the listed rows. */
+  csvExport?: CsvExport<Row>;
+  /** The size of `rows`, such as `12 routes`, shown above them with the number of matches. */
+  rowCountText?: string;
   /** An IconButton beside the search field. */
   searchAccessory?: ReactNode;
   emptyState: ReactNode;
+  /** Replaces the list and the query's own states. */
+  replacement?: ReactNode;
   actions?: ReactNode;
   /** Replaces the back button with a close button. */
   onClose?: () => void;
@@ -47,20 +60,46 @@ export function ResourceListScreen<Row>({
   renderRow,
   searchPlaceholder,
   initialSearchText = '',
+  onSearchTextChange,
+  pinnedRows,
+  csvExport,
+  rowCountText,
   searchAccessory,
   emptyState,
+  replacement,
   filters,
   listHeader,
   children,
   ...screenProps
 }: ResourceListScreenProps<Row>) {
+  const { t } = useTranslation();
   const refreshSwitch = useRefreshSwitch();
   const [searchText, setSearchText] = useState(initialSearchText);
   const searchRows = useMemo(
     () => createRowSearch(rows ?? [], getSearchFields, isInVlan),
     [rows, getSearchFields, isInVlan],
   );
-  const matchingRows = useMemo(() => searchRows(searchText), [searchRows, searchText]);
+  const listedRows = useMemo(() => {
+    const matchingRows = searchRows(searchText);
+    return pinnedRows ? [...new Set([...pinnedRows, ...matchingRows])] : matchingRows;
+  }, [searchRows, searchText, pinnedRows]);
+
+  function changeSearchText(nextSearchText: string): void {
+    setSearchText(nextSearchText);
+    onSearchTextChange?.(nextSearchText);
+  }
+
+  function renderHeader(): ReactNode {
+    if (!rowCountText || listedRows.length === 0) return listHeader;
+    const matchCount = formatCount(listedRows.length);
+    const isFiltered = listedRows.length !== rows?.length;
+    return (
+      <>
+        {listHeader}
+        <Section title={isFiltered ? t('tables.matchCount', { matchCount, rowCountText }) : rowCountText} />
+      </>
+    );
+  }
 
   return (
     <SwitchScreen
@@ -70,27 +109,31 @@ export function ResourceListScreen<Row>({
         <>
           <HStack gap="xs">
             <VStack flex={1}>
-              <SearchField placeholder={searchPlaceholder} value={searchText} onChange={setSearchText} />
+              <SearchField placeholder={searchPlaceholder} value={searchText} onChange={changeSearchText} />
             </VStack>
             {searchAccessory}
+            {csvExport && <ShareCsvButton {...csvExport} rows={listedRows} />}
           </HStack>
           {filters}
         </>
       }
     >
-      <QueryContent query={screenProps.query}>
-        {() => (
-          <CardList
-            key={listKey}
-            items={matchingRows}
-            getKey={getKey}
-            renderItem={renderRow}
-            header={listHeader}
-            emptyState={rows?.length ? <NoResults query={searchText} /> : emptyState}
-            onRefresh={refreshSwitch}
-          />
-        )}
-      </QueryContent>
+      {replacement || (
+        <QueryContent query={screenProps.query}>
+          {() => (
+            <CardList
+              // A new search starts at its first match.
+              key={`${listKey} ${searchText}`}
+              items={listedRows}
+              getKey={getKey}
+              renderItem={renderRow}
+              header={renderHeader()}
+              emptyState={rows?.length ? <NoResults query={searchText} /> : emptyState}
+              onRefresh={refreshSwitch}
+            />
+          )}
+        </QueryContent>
+      )}
       {children}
     </SwitchScreen>
   );

@@ -1,0 +1,16 @@
+import { unparse } from 'papaparse';
+
+export interface CsvColumn<Row> {
+  header: string;
+  getValue: (row: Row) => string | number | bigint | null | undefined;
+}
+
+/** Papa Parse's own pattern misses leading spaces, full-width signs and a value with a line break. */
+const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+
+/** Text that a spreadsheet would evaluate gets a leading apostrophe. */
+export function formatCsv<Row>(rows: readonly Row[], columns: readonly CsvColumn<Row>[]): string {
+  const headers = columns.map(({ header }) => header);
+  const records = rows.map((row) => columns.map(({ getValue }) => getValue(row)));
+  return unparse([headers, ...records], { escapeFormulae: FORMULA_PATTERN });
+}
