@@ -1,5 +1,7 @@
 export const MAX_VLAN_ID = 4094;
 export const ALL_VLANS = `1-${MAX_VLAN_ID}`;
+/** These cannot become private or RSPAN VLANs. */
+export const DEFAULT_VLAN_IDS = [1, 1002, 1003, 1004, 1005];
 
 /** Parses `10, 20-22 30` into ascending unique IDs. Returns null for anything else. */
 export function parseVlanList(text: string): number[] | null {

@@ -1,7 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Save from 'lucide-react-native/icons/save';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +9,7 @@ import { Section } from '../../components/Section';
 import { type ImageUse, listBootProblems } from '../../lib/config/boot/status';
 import type { BootImageSet, BootInfo } from '../../lib/model/system';
 import { usePreviewAction } from '../changes/usePreviewAction';
+import { AreaProblems } from '../configure/AreaProblems';
 import { useOpenEditor } from '../navigation/useAppNavigation';
 import { InstallModeCallout } from './InstallModeCallout';
 
@@ -36,9 +36,7 @@ export function BootSummary({ bootInfo }: { bootInfo: BootInfo }) {
           action={createPreviewAction(t('boot.saveConfig'), { type: 'saveConfig' })}
         />
       )}
-      {listBootProblems(bootInfo).map(({ title, evidence }) => (
-        <Callout key={title} tone="warning" icon={TriangleAlert} title={title} detail={evidence} />
-      ))}
+      <AreaProblems problems={listBootProblems(bootInfo)} />
       <Section title={t('boot.software')}>
         <RowGroup>
           {uses.map((use) => (

@@ -1,7 +1,8 @@
-import { getEntries, getNumber } from '../datastore/json';
+import { getNumber } from '../datastore/json';
 import { createRefusalError } from '../datastore/RestconfError';
 import type { DeviceModule } from '../DeviceModule';
 import { createInterfaceConfig } from '../state/interfaceConfig';
+import { listStpVlanEntries } from '../state/vlans';
 
 const PRIORITY_INCREMENT = 4096;
 
@@ -9,6 +10,11 @@ export const spanningTreeModule: DeviceModule = {
   subtrees: {
     'spanning-tree/Cisco-IOS-XE-spanning-tree:mode': {},
     'spanning-tree/Cisco-IOS-XE-spanning-tree:vlan': { keys: ['id'] },
+    'spanning-tree/Cisco-IOS-XE-spanning-tree:vlan-v2': {
+      since: '17.18',
+      children: { 'vlan-v2': { keys: ['id'] } },
+    },
+    'spanning-tree/Cisco-IOS-XE-spanning-tree:mst/instance-range': { keys: ['id'] },
     'interface/*/Cisco-IOS-XE-spanning-tree:spanning-tree': {
       children: {
         bpduguard: { choices: [['enable', 'disable']] },
@@ -35,7 +41,7 @@ export const spanningTreeModule: DeviceModule = {
   },
 
   validateChange({ config }) {
-    for (const entry of getEntries(config, 'spanning-tree/vlan')) {
+    for (const entry of listStpVlanEntries(config)) {
       const priority = getNumber(entry, 'priority') ?? 0;
       if (priority % PRIORITY_INCREMENT !== 0) {
         throw createRefusalError(
@@ -51,9 +57,7 @@ export const spanningTreeModule: DeviceModule = {
       state.stpDisabledVlanIds.clear();
       return;
     }
-    for (const { id } of getEntries(state.config, 'spanning-tree/vlan'))
-      state.stpDisabledVlanIds.add(Number(id));
-    for (const { id } of getEntries(config, 'spanning-tree/vlan'))
-      state.stpDisabledVlanIds.delete(Number(id));
+    for (const { id } of listStpVlanEntries(state.config)) state.stpDisabledVlanIds.add(Number(id));
+    for (const { id } of listStpVlanEntries(config)) state.stpDisabledVlanIds.delete(Number(id));
   },
 };

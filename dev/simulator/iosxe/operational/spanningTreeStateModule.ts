@@ -1,9 +1,9 @@
 import { isVlanInList } from '../../../../src/lib/model/vlanList';
-import { getEntries, getNumber, getObject, getText, type JsonObject } from '../datastore/json';
+import { getNumber, getObject, getText, type JsonObject } from '../datastore/json';
 import type { DeviceModule } from '../DeviceModule';
 import type { DeviceState } from '../state/DeviceState';
 import { listInterfaces, type InterfaceState } from '../state/interfaceStates';
-import { listVlans } from '../state/vlans';
+import { listStpVlanEntries, listVlans } from '../state/vlans';
 import { formatDateTime, formatMacAddress } from './leafValues';
 
 const DEFAULT_PRIORITY = 32_768;
@@ -15,7 +15,7 @@ function getPortCost({ config, speedMbps }: InterfaceState): number {
 }
 
 function getBridgePriority({ config }: DeviceState, vlanId: number): number {
-  const entry = getEntries(config, 'spanning-tree/vlan').find(({ id }) => isVlanInList(vlanId, String(id)));
+  const entry = listStpVlanEntries(config).find(({ id }) => isVlanInList(vlanId, String(id)));
   return getNumber(entry, 'priority') ?? DEFAULT_PRIORITY;
 }
 

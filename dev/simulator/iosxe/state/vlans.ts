@@ -27,3 +27,8 @@ export function listVlans(config: JsonObject): Vlan[] {
     .filter(({ id }) => !DEFAULT_VLANS.some((defaultVlan) => defaultVlan.id === id));
   return [...DEFAULT_VLANS, ...configuredVlans].sort((left, right) => left.id - right.id);
 }
+
+/** The entries of `vlan-v2`, which replaces `vlan` in 17.18, come first. */
+export function listStpVlanEntries(config: JsonObject): JsonObject[] {
+  return ['vlan-v2/vlan-v2', 'vlan'].flatMap((listPath) => getEntries(config, `spanning-tree/${listPath}`));
+}

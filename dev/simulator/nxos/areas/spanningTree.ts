@@ -58,6 +58,27 @@ export const spanningTreeModule: NxosModule = {
       apply: applyPriority,
     },
     {
+      mode: 'config',
+      pattern: /^spanning-tree vlan (\d+) hello-time (\d+)$/,
+      key: 'spanning-tree vlan $1 hello-time',
+    },
+    {
+      mode: 'config',
+      pattern: /^spanning-tree mode (mst|rapid-pvst)$/,
+      key: 'spanning-tree mode',
+      defaultLine: 'spanning-tree mode rapid-pvst',
+    },
+    {
+      mode: 'config',
+      pattern: /^spanning-tree mst (\d+) priority (\d+)$/,
+      noPattern: /^spanning-tree mst (\d+) priority$/,
+      key: 'spanning-tree mst $1 priority',
+      ranges: [
+        [0, 4094],
+        [0, 61_440],
+      ],
+    },
+    {
       ...PORT_RULE,
       pattern: /^spanning-tree port type (edge|edge trunk|network|normal)$/,
       key: 'spanning-tree port type',

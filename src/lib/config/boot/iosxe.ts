@@ -1,10 +1,10 @@
-import { formatConfigOutline } from '../../drivers/iosxe/parsers/formatConfigOutline';
 import { parseConfiguredImage, parseInstallState } from '../../drivers/iosxe/parsers/parseBoot';
 import { parseFlashPartition } from '../../drivers/iosxe/parsers/parseFlash';
 import { BOOT_CONFIG_PATH, getInstallStatePath, PARTITIONS_PATH } from '../../drivers/iosxe/readPaths';
-import { getMember, readRows, readStrings } from '../../drivers/replyValues';
+import { getMember, readRows, readStrings, requireObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
 import { createNodeBody } from '../iosxePlanning';
+import { formatNativeLines } from '../unmodelledOptions';
 import { formatImageUrl } from './imageFiles';
 import type { BootConfig } from './schema';
 
@@ -35,7 +35,6 @@ export const iosxeBootPlanner: IosxePlanner<BootConfig> = {
       : fileSystem === 'flash:';
     const imageUrls = readImageUrls(bootNode, isStack ? STACK_LIST : CHASSIS_LIST);
     const isModelled = imageUrls.length > 0 && !getMember(bootNode, STACK_CONTAINER, 'switch-number');
-    const outline = isModelled ? '' : formatConfigOutline(bootNode ?? {});
     return {
       variables: { images: { systemImage, kickstartImage: null } },
       context: {
@@ -44,7 +43,7 @@ export const iosxeBootPlanner: IosxePlanner<BootConfig> = {
         needsKickstart: false,
         isInstallMode: parseInstallState(installLocations).isInstallMode ?? systemImage === 'packages.conf',
         fallbackUrls: imageUrls.slice(1),
-        unmodelledLines: outline.split('\n').filter(Boolean),
+        unmodelledLines: isModelled ? [] : formatNativeLines(requireObject(bootNode ?? {}, 'boot/system')),
       },
     };
   },

@@ -32,6 +32,7 @@ export const PARTITIONS_PATH = `${FILE_SYSTEM_LIST_PATH}?fields=fru;slot;bay;cha
 export const SYSLOG_PATH = `${DATA_PATH}/CISCO-SYSLOG-MIB:CISCO-SYSLOG-MIB`;
 export const DATASTORES_PATH = `${DATA_PATH}/ietf-netconf-monitoring:netconf-state/datastores/datastore`;
 export const INTERFACE_CONFIG_PATH = `${NATIVE_PATH}/interface`;
+export const VLAN_CONFIG_PATH = `${NATIVE_PATH}/vlan/Cisco-IOS-XE-vlan:vlan-list`;
 export const VRF_CONFIG_PATH = `${NATIVE_PATH}/vrf`;
 export const BOOT_CONFIG_PATH = `${NATIVE_PATH}/boot/system`;
 export const SNMP_CONFIG_PATH = `${NATIVE_PATH}/snmp-server`;

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SwitchField } from '../../components/form/SwitchField';
+import { TextField } from '../../components/form/TextField';
+import { dhcpSnoopingArea } from '../../lib/config/dhcpsnoop/area';
+import { type DhcpSnoopingConfig, snoopingPortFormSchema } from '../../lib/config/dhcpsnoop/schema';
+import { setPorts } from '../../lib/config/layer2Ports';
+import { ChangeForm } from '../configure/ChangeForm';
+import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';
+import { PortsField } from '../configure/PortsField';
+import type { RouteProps } from '../navigation/routeParams';
+
+export function DhcpSnoopingPortFormScreen({ route }: RouteProps<'DhcpSnoopingPortForm'>) {
+  const { t } = useTranslation();
+  return (
+    <PortFormLoader
+      area={dhcpSnoopingArea}
+      title={t('layer2Areas.dhcp.form.portTitle')}
+      Form={SnoopingPortForm}
+      {...route.params}
+    />
+  );
+}
+
+function SnoopingPortForm({ config, interfaceName, ...formProps }: PortFormProps<DhcpSnoopingConfig>) {
+  const { t } = useTranslation();
+  const port = interfaceName ? config.ports[interfaceName] : undefined;
+  const form = useForm({
+    resolver: zodResolver(snoopingPortFormSchema),
+    defaultValues: {
+      interfaceNames: interfaceName ? [interfaceName] : [],
+      isTrusted: port?.isTrusted ?? false,
+      rateLimit: String(port?.rateLimit ?? ''),
+    },
+  });
+
+  return (
+    <ChangeForm
+      {...formProps}
+      config={config}
+      form={form}
+      buildDesiredConfig={({ interfaceNames, ...settings }) => setPorts(config, interfaceNames, settings)}
+    >
+      {!port && (
+        <PortsField
+          control={form.control}
+          name="interfaceNames"
+          label={t('layer2Areas.ports')}
+          interfaceNames={Object.keys(config.ports)}
+        />
+      )}
+      <SwitchField
+        control={form.control}
+        name="isTrusted"
+        label={t('layer2Areas.dhcp.trusted')}
+        hint={t('layer2Areas.dhcp.form.trustedHint')}
+      />
+      {config.context.supportsRateLimit && (
+        <TextField
+          control={form.control}
+          name="rateLimit"
+          label={t('layer2Areas.dhcp.form.rateLimit')}
+          placeholder={t('layer2Areas.dhcp.form.noLimit')}
+          hint={t('layer2Areas.dhcp.form.rateLimitHint')}
+          keyboard="number"
+        />
+      )}
+    </ChangeForm>
+  );
+}

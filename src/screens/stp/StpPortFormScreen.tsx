@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { RadioCardField } from '../../components/form/RadioCardField';
+import { TextField } from '../../components/form/TextField';
+import { setPorts } from '../../lib/config/layer2Ports';
+import { stpArea } from '../../lib/config/stp/area';
+import {
+  createStpPortFormSchema,
+  DEFAULT_STP_PORT,
+  GUARDS,
+  type StpConfig,
+} from '../../lib/config/stp/schema';
+import { ChangeForm } from '../configure/ChangeForm';
+import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';
+import { PortsField } from '../configure/PortsField';
+import { UnmodelledConfig } from '../configure/UnmodelledConfig';
+import type { RouteProps } from '../navigation/routeParams';
+
+export function StpPortFormScreen({ route }: RouteProps<'StpPortForm'>) {
+  const { t } = useTranslation();
+  return (
+    <PortFormLoader
+      area={stpArea}
+      title={t('layer2Areas.stp.form.portTitle')}
+      Form={StpPortForm}
+      {...route.params}
+    />
+  );
+}
+
+function StpPortForm({ config, interfaceName, ...formProps }: PortFormProps<StpConfig>) {
+  const { t } = useTranslation();
+  const port = interfaceName ? config.ports[interfaceName] : undefined;
+  const editedNames = interfaceName ? [interfaceName] : [];
+  const form = useForm({
+    resolver: zodResolver(createStpPortFormSchema(config)),
+    defaultValues: {
+      interfaceNames: editedNames,
+      cost: String(port?.cost ?? ''),
+      guard: port?.guard ?? ('default' as const),
+    },
+  });
+
+  return (
+    <ChangeForm
+      {...formProps}
+      config={config}
+      form={form}
+      buildDesiredConfig={({ interfaceNames, ...settings }) => setPorts(config, interfaceNames, settings)}
+      deletion={
+        port && {
+          label: t('layer2Areas.stp.form.resetPort'),
+          buildDesiredConfig: () => setPorts(config, editedNames, DEFAULT_STP_PORT),
+        }
+      }
+    >
+      {!port && (
+        <PortsField
+          control={form.control}
+          name="interfaceNames"
+          label={t('layer2Areas.ports')}
+          interfaceNames={Object.keys(config.ports)}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="cost"
+        label={t('layer2Areas.stp.form.cost')}
+        placeholder={t('layer2Areas.stp.form.automatic')}
+        hint={t('layer2Areas.stp.form.costHint')}
+        keyboard="number"
+      />
+      <RadioCardField
+        control={form.control}
+        name="guard"
+        label={t('layer2Areas.stp.form.guard')}
+        options={(['default', ...GUARDS] as const).map((guard) => ({
+          value: guard,
+          label: t(`layer2Areas.stp.guards.${guard}`),
+          detail: t(`layer2Areas.stp.form.guardDetails.${guard}`),
+        }))}
+      />
+      <UnmodelledConfig lines={editedNames.flatMap((name) => config.context.portOverrides[name] ?? [])} />
+    </ChangeForm>
+  );
+}
