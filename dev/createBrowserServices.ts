@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { KeyValueStorage, SecureStore, ShareService } from '../src/lib/services/AppServices';
+import { FakeDeviceAuthenticator } from './FakeDeviceAuthenticator';
 
 function createBrowserStorage(keyPrefix: string): KeyValueStorage {
   return {
@@ -37,6 +38,7 @@ export function createBrowserServices() {
     secureStore,
     shareService,
     keyValueStorage: createBrowserStorage('mmkv/'),
+    deviceAuthenticator: new FakeDeviceAuthenticator(),
     createUuid: randomUUID,
   };
 }

@@ -15,6 +15,7 @@ import { RuntimeContext } from './hooks/useRuntime';
 import { createAppRuntime } from './lib/createAppRuntime';
 import { i18n } from './lib/i18n/i18n';
 import type { AppServices } from './lib/services/AppServices';
+import { AppLockGate } from './screens/appLock/AppLockGate';
 import { RootNavigator } from './screens/navigation/RootNavigator';
 import { AppErrorBoundary } from './screens/shared/AppErrorBoundary';
 import { fontAssets } from './theme/fontAssets';
@@ -59,12 +60,14 @@ function RunningApp({ services, children }: AppProps) {
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={queryClient}>
-          {/* This inner boundary keeps the runtime, and any change in progress, alive after a rendering error. */}
-          <AppErrorBoundary>
-            <NavigationContainer theme={navigationTheme}>
-              <RootNavigator />
-            </NavigationContainer>
-          </AppErrorBoundary>
+          <AppLockGate>
+            {/* This inner boundary keeps the runtime, and any change in progress, alive after a rendering error. */}
+            <AppErrorBoundary>
+              <NavigationContainer theme={navigationTheme}>
+                <RootNavigator />
+              </NavigationContainer>
+            </AppErrorBoundary>
+          </AppLockGate>
           {children}
         </QueryClientProvider>
       </StoreProvider>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addSimulatedProfile } from '../dev/addSimulatedProfile';
+import { FakeDeviceAuthenticator } from '../dev/FakeDeviceAuthenticator';
 import { FakeEntitlementStore } from '../dev/FakeEntitlementStore';
 import { FakeNetworkMonitor } from '../dev/FakeNetworkMonitor';
 import { createSimulatedNetwork } from '../dev/simulator/createSimulatedNetwork';
@@ -39,6 +40,7 @@ export function createTestEnvironment({ definitions, isSubscriber = true }: Test
     keyValueStorage: new FakeKeyValueStorage(),
     entitlementStore: new FakeEntitlementStore(clock, new FakeKeyValueStorage()),
     networkMonitor: new FakeNetworkMonitor(),
+    deviceAuthenticator: new FakeDeviceAuthenticator(),
     shareService: new FakeShareService(),
     clock,
     createUuid: (): string => randomUUID(),

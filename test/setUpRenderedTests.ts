@@ -5,4 +5,5 @@ configure({ asyncUtilTimeout: 2000 });
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
 });

@@ -1,10 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 type Name = string | RegExp;
 
 /** Rendered tests run on Jest's fake timers. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function setAppState(appState: AppStateStatus): Promise<void> {
+  const subscriptions = jest
+    .mocked(AppState.addEventListener)
+    .mock.calls.filter(([event]) => event === 'change');
+  await act(async () => subscriptions.forEach(([, listener]) => listener(appState)));
 }
 
 /** Presses the last match, which is the one in front, because sheets render last. */

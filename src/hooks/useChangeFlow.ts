@@ -4,6 +4,7 @@ import { applyChange } from '../lib/changes/applyChange';
 import type { ChangePlan } from '../lib/changes/ChangeDefinition';
 import type { ChangeRequest } from '../lib/changes/ChangeRequest';
 import { prepareChange } from '../lib/changes/prepareChange';
+import { useWriteApproval } from './useAppLock';
 import { useRuntime } from './useRuntime';
 import { getSwitchQueryKey } from './useSwitchQuery';
 import { useSwitchSession } from './useSwitchSession';
@@ -29,6 +30,7 @@ export function useChangeFlow(request: ChangeRequest) {
   const runtime = useRuntime();
   const queryClient = useQueryClient();
   const { connection } = useSwitchSession();
+  const approveWrite = useWriteApproval();
   const [step, setStep] = useState<FlowStep>({ name: 'preparing' });
 
   useEffect(() => {
@@ -44,6 +46,7 @@ export function useChangeFlow(request: ChangeRequest) {
   }, [step, runtime, connection, request]);
 
   async function applyPlan(plan: ChangePlan, note: string): Promise<void> {
+    if (!(await approveWrite())) return;
     const showRecord = ({ id }: { id: string }) => setStep({ name: 'recorded', plan, recordId: id });
     setStep({ name: 'preview', plan, isCheckingDrift: true });
     try {

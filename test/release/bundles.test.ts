@@ -1,36 +1,30 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { PROJECT_ROOT, runExpoTool } from './runExpoTool';
+import licences from '../../src/screens/settings/licences.generated.json';
+import { exportBundles, listBundledPackages } from './exportBundles';
 
 const MAX_BUNDLE_BYTES = 7_000_000;
 const HERMES_BYTECODE_MAGIC = 'c61fbc03c103191f';
 const EXPORT_TIMEOUT_MS = 600_000;
 
-let outputDirectory;
-
-function readOutputFile(relativePath) {
-  return readFileSync(path.join(outputDirectory, relativePath));
-}
+let bundles;
 
 beforeAll(() => {
-  outputDirectory = mkdtempSync(path.join(tmpdir(), 'trunkline-export-'));
-  const platformOptions = ['--platform', 'ios', '--platform', 'android'];
-  runExpoTool('expo', ['export', ...platformOptions, '--source-maps', '--output-dir', outputDirectory]);
+  bundles = exportBundles();
 }, EXPORT_TIMEOUT_MS);
 
-afterAll(() => rmSync(outputDirectory, { recursive: true }));
-
 describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
-  let bundle;
+  let bytecode;
   let sourcePaths;
 
   beforeAll(() => {
-    const bundlePath = JSON.parse(readOutputFile('metadata.json')).fileMetadata[platform].bundle;
-    bundle = readOutputFile(bundlePath);
-    const { sources } = JSON.parse(readOutputFile(`${bundlePath}.map`));
-    sourcePaths = sources.map((source) => source.replace(PROJECT_ROOT, '').replace(/^\//, ''));
-    process.stdout.write(`${platform} Hermes bundle: ${bundle.length} of ${MAX_BUNDLE_BYTES} bytes\n`);
+    ({ bytecode, sourcePaths } = bundles[platform]);
+    process.stdout.write(`${platform} Hermes bundle: ${bytecode.length} of ${MAX_BUNDLE_BYTES} bytes\n`);
+  });
+
+  it('has every package in the list that `npm run generate:licences` writes', () => {
+    const listedNames = licences.map(({ name }) => name);
+    const bundledNames = [...listBundledPackages(sourcePaths).keys()];
+    expect(bundledNames).toContain('react-native');
+    expect(bundledNames.filter((name) => !listedNames.includes(name))).toEqual([]);
   });
 
   it('contains the production entry and the native transport', () => {
@@ -46,10 +40,10 @@ describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
   });
 
   it('is Hermes bytecode', () => {
-    expect(bundle.subarray(0, 8).toString('hex')).toBe(HERMES_BYTECODE_MAGIC);
+    expect(bytecode.subarray(0, 8).toString('hex')).toBe(HERMES_BYTECODE_MAGIC);
   });
 
   it('is at most 7 MB', () => {
-    expect(bundle.length).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
+    expect(bytecode.length).toBeLessThanOrEqual(MAX_BUNDLE_BYTES);
   });
 });

@@ -34,6 +34,15 @@ export interface ShareService {
   shareCsvFile(fileName: string, content: string): Promise<void>;
 }
 
+export type AuthenticationResult = 'authenticated' | 'refused' | 'noDeviceLock';
+
+export interface DeviceAuthenticator {
+  /** Asks for biometrics, with the device passcode as the fallback. */
+  authenticateUser(promptMessage: string): Promise<AuthenticationResult>;
+  /** Hides the app's content in the app switcher. */
+  setSnapshotCovered(isCovered: boolean): Promise<void>;
+}
+
 /** Everything that differs between a phone and a test. The entry point supplies it. */
 export interface AppServices {
   switchTransport: SwitchTransport;
@@ -41,6 +50,7 @@ export interface AppServices {
   keyValueStorage: KeyValueStorage;
   entitlementStore: EntitlementStore;
   networkMonitor: NetworkMonitor;
+  deviceAuthenticator: DeviceAuthenticator;
   shareService: ShareService;
   clock: Clock;
   createUuid(): string;

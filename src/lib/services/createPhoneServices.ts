@@ -14,6 +14,7 @@ import { loadSwitchTransportModule } from '../../../modules/switch-transport';
 import { createPlatformEntitlementStore } from '../entitlement/createPlatformEntitlementStore';
 import { createNativeSwitchTransport } from '../transport/createNativeSwitchTransport';
 import type { AppServices, NetworkMonitor, SecureStore, ShareService } from './AppServices';
+import { phoneDeviceAuthenticator } from './phoneDeviceAuthenticator';
 import { systemClock } from './systemClock';
 
 const SECURE_STORE_OPTIONS = { keychainAccessible: ExpoSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
@@ -52,6 +53,7 @@ export function createPhoneServices(): AppServices {
     keyValueStorage: createMMKV(),
     entitlementStore: createPlatformEntitlementStore(),
     networkMonitor,
+    deviceAuthenticator: phoneDeviceAuthenticator,
     shareService,
     clock: systemClock,
     createUuid: randomUUID,

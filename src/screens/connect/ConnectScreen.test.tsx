@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { adminCredential } from '../../../dev/testCredentials';
 import {
   createTestEnvironment,
@@ -7,7 +7,14 @@ import {
   PLATFORM_SWITCHES,
 } from '../../../test/createTestEnvironment';
 import { renderApp, renderSwitch } from '../../../test/renderApp';
-import { advanceTime, chooseOption, fillField, openTab, pressButton } from '../../../test/userActions';
+import {
+  advanceTime,
+  chooseOption,
+  fillField,
+  openTab,
+  pressButton,
+  setAppState,
+} from '../../../test/userActions';
 import { storeProfiles } from '../../lib/store/profilesSlice';
 
 async function connectWith({ faults = {}, profileFields = {} }) {
@@ -20,11 +27,6 @@ async function connectWith({ faults = {}, profileFields = {} }) {
 
 function countOverviewReads({ requestLog }) {
   return requestLog.filter(({ body }) => body.includes('show version')).length;
-}
-
-async function setAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(appState)));
 }
 
 describe('the Profile Editor', () => {
@@ -136,7 +138,6 @@ describe('polling', () => {
   });
 
   it('pauses in the background and catches up with one read', async () => {
-    AppState.addEventListener.mockClear();
     const { simulatedSwitch } = await renderSwitch('dc1-leaf-01');
     await setAppState('background');
     await advanceTime(95_000);

@@ -1,6 +1,8 @@
 import { OfflineDetailScreen, OfflineHistoryScreen } from '../changes/OfflineHistoryScreens';
 import { ApiHelpScreen } from '../connect/ApiHelpScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
+import { LicencesScreen } from '../settings/LicencesScreen';
+import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { ProfileEditorScreen } from '../switches/ProfileEditorScreen';
 import { AppStack } from './AppStack';
 import { HomeTabs } from './HomeTabs';
@@ -15,6 +17,8 @@ const screens: ScreenComponents = {
   ChangeHistoryDetail: OfflineDetailScreen,
   ApiHelp: ApiHelpScreen,
   Paywall: PaywallScreen,
+  Privacy: PrivacyScreen,
+  Licences: LicencesScreen,
 };
 
 export function RootNavigator() {

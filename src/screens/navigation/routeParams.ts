@@ -70,6 +70,8 @@ export type RootRouteParams = {
   ChangeHistoryDetail: { profileId: string; recordId: string };
   ApiHelp: undefined;
   Paywall: undefined;
+  Privacy: undefined;
+  Licences: undefined;
 };
 
 /** One list serves every screen, because a route that the inner stack lacks is passed to the root stack. */

@@ -47,6 +47,11 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>) {
           action={{ label: t('common.retry'), onPress: () => void refetch() }}
         />
       )}
+      <Button
+        variant="plain"
+        label={t('settings.privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

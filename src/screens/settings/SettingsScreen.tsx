@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
+import { AppLockSettings } from '../appLock/AppLockSettings';
 import { ModePill } from '../shared/ModePill';
+import { AboutSettings } from './AboutSettings';
 import { ConnectionSettings } from './ConnectionSettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
 
@@ -10,6 +12,8 @@ export function SettingsScreen() {
     <Screen title={t('settings.title')} hasLargeTitle isInsideTabBar leading={<ModePill />}>
       <SubscriptionSettings />
       <ConnectionSettings />
+      <AppLockSettings />
+      <AboutSettings />
     </Screen>
   );
 }

@@ -14,4 +14,39 @@ export const settings = {
   defaultTrustModeDetail: 'For switches that you add from now on',
   pollInterval: 'Poll interval',
   pollIntervalDetail: 'Only the screen in front is polled',
+  about: 'About',
+  version: 'Version',
+  licences: 'Licences',
+  licencesDetail: 'Open-source software in Trunkline',
+  noLicenceText: 'This package names its licence but includes no copy of the text.',
+  privacy: {
+    title: 'Privacy',
+    tracking: {
+      title: 'No account and no tracking',
+      detail: 'Trunkline has no analytics, advertising or crash reporting.',
+    },
+    traffic: {
+      title: 'Straight to your switches',
+      detail: 'Requests go from this phone to the switches that you saved. There is no relay.',
+    },
+    logins: {
+      title: 'Logins stay on this phone',
+      detail:
+        'Each one is kept in the secure store, left out of backups, and sent only to the address that you saved it for.',
+    },
+    storage: {
+      title: 'History holds no secrets',
+      detail:
+        'Switches, settings and change history are stored on this phone, with passwords, keys and communities masked.',
+    },
+    sync: {
+      title: 'Sync is off until you turn it on',
+      detail:
+        'It uploads each switch’s name, address, site, notes and connection settings under a random ID. You can erase them in Settings.',
+    },
+    purchases: {
+      title: 'The store handles payment',
+      detail: 'Trunkline learns only whether your subscription is active, and until when.',
+    },
+  },
 } as const;

@@ -26,3 +26,26 @@ for (const behaviour of ['unavailable', 'unreachable'] as const) {
     await app.captureScreen(`paywall-${behaviour}`);
   });
 }
+
+test('the privacy statement and licences', async ({ app }) => {
+  await app.openTab('Settings');
+  await app.pressButton('Privacy');
+  await app.captureScreen('settings-privacy');
+  await app.pressButton('Back');
+  await app.pressButton('Licences');
+  await app.captureScreen('settings-licences');
+  await app.pressButton(/@babel\/runtime/);
+  await app.captureScreen('settings-licence-text');
+});
+
+test('the app lock', async ({ app, page }) => {
+  await app.openTab('Settings');
+  await app.getControl('switch', 'App lock').click();
+  await app.captureScreen('settings-app-lock');
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await app.expectText('Locked');
+  await app.captureScreen('app-locked');
+});
