@@ -36,7 +36,7 @@ export function setServer<Server extends RemoteServer, Config extends { servers:
 }
 
 /** An edited host is fixed, and keeps the switch's spelling. */
-export function createNewHostSchema(existingHosts: string[], editedHost: string | undefined) {
+export function createNewHostSchema(existingHosts: string[], editedHost?: string) {
   const canonicalHosts = existingHosts.map(parseHost);
   return hostSchema
     .refine(
@@ -82,4 +82,9 @@ export function assessLastServer(
       detail: t(`managementAreas.${areaId}.lastServerDetail`),
     },
   ];
+}
+
+/** A new server is most likely reached as the existing ones are. */
+export function suggestVrfName(objects: Record<string, { vrfName: string }>): string {
+  return Object.values(objects)[0]?.vrfName ?? DEFAULT_VRF_NAME;
 }

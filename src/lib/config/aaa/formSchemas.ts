@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
-import { parseHost } from '../../model/host';
 import type { Secret } from '../../model/secret';
 import {
   createIntegerSchema,
@@ -9,15 +8,16 @@ import {
   createWordSchema,
   hostSchema,
 } from '../../validation/fieldSchemas';
+import { parseField } from '../../validation/parseField';
 import { getObject } from '../objectChanges';
 import { createNewHostSchema } from '../remoteServers';
 import {
   AAA_PROTOCOLS,
   type AaaConfig,
-  type AaaProtocol,
   type AaaServer,
   LOCAL_METHOD,
   PROTOCOL_KEYWORDS,
+  STANDARD_PORTS,
 } from './schema';
 
 const MAX_USERNAME_LENGTH = 28;
@@ -26,7 +26,8 @@ const MAX_KEY_LENGTH = 63;
 const MAX_PASSWORD_LENGTH = 127;
 /** A method list would read these as keywords. */
 const RESERVED_GROUP_NAMES = [...Object.values(PROTOCOL_KEYWORDS), 'ldap', LOCAL_METHOD, 'none'];
-const portSchema = createIntegerSchema(1, 65_535);
+/** RADIUS uses port 0 to exclude a server from authentication or accounting. */
+const MIN_PORTS = { tacacs: 1, radius: 0 };
 
 /** The name of an edited object is fixed, and passes as the switch has it. */
 function createNameSchema(
@@ -66,45 +67,54 @@ export function createUserFormSchema({ users, context }: AaaConfig, editedUserna
   });
 }
 
-export function createAaaServerFormSchema(
-  { servers, context }: AaaConfig,
-  protocol: AaaProtocol,
-  editedServer?: AaaServer,
-) {
-  const names = Object.values(servers).flatMap((server) => (server.protocol === protocol ? server.name : []));
+export function createAaaServerFormSchema(config: AaaConfig, editedServer?: AaaServer) {
+  const { hasServerNames, maxTimeoutSeconds } = config.context;
   return z
     .object({
-      name: context.hasServerNames
-        ? createNameSchema(MAX_NAME_LENGTH, names, editedServer?.name)
-        : z.string(),
-      host: context.hasServerNames
-        ? hostSchema.transform((host) =>
-            editedServer && parseHost(editedServer.host) === host ? editedServer.host : host,
-          )
-        : createNewHostSchema(names, editedServer?.host),
+      protocol: z.enum(AAA_PROTOCOLS),
+      name: z.string(),
+      host: z.string(),
       key: createReplacementSchema(MAX_KEY_LENGTH, editedServer?.key ?? null),
-      port: portSchema,
-      accountingPort: portSchema,
-      timeoutSeconds: createOptionalSchema(createIntegerSchema(1, context.maxTimeoutSeconds)),
+      port: z.string(),
+      accountingPort: z.string(),
+      timeoutSeconds: createOptionalSchema(createIntegerSchema(1, maxTimeoutSeconds)),
     })
-    .transform((values): AaaServer => ({
-      ...values,
-      protocol,
-      name: context.hasServerNames ? values.name : values.host,
-      accountingPort: protocol === 'radius' ? values.accountingPort : null,
-    }));
+    .transform((values, context): AaaServer => {
+      const { protocol } = values;
+      const names = Object.values(config.servers).flatMap((server) => (server.protocol === protocol ? server.name : []));
+      const nameSchema = createNameSchema(MAX_NAME_LENGTH, names, editedServer?.name);
+      const newHostSchema = hasServerNames ? hostSchema : createNewHostSchema(names);
+      const host = values.host === editedServer?.host ? values.host : parseField(newHostSchema, values.host, context, 'host');
+      const parsePort = (fieldName: 'port' | 'accountingPort') =>
+        parseField(createOptionalSchema(createIntegerSchema(MIN_PORTS[protocol], 65_535)), values[fieldName], context, fieldName);
+      return {
+        ...values,
+        host,
+        name: hasServerNames ? parseField(nameSchema, values.name, context, 'name') : host,
+        port: parsePort('port') ?? STANDARD_PORTS[protocol],
+        accountingPort: protocol === 'radius' ? (parsePort('accountingPort') ?? STANDARD_PORTS.accounting) : null,
+      };
+    });
 }
 
+/** `members` holds a selection for each protocol, so that changing the protocol cannot mix them. */
 export function createGroupFormSchema({ groups }: AaaConfig, editedName?: string) {
   // An existing group can consist of private servers, which the form does not list.
-  const minServerCount = getObject(groups, editedName ?? '')?.serverNames.length === 0 ? 0 : 1;
-  return z.object({
-    name: createNameSchema(MAX_NAME_LENGTH, [...Object.keys(groups), ...RESERVED_GROUP_NAMES], editedName),
-    protocol: z.enum(AAA_PROTOCOLS),
-    serverNames: z.array(z.string()).min(minServerCount, t('managementAreas.aaa.serverRequired')),
-    vrfName: z.string(),
-    sourceInterface: z.string().nullable(),
-  });
+  const mayBeEmpty = getObject(groups, editedName ?? '')?.serverNames.length === 0;
+  return z
+    .object({
+      name: createNameSchema(MAX_NAME_LENGTH, [...Object.keys(groups), ...RESERVED_GROUP_NAMES], editedName),
+      protocol: z.enum(AAA_PROTOCOLS),
+      members: z.object({ tacacs: z.array(z.string()), radius: z.array(z.string()) }),
+      vrfName: z.string(),
+      sourceInterface: z.string().nullable(),
+    })
+    .transform(({ members, ...values }, context) => {
+      const serverNames = members[values.protocol];
+      if (serverNames.length === 0 && !mayBeEmpty)
+        context.addIssue({ code: 'custom', message: t('managementAreas.aaa.serverRequired'), path: ['members', values.protocol] });
+      return { ...values, serverNames };
+    });
 }
 
 export function createMethodListFormSchema({ methodLists }: AaaConfig, editedName?: string) {

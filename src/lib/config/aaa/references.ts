@@ -15,3 +15,10 @@ export function isServerUsed(config: AaaConfig, server: AaaServer): boolean {
   const groupNames = [PROTOCOL_KEYWORDS[server.protocol], ...listServerGroupNames(config, server)];
   return groupNames.some((groupName) => isGroupUsed(config, groupName));
 }
+
+/** The built-in groups that have a server. */
+export function listBuiltInGroupNames({ servers, context }: AaaConfig): string[] {
+  return context.builtInProtocols
+    .filter((protocol) => Object.values(servers).some((server) => server.protocol === protocol))
+    .map((protocol) => PROTOCOL_KEYWORDS[protocol]);
+}

@@ -20,7 +20,7 @@ import { formatNativeLines, keepLeaves } from '../unmodelledOptions';
 import { type LoggingConfig, type LoggingServer, type LoggingSettings, readSeverity } from './schema';
 
 const LOGGING_PATH = `${NATIVE_PATH}/logging`;
-const DEFAULT_HISTORY_SIZE = 1;
+const DEFAULTS = { bufferBytes: null, historySize: 1, historySeverity: 'warnings' } as const;
 const MAX_BUFFER_BYTES = 2_147_483_647;
 
 /** Hosts with another transport or port are in further lists, which are returned as `otherLists`. */
@@ -62,14 +62,13 @@ export function parseIosxeLoggingConfig(loggingNode: unknown): LoggingConfig {
       isBufferEnabled: getMember(bufferConfig, 'buffered') !== false,
       bufferBytes: readNumber(getMember(buffer, 'size-value')),
       bufferSeverity: readSeverity(getMember(buffer, 'severity-level')) ?? 'debugging',
-      historySize: readNumber(getMember(history, 'size')) ?? DEFAULT_HISTORY_SIZE,
-      historySeverity: readSeverity(getMember(history, 'severity-level')) ?? 'warnings',
+      historySize: readNumber(getMember(history, 'size')) ?? DEFAULTS.historySize,
+      historySeverity: readSeverity(getMember(history, 'severity-level')) ?? DEFAULTS.historySeverity,
     },
     context: {
       maxBufferBytes: MAX_BUFFER_BYTES,
-      defaultBufferBytes: null,
-      defaultHistorySize: DEFAULT_HISTORY_SIZE,
-      isHistoryLogSource: true,
+      defaults: DEFAULTS,
+isHistoryLogSource: true,
       unmodelledLines: formatNativeLines({
         ...ipv4.otherLists,
         ipv6: undefined,

@@ -52,9 +52,8 @@ export function parseNxosLoggingConfig(nodes: ConfigNode[], vrfNames: Record<str
     },
     context: {
       maxBufferBytes: MAX_LOG_FILE_BYTES,
-      defaultBufferBytes: MAX_LOG_FILE_BYTES,
-      defaultHistorySize: null,
-      isHistoryLogSource: false,
+      defaults: { bufferBytes: MAX_LOG_FILE_BYTES, historySize: null, historySeverity: null },
+isHistoryLogSource: false,
       logFile: { name: fileName, ...keepKeywords(fileOptions) },
       unmodelledLines: otherNodes.map(({ line }) => line),
     },

@@ -39,8 +39,7 @@ export interface LoggingConfig {
   settings: LoggingSettings;
   context: {
     maxBufferBytes: number;
-    defaultBufferBytes: number | null;
-    defaultHistorySize: number | null;
+    defaults: Pick<LoggingSettings, 'bufferBytes' | 'historySize' | 'historySeverity'>;
     /** The Logs view reads the history table instead of the buffer. */
     isHistoryLogSource: boolean;
     /** The file that NX-OS uses as its buffer. */
@@ -77,11 +76,11 @@ export function createLoggingSettingsFormSchema({ context }: LoggingConfig) {
     isBufferEnabled: z.boolean(),
     bufferBytes: createOptionalSchema(
       createIntegerSchema(MIN_BUFFER_BYTES, context.maxBufferBytes),
-    ).transform((byteCount) => byteCount ?? context.defaultBufferBytes),
+    ).transform((byteCount) => byteCount ?? context.defaults.bufferBytes),
     bufferSeverity: severitySchema,
     historySize: createOptionalSchema(createIntegerSchema(0, MAX_HISTORY_SIZE)).transform(
-      (size) => size ?? context.defaultHistorySize,
+      (size) => size ?? context.defaults.historySize,
     ),
-    historySeverity: severitySchema.nullable(),
+    historySeverity: severitySchema.nullable().transform((severity) => severity ?? context.defaults.historySeverity),
   });
 }

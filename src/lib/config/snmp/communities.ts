@@ -29,16 +29,17 @@ export function numberCommunities(communities: SnmpCommunity[]): Record<string, 
   return Object.fromEntries(sortedCommunities.map((community, index) => [index + 1, community]));
 }
 
-/** Creates the community when `number` is undefined, and deletes it when `community` is null. */
-export function editCommunity(
-  config: SnmpConfig,
-  number: string | undefined,
-  community: SnmpCommunity | null,
-): SnmpConfig {
-  const key = number ?? 'new';
-  const { [key]: editedCommunity, ...byNumber } = config.communities.byNumber;
-  if (community) byNumber[key] = { ...editedCommunity, ...community };
-  return { ...config, communities: { byNumber, editedRevision: config.context.communityRevision } };
+export interface CommunityReference {
+  number: string;
+  revision: number;
+}
+
+/** Creates the community when `reference` is undefined, and deletes it when `community` is null. */
+export function editCommunity(config: SnmpConfig, reference: CommunityReference | undefined, community: SnmpCommunity | null): SnmpConfig {
+  const { number = 'new', revision = config.context.communityRevision } = reference ?? {};
+  const { [number]: editedCommunity, ...byNumber } = config.communities.byNumber;
+  if (community) byNumber[number] = { ...editedCommunity, ...community };
+  return { ...config, communities: { byNumber, editedRevision: revision } };
 }
 
 function indexCommunitiesByString({ communities }: SnmpConfig): Record<string, SnmpCommunity> {
@@ -56,9 +57,10 @@ export function listCommunityChanges(
 }
 
 /** Needs a configuration that has not been masked. */
-export function findCommunityUses({ communities, hosts }: SnmpConfig, text: string) {
+export function findCommunityUses({ communities, hosts, context }: SnmpConfig, text: string) {
   return {
     number: Object.entries(communities.byNumber).find(([, { string }]) => string.secret === text)?.[0],
+    revision: context.communityRevision,
     hosts: Object.keys(hosts).filter((host) => hosts[host]?.community?.secret === text),
     hasEncryptedStrings: Object.values(communities.byNumber).some(({ string }) => string.encryptionType),
   };

@@ -6,6 +6,7 @@ import {
   createSecretSchema,
   createTextSchema,
 } from '../../validation/fieldSchemas';
+import { parseField } from '../../validation/parseField';
 import { createUsernameSchema } from '../aaa/formSchemas';
 import { getObject } from '../objectChanges';
 import { createNewHostSchema } from '../remoteServers';
@@ -26,19 +27,6 @@ const passwordSchema = createSecretSchema(64).refine(
   ({ secret }) => secret.length >= MIN_PASSWORD_LENGTH,
   t('managementAreas.snmp.passwordTooShort', { minLength: MIN_PASSWORD_LENGTH }),
 );
-
-/** Validates a field only when it applies, so that a hidden field cannot block the form. */
-function parseField<Value>(
-  schema: z.ZodType<Value, string>,
-  text: string,
-  context: z.RefinementCtx,
-  ...path: string[]
-): Value {
-  const result = schema.safeParse(text);
-  if (result.success) return result.data;
-  for (const { message } of result.error.issues) context.addIssue({ code: 'custom', message, path });
-  return z.NEVER;
-}
 
 /** An unchanged value passes as it is, because the command line accepts text that the app would not send. */
 function createSettingSchema(currentText: string | null) {

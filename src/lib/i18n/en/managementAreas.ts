@@ -22,7 +22,6 @@ export const managementAreas = {
   sourceHint: 'Servers see this interface’s address as the sender.',
   automatic: 'Automatic',
   automaticSourceDetail: 'The interface that faces the server',
-  unchanged: 'Unchanged',
   keepSecretHint: 'Leave it empty to keep the present one.',
   snmp,
   ntp,

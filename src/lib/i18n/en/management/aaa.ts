@@ -25,8 +25,7 @@ export const aaa = {
   privilegeDetail: 'Privilege {{privilege}}',
 
   noServers: 'No TACACS+ or RADIUS servers',
-  addServer: 'Add {{protocol}} server',
-  newServer: 'New {{protocol}} server',
+  newServer: 'New AAA server',
   key: 'Shared key',
   keyHint: 'Leave it empty to use the switch-wide key.',
   accountingPort: 'Accounting port',
@@ -35,8 +34,8 @@ export const aaa = {
   unused: 'Not in use',
 
   groups: 'Server groups',
-  noGroups: 'No groups. Add a server first, then group it.',
-  noGroupsYet: 'No server groups',
+  groupNeedsServer: 'No groups. Add a server first, then group it.',
+  noGroups: 'No server groups',
   addGroup: 'Add group',
   newGroup: 'New server group',
   deleteGroup: 'Delete group',

@@ -6,7 +6,7 @@ export const logging = {
   settingsTitle: 'Logging settings',
   newServer: 'New syslog server',
   servers: 'Syslog servers',
-  noServers: 'No servers, so messages stay on the switch',
+  noServers: 'No syslog servers',
   viewLogs: 'View logs',
   serverSeverity: 'Sent to servers',
   severity: 'Severity',

@@ -8,6 +8,7 @@ export const ntp = {
   preferred: 'Preferred',
   preferredHint: 'Chosen over other servers that are equally good.',
   stratum: 'Stratum {{stratum}}',
+  switchStratum: 'this switch is stratum {{stratum}}',
   states: { selected: 'In use', reachable: 'Reachable', unreachable: 'No reply' },
   synchronised: 'The clock is synchronised',
   synchronisedDetail: 'Following {{address}}',

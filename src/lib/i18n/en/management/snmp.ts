@@ -38,6 +38,7 @@ export const snmp = {
   identified: 'This is Community {{number}}',
   notIdentified: 'No community matches',
   encryptedCommunities: 'Some strings are stored encrypted and cannot be compared.',
+  caseMatters: 'Check the spelling. Capital letters matter.',
   usedByHosts: 'Traps to {{hosts}} use this string.',
   editCommunity: 'Edit community',
 
@@ -59,7 +60,7 @@ export const snmp = {
   unencrypted: 'Not encrypted',
 
   hosts: 'Trap hosts',
-  noHosts: 'No hosts, so the switch sends no traps',
+  noHosts: 'No trap hosts',
   addHost: 'Add trap host',
   newHost: 'New trap host',
   deleteHost: 'Delete trap host',
@@ -69,6 +70,7 @@ export const snmp = {
   securityLevels: { priv: 'Authenticated and encrypted', auth: 'Authenticated', noauth: 'Neither' },
   traps: 'Traps',
   informs: 'Informs',
+  informsEngineHint: 'Version 3 informs also need the host’s engine ID, set on the command line.',
   informsHint: 'Repeat each notification until the host acknowledges it.',
 
   refusal: {

@@ -1,0 +1,6 @@
+import { readNtpPeers } from '../lib/config/ntp/status';
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useNtpPeers() {
+  return useSwitchQuery(['ntpPeers'], readNtpPeers);
+}
