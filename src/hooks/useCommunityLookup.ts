@@ -8,6 +8,7 @@ import { useSwitchSession } from './useSwitchSession';
 export function useCommunityLookup(getTypedString: () => string) {
   const { connection } = useSwitchSession();
   return useMutation({
-    mutationFn: async () => findCommunityUses(await readAreaConfig(snmpArea, connection.driver), getTypedString()),
+    mutationFn: async () =>
+      findCommunityUses(await readAreaConfig(snmpArea, connection.driver), getTypedString()),
   });
 }

@@ -12,4 +12,3 @@ export function parseField<Value>(
   for (const { message } of result.error.issues) context.addIssue({ code: 'custom', message, path });
   return z.NEVER;
 }
-

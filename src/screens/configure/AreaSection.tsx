@@ -10,6 +10,7 @@ interface AreaSectionProps {
   /** Shown when there are no rows: what that means for the switch. */
   emptyText: string;
   addAction?: Pick<Action, 'label' | 'onPress'> | false;
+  action?: Action;
   footnote?: string;
   /** One ListRow per object. */
   children: ReactNode;

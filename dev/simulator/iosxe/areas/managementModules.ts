@@ -1,6 +1,8 @@
 import type { DeviceModule } from '../DeviceModule';
+import { aaaModule } from './aaaModule';
 import { bootModule } from './bootModule';
 import { loggingModule } from './loggingModule';
+import { ntpModule } from './ntpModule';
 import { snmpModule } from './snmpModule';
 import { systemModule } from './systemModule';
 import { userModule } from './userModule';
@@ -11,4 +13,6 @@ export const managementModules: DeviceModule[] = [
   bootModule,
   snmpModule,
   loggingModule,
+  ntpModule,
+  aaaModule,
 ];

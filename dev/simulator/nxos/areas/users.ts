@@ -2,7 +2,7 @@ import { SHA256 } from 'crypto-es';
 import type { Credential } from '../../../../src/lib/transport/credential';
 import { adminCredential, readOnlyCredential } from '../../../testCredentials';
 import { refuseIf } from '../engine/cliError';
-import { listChildren, type ConfigNode } from '../engine/configTree';
+import { getValue, listChildren, type ConfigNode } from '../engine/configTree';
 import type { ApplyContext, NxosModule } from '../engine/NxosModule';
 import { createTable } from '../formatting';
 import type { Login } from '../runCommands';
@@ -32,7 +32,16 @@ function readUsers(root: ConfigNode): Map<string, User> {
   return users;
 }
 
+/** No simulated AAA server answers, so a login through a group succeeds only by its local fallback. */
+function allowsLocalLogin(root: ConfigNode): boolean {
+  const methods = getValue(root, 'aaa authentication login default') ?? 'local';
+  return (
+    methods.endsWith('local') || !root.children.has('aaa authentication login default fallback error local')
+  );
+}
+
 export function findLogin(root: ConfigNode, { username, password }: Credential): Login | null {
+  if (!allowsLocalLogin(root)) return null;
   const user = readUsers(root).get(username);
   if (user?.passwordHash !== hashPassword(password)) return null;
   return { username, isAdmin: user.roles.some((role) => ADMIN_ROLES.includes(role)) };
@@ -83,6 +92,7 @@ export const usersModule: NxosModule = {
         } = context;
         const user = editUser(context);
         for (const { key } of listChildren(parent, `username ${name} `)) parent.children.delete(key);
+        if (!user) parent.children.delete(`snmp-server user ${name}`);
         user?.roles.forEach((role, index) => {
           storeLine(`username ${name}${index === 0 ? ` password 5 ${user.passwordHash} ` : ''} role ${role}`);
         });

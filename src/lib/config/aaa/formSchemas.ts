@@ -81,18 +81,29 @@ export function createAaaServerFormSchema(config: AaaConfig, editedServer?: AaaS
     })
     .transform((values, context): AaaServer => {
       const { protocol } = values;
-      const names = Object.values(config.servers).flatMap((server) => (server.protocol === protocol ? server.name : []));
+      const names = Object.values(config.servers).flatMap((server) =>
+        server.protocol === protocol ? server.name : [],
+      );
       const nameSchema = createNameSchema(MAX_NAME_LENGTH, names, editedServer?.name);
       const newHostSchema = hasServerNames ? hostSchema : createNewHostSchema(names);
-      const host = values.host === editedServer?.host ? values.host : parseField(newHostSchema, values.host, context, 'host');
+      const host =
+        values.host === editedServer?.host
+          ? values.host
+          : parseField(newHostSchema, values.host, context, 'host');
       const parsePort = (fieldName: 'port' | 'accountingPort') =>
-        parseField(createOptionalSchema(createIntegerSchema(MIN_PORTS[protocol], 65_535)), values[fieldName], context, fieldName);
+        parseField(
+          createOptionalSchema(createIntegerSchema(MIN_PORTS[protocol], 65_535)),
+          values[fieldName],
+          context,
+          fieldName,
+        );
       return {
         ...values,
         host,
         name: hasServerNames ? parseField(nameSchema, values.name, context, 'name') : host,
         port: parsePort('port') ?? STANDARD_PORTS[protocol],
-        accountingPort: protocol === 'radius' ? (parsePort('accountingPort') ?? STANDARD_PORTS.accounting) : null,
+        accountingPort:
+          protocol === 'radius' ? (parsePort('accountingPort') ?? STANDARD_PORTS.accounting) : null,
       };
     });
 }
@@ -112,7 +123,11 @@ export function createGroupFormSchema({ groups }: AaaConfig, editedName?: string
     .transform(({ members, ...values }, context) => {
       const serverNames = members[values.protocol];
       if (serverNames.length === 0 && !mayBeEmpty)
-        context.addIssue({ code: 'custom', message: t('managementAreas.aaa.serverRequired'), path: ['members', values.protocol] });
+        context.addIssue({
+          code: 'custom',
+          message: t('managementAreas.aaa.serverRequired'),
+          path: ['members', values.protocol],
+        });
       return { ...values, serverNames };
     });
 }

@@ -15,7 +15,7 @@ import {
   type AaaConfig,
   type AaaServer,
   DEFAULT_LIST_NAME,
-  getTypedSecret,
+  getChangedSecret,
   LOCAL_METHOD,
   type LocalUser,
   type ServerGroup,
@@ -30,7 +30,7 @@ function planUser(
   { context }: AaaConfig,
 ): RestconfWrite {
   if (!after) return { method: 'DELETE', path: `${USER_LIST_PATH}=${encodeKeys(name)}` };
-  const password = getTypedSecret(after.password);
+  const password = getChangedSecret(before?.password, after.password);
   const nodeName = context.reversiblePasswordUsernames.includes(name) ? 'password' : 'secret';
   const entry = {
     name,
@@ -47,7 +47,7 @@ function formatServerEntry(
 ): object {
   // An unchanged host is left out, since it can be in the `fqdn` leaf.
   const address = host === before?.host ? undefined : { [getAddressFamily(host)]: host };
-  const typedKey = getTypedSecret(key);
+  const typedKey = getChangedSecret(before?.key, key);
   return {
     ...(protocol === 'radius'
       ? { id: name, address: { ...address, 'auth-port': port, 'acct-port': accountingPort } }

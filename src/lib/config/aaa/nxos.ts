@@ -11,7 +11,7 @@ import {
   type AaaConfig,
   type AaaServer,
   getMethodGroupName,
-  getTypedSecret,
+  getChangedSecret,
   LOCAL_METHOD,
   type LocalUser,
   PROTOCOL_KEYWORDS,
@@ -25,7 +25,7 @@ function planUser({ key: username, before, after }: ObjectChange<LocalUser>): Cl
   if (!after) return [`no ${keywords}`];
   const currentRoles = before?.roles ?? [];
   const [firstRole, ...otherRoles] = after.roles.filter((role) => !currentRoles.includes(role));
-  const password = getTypedSecret(after.password);
+  const password = getChangedSecret(before?.password, after.password);
   // A new account without a role on its first line would also get network-operator.
   const options = joinKeywords(password && `password 0 ${password}`, firstRole && `role ${firstRole}`);
   return [
@@ -45,7 +45,7 @@ function formatServerKeywords({ protocol, host }: AaaServer): string {
 function planServer({ before, after }: ObjectChange<AaaServer>): CliCommand[] {
   if (!after) return before ? [`no ${formatServerKeywords(before)}`] : [];
   const { protocol, port, accountingPort, timeoutSeconds } = after;
-  const key = getTypedSecret(after.key);
+  const key = getChangedSecret(before?.key, after.key);
   const options = joinKeywords(
     key && `key 0 ${key}`,
     port !== (before?.port ?? STANDARD_PORTS[protocol]) &&

@@ -1,4 +1,4 @@
-import { type Secret, SECRET_MASK } from '../../model/secret';
+import type { Secret } from '../../model/secret';
 
 export const AAA_PROTOCOLS = ['tacacs', 'radius'] as const;
 export type AaaProtocol = (typeof AAA_PROTOCOLS)[number];
@@ -90,7 +90,7 @@ export function hasLocalFallback(methods: string[]): boolean {
   return methods.includes(LOCAL_METHOD) || methods.includes('local-case');
 }
 
-/** Returns null for a secret that the switch already stores. */
-export function getTypedSecret(value: Secret | null): string | null {
-  return value && value.secret !== SECRET_MASK ? value.secret : null;
+/** Returns null while the stored secret is kept. */
+export function getChangedSecret(before: Secret | null | undefined, after: Secret | null): string | null {
+  return after && after.secret !== before?.secret ? after.secret : null;
 }

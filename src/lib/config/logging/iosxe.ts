@@ -68,7 +68,7 @@ export function parseIosxeLoggingConfig(loggingNode: unknown): LoggingConfig {
     context: {
       maxBufferBytes: MAX_BUFFER_BYTES,
       defaults: DEFAULTS,
-isHistoryLogSource: true,
+      isHistoryLogSource: true,
       unmodelledLines: formatNativeLines({
         ...ipv4.otherLists,
         ipv6: undefined,

@@ -53,7 +53,7 @@ export function parseNxosLoggingConfig(nodes: ConfigNode[], vrfNames: Record<str
     context: {
       maxBufferBytes: MAX_LOG_FILE_BYTES,
       defaults: { bufferBytes: MAX_LOG_FILE_BYTES, historySize: null, historySeverity: null },
-isHistoryLogSource: false,
+      isHistoryLogSource: false,
       logFile: { name: fileName, ...keepKeywords(fileOptions) },
       unmodelledLines: otherNodes.map(({ line }) => line),
     },

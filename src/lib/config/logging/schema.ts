@@ -81,6 +81,8 @@ export function createLoggingSettingsFormSchema({ context }: LoggingConfig) {
     historySize: createOptionalSchema(createIntegerSchema(0, MAX_HISTORY_SIZE)).transform(
       (size) => size ?? context.defaults.historySize,
     ),
-    historySeverity: severitySchema.nullable().transform((severity) => severity ?? context.defaults.historySeverity),
+    historySeverity: severitySchema
+      .nullable()
+      .transform((severity) => severity ?? context.defaults.historySeverity),
   });
 }

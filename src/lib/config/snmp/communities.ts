@@ -35,7 +35,11 @@ export interface CommunityReference {
 }
 
 /** Creates the community when `reference` is undefined, and deletes it when `community` is null. */
-export function editCommunity(config: SnmpConfig, reference: CommunityReference | undefined, community: SnmpCommunity | null): SnmpConfig {
+export function editCommunity(
+  config: SnmpConfig,
+  reference: CommunityReference | undefined,
+  community: SnmpCommunity | null,
+): SnmpConfig {
   const { number = 'new', revision = config.context.communityRevision } = reference ?? {};
   const { [number]: editedCommunity, ...byNumber } = config.communities.byNumber;
   if (community) byNumber[number] = { ...editedCommunity, ...community };

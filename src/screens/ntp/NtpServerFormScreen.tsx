@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SwitchField } from '../../components/form/SwitchField';
+import { ntpArea } from '../../lib/config/ntp/area';
+import { createNtpServerFormSchema, type NtpConfig } from '../../lib/config/ntp/schema';
+import { getObject, removeObject } from '../../lib/config/objectChanges';
+import { setServer, suggestVrfName } from '../../lib/config/remoteServers';
+import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
+import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { ChangeForm } from '../configure/ChangeForm';
+import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { HostField, ServerVrfField } from '../configure/ServerFields';
+import { UnmodelledConfig } from '../configure/UnmodelledConfig';
+import type { RouteProps } from '../navigation/routeParams';
+
+export function NtpServerFormScreen({ route: { params } }: RouteProps<'NtpServerForm'>) {
+  const { t } = useTranslation();
+  const title = params.host ?? t('managementAreas.ntp.newServer');
+  return (
+    <AreaFormLoader area={ntpArea} title={title}>
+      {(config) => <ServerForm title={title} config={config} objectKey={params.serverKey} />}
+    </AreaFormLoader>
+  );
+}
+
+function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<NtpConfig>) {
+  const { t } = useTranslation();
+  const server = getObject(config.servers, objectKey);
+  const form = useForm({
+    resolver: zodResolver(createNtpServerFormSchema(config, server)),
+    defaultValues: server ?? { host: '', vrfName: suggestVrfName(config.servers), isPreferred: false },
+  });
+  return (
+    <ChangeForm
+      area={ntpArea}
+      title={title}
+      config={config}
+      form={form}
+      buildDesiredConfig={(values) => setServer(config, values, objectKey)}
+      deletion={
+        server && {
+          label: t('managementAreas.deleteServer'),
+          buildDesiredConfig: () => removeObject(config, 'servers', objectKey),
+        }
+      }
+    >
+      {!server && <HostField control={form.control} name="host" autoFocus />}
+      <ServerVrfField control={form.control} name="vrfName" />
+      <SwitchField
+        control={form.control}
+        name="isPreferred"
+        label={t('managementAreas.ntp.preferred')}
+        hint={t('managementAreas.ntp.preferredHint')}
+      />
+      <UnmodelledConfig lines={formatUnmodelledOptions(server)} />
+    </ChangeForm>
+  );
+}
