@@ -56,3 +56,10 @@ describe('createLoginGate', () => {
     expect(sendRequest).not.toHaveBeenCalled();
   });
 });
+
+it('keeps at most four requests in flight after the login is proven', async () => {
+  const passLoginGate = createLoginGate();
+  await passLoginGate(async () => undefined);
+  const { sentRequests } = await queueRequests(passLoginGate, 10);
+  expect(sentRequests).toHaveLength(4);
+});

@@ -2,35 +2,53 @@ import { hasErrorKind, isTransportError, type SwitchError } from '../model/switc
 
 export type LoginGate = <Result>(sendAuthenticatedRequest: () => Promise<Result>) => Promise<Result>;
 
+/** NX-API has four workers and rejects excess requests. */
+const MAX_CONCURRENT_REQUESTS = 4;
+
 /**
  * Repeated failed logins lock a TACACS+ account. The gate sends one request at a time until one has
  * succeeded, and sends nothing after an `unauthorized` error. A new credential gets a new gate.
  */
 export function createLoginGate(): LoginGate {
+  const queue: { resolve(): void; reject(error: SwitchError): void }[] = [];
+  let activeCount = 0;
   let isLoginProven = false;
   let loginError: SwitchError | null = null;
-  let pendingLogin: Promise<unknown> | null = null;
+
+  function startQueuedRequests(): void {
+    while (queue.length > 0 && activeCount < (isLoginProven ? MAX_CONCURRENT_REQUESTS : 1)) {
+      activeCount++;
+      queue.shift()?.resolve();
+    }
+  }
+
+  function rejectQueuedRequests(error: SwitchError): void {
+    for (const { reject } of queue.splice(0)) reject(error);
+  }
 
   return async function passLoginGate(sendAuthenticatedRequest) {
-    while (!isLoginProven && pendingLogin) {
-      const pendingError = await pendingLogin;
-      // Sharing a transport failure keeps each queued request from waiting for its own timeout.
-      if (isTransportError(pendingError)) throw pendingError;
-    }
     if (loginError) throw loginError;
+    await new Promise<void>((resolve, reject) => {
+      queue.push({ resolve, reject });
+      startQueuedRequests();
+    });
 
-    const result = sendAuthenticatedRequest();
-    const outcome = result.then(
-      () => {
-        isLoginProven = true;
-      },
-      (error: unknown) => {
-        if (hasErrorKind(error, 'unauthorized')) loginError = error;
-        pendingLogin = null;
-        return error;
-      },
-    );
-    if (!isLoginProven) pendingLogin = outcome;
-    return result;
+    try {
+      const result = await sendAuthenticatedRequest();
+      isLoginProven = true;
+      return result;
+    } catch (error) {
+      if (hasErrorKind(error, 'unauthorized')) {
+        loginError = error;
+        rejectQueuedRequests(error);
+      } else if (!isLoginProven && isTransportError(error)) {
+        // Each queued request would otherwise wait for its own timeout in turn.
+        rejectQueuedRequests(error);
+      }
+      throw error;
+    } finally {
+      activeCount--;
+      startQueuedRequests();
+    }
   };
 }
