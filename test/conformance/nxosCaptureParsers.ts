@@ -1,3 +1,4 @@
+import { parseSessionStates } from '../../src/lib/config/span/status';
 import { assertActionSucceeded } from '../../src/lib/drivers/nxos/actions';
 import { createCommandError, isFailureText } from '../../src/lib/drivers/nxos/commandErrors';
 import {
@@ -110,6 +111,7 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_ipv6_route: createStructuredParser(parseRoutes),
   show_lldp_neighbors_detail: createStructuredParser(parseLldpNeighbours),
   'show_mac_address-table': createStructuredParser(parseMacEntries),
+  show_monitor_session_all: createStructuredParser(parseSessionStates),
   'show_port-channel_summary': createStructuredParser(parsePortChannels),
   show_processes_cpu: createStructuredParser(parseProcesses),
   'show_spanning-tree_detail': createStructuredParser(parseSpanningTree),
