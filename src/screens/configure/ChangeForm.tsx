@@ -23,6 +23,9 @@ interface ChangeFormProps<Config extends object, Values extends FieldValues, Out
   deletion?: { label: string; buildDesiredConfig: () => Config } | false;
   /** False when the fields are inside a CardList. */
   isScrollable?: boolean;
+  /** For a form with edits outside its values. The preview button shows the count, and leaving asks first. */
+  editCount?: number;
+  actions?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,6 +36,7 @@ export function ChangeForm<Config extends object, Values extends FieldValues, Ou
   form,
   buildDesiredConfig,
   deletion,
+  editCount = 0,
   children,
   ...screenProps
 }: ChangeFormProps<Config, Values, Output>) {
@@ -52,7 +56,7 @@ export function ChangeForm<Config extends object, Values extends FieldValues, Ou
         <>
           {notice && <Callout tone="warning" icon={CircleAlert} title={notice} />}
           <Button
-            label={t('configure.preview')}
+            label={editCount > 0 ? t('configure.previewCount', { count: editCount }) : t('configure.preview')}
             isDisabled={isDisconnected}
             onPress={() => void submitForm()}
           />
@@ -69,7 +73,7 @@ export function ChangeForm<Config extends object, Values extends FieldValues, Ou
           onPress={() => previewChange(config, deletion.buildDesiredConfig())}
         />
       )}
-      <DiscardGuard hasEdits={isDirty && !isSuspended} />
+      <DiscardGuard hasEdits={(isDirty || editCount > 0) && !isSuspended} />
     </SwitchScreen>
   );
 }

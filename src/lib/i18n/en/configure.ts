@@ -17,6 +17,8 @@ export const configure = {
   vpcPeer: 'The vPC peer needs the same change',
   vpcPeerDetail: 'Until both switches match, vPC may suspend the affected VLANs or ports.',
   preview: 'Preview change',
+  previewCount_one: 'Preview 1 change',
+  previewCount_other: 'Preview {{count}} changes',
   nothingChanged: 'Nothing has changed yet.',
   unmodelled: 'Also configured',
   unmodelledDetail: 'Trunkline shows these settings but does not edit them.',

@@ -1,1 +1,12 @@
-export const policyAreas = {} as const;
+import { acl } from './acl';
+import { qos } from './qos';
+
+export const policyAreas = {
+  acl,
+  qos,
+  nameExists: 'This name is already in use.',
+  appliedOn: { in: 'inbound on {{interfaceNames}}', out: 'outbound on {{interfaceNames}}' },
+  directions: { in: 'Inbound on', out: 'Outbound on' },
+  replaces: 'Replaces {{name}}',
+  vpcPeerDetail: 'Traffic on {{interfaceNames}} can pass through either switch.',
+} as const;

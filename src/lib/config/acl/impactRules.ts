@@ -1,0 +1,95 @@
+import { t } from '../../i18n/i18n';
+import { describeDirections } from '../direction';
+import type { Impact } from '../impact';
+import type { ObjectChange } from '../objectChanges';
+import { hasRules } from './entryText';
+import type { Acl, AclBinding, AclEntry } from './schema';
+import { findShadowedEntries } from './shadowedEntries';
+
+/** These filter other ways into the switch, or VLANs that the management path analysis is not told about. */
+const LOCKOUT_LOCATION_PATTERN = /^(line|ip ssh|vlan access-map)\b/;
+
+export function isCatchAll({ text }: AclEntry): boolean {
+  return /^(permit|deny) ((ip|ipv6) any )?any( log| log-input)?$/m.test(text);
+}
+
+/** What happens to traffic that no other rule matches. `explicit` means that a rule matches everything. */
+export function getDefaultVerdict(entries: AclEntry[]): 'noRules' | 'explicit' | 'implicitDeny' {
+  if (!hasRules(entries)) return 'noRules';
+  return entries.some(isCatchAll) ? 'explicit' : 'implicitDeny';
+}
+
+/** For an ACL that is in use after the change. */
+export function assessUnmatchedTraffic({ name, entries }: Acl): Impact[] {
+  const defaultVerdict = getDefaultVerdict(entries);
+  if (defaultVerdict === 'noRules')
+    return [
+      {
+        severity: 'danger',
+        title: t('policyAreas.acl.impact.empty', { name }),
+        detail: t('policyAreas.acl.impact.emptyDetail'),
+      },
+    ];
+  if (!entries.some(({ text }) => /^permit /m.test(text)))
+    return [
+      {
+        severity: 'danger',
+        title: t('policyAreas.acl.impact.deniesAll', { name }),
+        detail: t('policyAreas.acl.impact.deniesAllDetail'),
+      },
+    ];
+  if (defaultVerdict === 'explicit') return [];
+  return [
+    {
+      severity: 'warning',
+      title: t('policyAreas.acl.impact.implicitDeny'),
+      detail: t('policyAreas.acl.impact.implicitDenyDetail', { name }),
+    },
+  ];
+}
+
+export function assessShadowedEntries(acl: Acl): Impact[] {
+  const shadowedEntries = [...findShadowedEntries(acl)];
+  if (!shadowedEntries[0]) return [];
+  const [sequence, coveringSequence] = shadowedEntries[0];
+  return [
+    {
+      severity: 'warning',
+      title: t('policyAreas.acl.impact.shadowed', { count: shadowedEntries.length }),
+      detail: t('policyAreas.acl.impact.shadowedDetail', { sequence, coveringSequence }),
+    },
+  ];
+}
+
+export function assessReferences(name: string, locations: string[]): Impact[] {
+  if (locations.length === 0) return [];
+  const canLockOut = locations.some((location) => LOCKOUT_LOCATION_PATTERN.test(location));
+  return [
+    {
+      severity: canLockOut ? 'danger' : 'warning',
+      title: t('policyAreas.acl.impact.referenced', { name, locations: locations.join(', ') }),
+      detail: t(
+        canLockOut ? 'policyAreas.acl.impact.lockoutDetail' : 'policyAreas.acl.impact.referencedDetail',
+      ),
+    },
+  ];
+}
+
+export function assessRemovedBindings(bindingChanges: ObjectChange<AclBinding>[]): Impact[] {
+  const removedBindings = bindingChanges.flatMap(({ before }) => before ?? []);
+  return [...new Set(removedBindings.map(({ aclName }) => aclName))].map((name) => ({
+    severity: 'warning',
+    title: t('policyAreas.acl.impact.unbound', { name }),
+    detail: t('policyAreas.acl.impact.unboundDetail', {
+      targets: describeDirections(removedBindings.filter(({ aclName }) => aclName === name)),
+    }),
+  }));
+}
+
+export function createTemporaryCopyImpact(name: string): Impact {
+  return {
+    severity: 'info',
+    title: t('policyAreas.acl.impact.copy'),
+    detail: t('policyAreas.acl.impact.copyDetail', { name }),
+  };
+}

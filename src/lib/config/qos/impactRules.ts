@@ -1,0 +1,31 @@
+import { formatBitRate } from '../../format/numbers';
+import { t } from '../../i18n/i18n';
+import { describeDirections } from '../direction';
+import type { Impact } from '../impact';
+import { getObject, type ObjectChange } from '../objectChanges';
+import { type Attachment, listAttachments, type QosConfig } from './schema';
+
+export function assessPolicers(config: QosConfig, policyName: string): Impact[] {
+  const targets = describeDirections(listAttachments(config, policyName));
+  const classes = targets ? (getObject(config.policyMaps, policyName)?.classes ?? []) : [];
+  return classes
+    .filter(({ policeBitsPerSecond }) => policeBitsPerSecond !== null)
+    .map(({ className, policeBitsPerSecond }) => ({
+      severity: 'warning',
+      title: t('policyAreas.qos.impact.policer', { className, rate: formatBitRate(policeBitsPerSecond) }),
+      detail: t('policyAreas.qos.impact.policerDetail', { targets }),
+    }));
+}
+
+export function assessDetachments(attachmentChanges: ObjectChange<Attachment>[]): Impact[] {
+  const removedAttachments = attachmentChanges.flatMap(({ before }) => before ?? []);
+  if (removedAttachments.length === 0) return [];
+  const policyNames = [...new Set(removedAttachments.map(({ policyName }) => policyName))].join(', ');
+  return [
+    {
+      severity: 'warning',
+      title: t('policyAreas.qos.impact.detached', { policyNames }),
+      detail: t('policyAreas.qos.impact.detachedDetail', { targets: describeDirections(removedAttachments) }),
+    },
+  ];
+}

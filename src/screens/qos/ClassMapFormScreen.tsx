@@ -1,0 +1,101 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MultiSelectField } from '../../components/form/MultiSelectField';
+import { SegmentedField } from '../../components/form/SegmentedField';
+import { TextField } from '../../components/form/TextField';
+import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
+import { qosArea } from '../../lib/config/qos/area';
+import { createClassMapFormSchema } from '../../lib/config/qos/formSchemas';
+import { createClassMap, type QosConfig } from '../../lib/config/qos/schema';
+import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { ChangeForm } from '../configure/ChangeForm';
+import { UnmodelledConfig } from '../configure/UnmodelledConfig';
+import type { RouteProps } from '../navigation/routeParams';
+import { COS_OPTIONS, DSCP_OPTIONS } from './qosText';
+
+export function ClassMapFormScreen({ route }: RouteProps<'ClassMapForm'>) {
+  const { t } = useTranslation();
+  const { className } = route.params;
+  const title = className ?? t('policyAreas.qos.classMaps.newTitle');
+  return (
+    <AreaFormLoader area={qosArea} title={title}>
+      {(config) => <ClassMapForm title={title} config={config} className={className} />}
+    </AreaFormLoader>
+  );
+}
+
+function ClassMapForm({
+  title,
+  config,
+  className,
+}: {
+  title: string;
+  config: QosConfig;
+  className: string | undefined;
+}) {
+  const { t } = useTranslation();
+  const isNew = className === undefined;
+  const classMap = getObject(config.classMaps, className ?? '') ?? createClassMap();
+  const form = useForm({
+    resolver: zodResolver(createClassMapFormSchema(config, className)),
+    defaultValues: { name: className ?? '', ...classMap },
+  });
+  const pickerProps = { control: form.control, placeholder: t('common.none') };
+
+  return (
+    <ChangeForm
+      area={qosArea}
+      title={title}
+      config={config}
+      form={form}
+      buildDesiredConfig={(values) => setObject(config, 'classMaps', values.name, createClassMap(values))}
+      deletion={
+        !isNew && {
+          label: t('policyAreas.qos.classMaps.delete'),
+          buildDesiredConfig: () => removeObject(config, 'classMaps', className),
+        }
+      }
+    >
+      {isNew && (
+        <TextField
+          control={form.control}
+          name="name"
+          label={t('common.name')}
+          keyboard="name"
+          isMono
+          autoFocus
+        />
+      )}
+      <SegmentedField
+        control={form.control}
+        name="matchType"
+        label={t('policyAreas.qos.form.matchType')}
+        options={(['any', 'all'] as const).map((value) => ({
+          value,
+          label: t(`policyAreas.qos.form.matchTypes.${value}`),
+        }))}
+      />
+      <MultiSelectField
+        {...pickerProps}
+        name="dscpValues"
+        label={t('policyAreas.qos.form.dscp')}
+        options={DSCP_OPTIONS}
+      />
+      <MultiSelectField
+        {...pickerProps}
+        name="cosValues"
+        label={t('policyAreas.qos.form.cos')}
+        options={COS_OPTIONS}
+      />
+      <MultiSelectField
+        {...pickerProps}
+        name="aclNames"
+        label={t('policyAreas.qos.form.aclNames')}
+        options={config.context.aclNames.map((value) => ({ value, label: value }))}
+        isMono
+      />
+      <UnmodelledConfig lines={classMap.unmodelledLines} />
+    </ChangeForm>
+  );
+}
