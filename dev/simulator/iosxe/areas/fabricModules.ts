@@ -1,3 +1,5 @@
 import type { DeviceModule } from '../DeviceModule';
+import { multicastModule } from './multicastModule';
+import { vxlanModule } from './vxlanModule';
 
-export const fabricModules: DeviceModule[] = [];
+export const fabricModules: DeviceModule[] = [vxlanModule, multicastModule];

@@ -1,0 +1,77 @@
+import isEqual from 'fast-deep-equal';
+import { abbreviateInterfaceName } from '../../model/interfaceName';
+import { createImpact } from '../findings';
+import type { Impact, LiveState } from '../impact';
+import { createVpcPeerImpact } from '../impactText';
+import type { ObjectChange } from '../objectChanges';
+import type { VpcDomain, VpcMember } from './schema';
+
+export function removesPeerLink({ before, after }: ObjectChange<VpcDomain>): boolean {
+  return Boolean(before?.peerLinkName) && before?.peerLinkName !== after?.peerLinkName;
+}
+
+/** Addresses and the priority differ between peers, and the peer link's number may. */
+function isSymmetricEdit(before: VpcDomain, after: VpcDomain): boolean {
+  const { hasPeerGateway, hasAutoRecovery } = after;
+  return isEqual({ ...before, hasPeerGateway, hasAutoRecovery }, after);
+}
+
+function assessPeerDomain({ before, after }: ObjectChange<VpcDomain>): Impact[] {
+  if (before && after) {
+    if (isSymmetricEdit(before, after)) return [createVpcPeerImpact()];
+    const { rolePriority, keepalive } = after;
+    if (isEqual({ ...before, rolePriority, keepalive }, after)) return [];
+  }
+  return [createImpact('warning', 'fabricAreas.impact.ownPeerChange')];
+}
+
+function assessKeepaliveSource({ keepalive }: VpcDomain, { ipInterfaces }: LiveState): Impact[] {
+  if (!keepalive?.source || !ipInterfaces) return [];
+  const { source, vrfName } = keepalive;
+  const isLocalAddress = ipInterfaces
+    .filter((ipInterface) => ipInterface.vrfName === vrfName)
+    .flatMap(({ ipv4Addresses, ipv6Addresses }) => [...ipv4Addresses, ...ipv6Addresses])
+    .some((prefix) => prefix.split('/')[0] === source);
+  return isLocalAddress
+    ? []
+    : [createImpact('danger', 'fabricAreas.vpc.impact.foreignSource', { source, vrfName })];
+}
+
+export function assessDomainChange(change: ObjectChange<VpcDomain>, liveState: LiveState): Impact[] {
+  const { before, after } = change;
+  const impacts: Impact[] = [];
+  if (removesPeerLink(change)) impacts.push(createImpact('danger', 'fabricAreas.vpc.impact.peerLink'));
+  if (after && !isEqual(before?.keepalive, after.keepalive)) {
+    impacts.push(...assessKeepaliveSource(after, liveState));
+    if (before?.keepalive) impacts.push(createImpact('warning', 'fabricAreas.vpc.impact.keepalive'));
+  }
+  if (before?.hasPeerGateway === false && after?.hasPeerGateway)
+    impacts.push(createImpact('warning', 'fabricAreas.vpc.impact.peerGateway'));
+  if (before && after && before.rolePriority !== after.rolePriority)
+    impacts.push(createImpact('info', 'fabricAreas.vpc.impact.rolePriority'));
+  return [...impacts, ...assessPeerDomain(change)];
+}
+
+/** Peers may number a vPC's port-channels differently, unless they follow the convention of using its number. */
+function assessPeerMember({ key: vpcId, before, after }: ObjectChange<VpcMember>): Impact {
+  const isConventional = [before, after].every(
+    (member) => !member || member.interfaceName === `port-channel${vpcId}`,
+  );
+  return isConventional ? createVpcPeerImpact() : createImpact('warning', 'fabricAreas.impact.ownPeerChange');
+}
+
+export function assessMemberChange(change: ObjectChange<VpcMember>, { interfaces }: LiveState): Impact[] {
+  const { before, after } = change;
+  const impacts: Impact[] = [];
+  const isKnownDown = ({ interfaceName }: VpcMember) =>
+    interfaces?.some(({ name, status }) => name === interfaceName && status !== 'up');
+  if (before && !isKnownDown(before)) {
+    const channelName = abbreviateInterfaceName(before.interfaceName);
+    impacts.push(createImpact('warning', 'fabricAreas.vpc.impact.memberLeaves', { channelName }));
+  }
+  if (after && !isKnownDown(after)) {
+    const channelName = abbreviateInterfaceName(after.interfaceName);
+    impacts.push(createImpact('danger', 'fabricAreas.vpc.impact.memberJoins', { channelName }));
+  }
+  return [...impacts, assessPeerMember(change)];
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../components/form/SelectField';
+import { TextField } from '../../components/form/TextField';
+import { multicastArea } from '../../lib/config/multicast/area';
+import {
+  createRendezvousPointFormSchema,
+  type MulticastConfig,
+  setRendezvousPoint,
+} from '../../lib/config/multicast/schema';
+import { removeObject } from '../../lib/config/objectChanges';
+import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
+import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { ChangeForm } from '../configure/ChangeForm';
+import { useVrfOptions } from '../configure/pickerOptions';
+import type { RouteProps } from '../navigation/routeParams';
+import { GroupsField } from './GroupsField';
+
+export function RendezvousPointFormScreen({ route }: RouteProps<'RendezvousPointForm'>) {
+  const { t } = useTranslation();
+  const { pointKey = '' } = route.params;
+  const title = t(pointKey ? 'fabricAreas.multicast.form.editPoint' : 'fabricAreas.multicast.form.newPoint');
+  return (
+    <AreaFormLoader area={multicastArea} title={title}>
+      {(config) => <PointForm title={title} config={config} pointKey={pointKey} />}
+    </AreaFormLoader>
+  );
+}
+
+function PointForm({
+  title,
+  config,
+  pointKey,
+}: {
+  title: string;
+  config: MulticastConfig;
+  pointKey: string;
+}) {
+  const { t } = useTranslation();
+  const point = config.rendezvousPoints[pointKey];
+  const vrfOptions = useVrfOptions();
+  const form = useForm({
+    resolver: zodResolver(createRendezvousPointFormSchema(config)),
+    defaultValues: {
+      vrfName: point?.vrfName ?? DEFAULT_VRF_NAME,
+      address: point?.address ?? '',
+      groups: point?.groups ?? '',
+    },
+  });
+
+  return (
+    <ChangeForm
+      area={multicastArea}
+      title={title}
+      config={config}
+      form={form}
+      buildDesiredConfig={(values) => setRendezvousPoint(config, values, pointKey)}
+      deletion={
+        point && {
+          label: t('fabricAreas.multicast.form.deletePoint'),
+          buildDesiredConfig: () => removeObject(config, 'rendezvousPoints', pointKey),
+        }
+      }
+    >
+      <TextField
+        control={form.control}
+        name="address"
+        label={t('fabricAreas.multicast.form.address')}
+        keyboard="address"
+        autoFocus={!point}
+      />
+      <GroupsField
+        control={form.control}
+        name="groups"
+        context={config.context}
+        hint={t(`fabricAreas.multicast.form.pointGroupsHint.${config.context.groupSyntax}`)}
+      />
+      <SelectField
+        control={form.control}
+        name="vrfName"
+        label={t('fabricAreas.multicast.form.vrf')}
+        options={vrfOptions}
+        isMono
+      />
+    </ChangeForm>
+  );
+}
