@@ -1,5 +1,5 @@
-import { useSwitchQuery } from './useSwitchQuery';
+import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 
-export function useVrfs() {
-  return useSwitchQuery(['vrfs'], (driver) => driver.getVrfs());
+export function useVrfs(options?: SwitchQueryOptions) {
+  return useSwitchQuery(['vrfs'], (driver) => driver.getVrfs(), options);
 }

@@ -6,12 +6,16 @@ export function createNaturalSortKey(text: string): string {
 }
 
 /** Returns a sorted copy. Keys are computed once per item; Intl.Collator is far slower on Hermes. */
+export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((left, right) => (left.key < right.key ? -1 : left.key > right.key ? 1 : 0))
+    .map(({ item }) => item);
+}
+
 export function sortNaturally<Item>(
   items: readonly Item[],
   getText: (item: Item) => string = String,
 ): Item[] {
-  return items
-    .map((item) => ({ item, key: createNaturalSortKey(getText(item)) }))
-    .sort((left, right) => (left.key < right.key ? -1 : left.key > right.key ? 1 : 0))
-    .map(({ item }) => item);
+  return sortByKey(items, (item) => createNaturalSortKey(getText(item)));
 }

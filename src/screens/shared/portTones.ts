@@ -10,3 +10,21 @@ export const PORT_TONES: Record<PortHealth, PortTone> = {
 };
 
 export const POE_TONES = { on: 'success', denied: 'warning', faulty: 'danger', off: 'muted' } as const;
+
+export const MEMBER_TONES = {
+  bundled: 'success',
+  down: 'danger',
+  suspended: 'warning',
+  individual: 'warning',
+  standby: 'muted',
+  unknown: 'muted',
+} as const;
+
+export const STP_TONES = {
+  forwarding: 'success',
+  blocking: 'warning',
+  learning: 'accent',
+  listening: 'accent',
+  broken: 'danger',
+  disabled: 'muted',
+} as const;

@@ -1,18 +1,15 @@
 import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { useVlans } from '../../hooks/useVlans';
 import type { Vlan } from '../../lib/model/layer2';
+import { vlanTable } from '../../lib/tables/vlanTable';
 import { useOpenEditor } from '../navigation/useAppNavigation';
 import { ResourceListScreen } from '../shared/ResourceListScreen';
 import { VlanRow } from './VlanRow';
-
-function getSearchFields({ id, name, interfaceNames }: Vlan) {
-  return [`vlan${id}`, name, ...interfaceNames];
-}
 
 interface VlanListProps {
   title: string;
@@ -26,6 +23,7 @@ export function VlanList({ title, onSelectVlan, actions, children }: VlanListPro
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const query = useVlans();
+  const rows = useMemo(() => query.data && vlanTable.sortRows(query.data), [query.data]);
   const renderRow = useCallback(
     (vlan: Vlan) => <VlanRow vlan={vlan} onPress={() => onSelectVlan(vlan.id)} />,
     [onSelectVlan],
@@ -36,9 +34,11 @@ export function VlanList({ title, onSelectVlan, actions, children }: VlanListPro
     <ResourceListScreen
       title={title}
       query={query}
-      rows={query.data}
-      getKey={({ id }) => String(id)}
-      getSearchFields={getSearchFields}
+      rows={rows}
+      getKey={vlanTable.getKey}
+      getSearchFields={vlanTable.getSearchFields}
+      isInVlan={vlanTable.isInVlan}
+      csvExport={vlanTable}
       renderRow={renderRow}
       searchPlaceholder={t('vlans.searchPlaceholder')}
       emptyState={
