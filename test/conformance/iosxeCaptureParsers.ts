@@ -1,3 +1,7 @@
+import { parseMulticastNodes } from '../../src/lib/config/multicast/iosxeParser';
+import { parseIosxePimState } from '../../src/lib/config/multicast/status';
+import { parseVxlanNodes } from '../../src/lib/config/vxlan/iosxeParser';
+import { parseIosxeNveState } from '../../src/lib/config/vxlan/status';
 import { formatConfigOutline } from '../../src/lib/drivers/iosxe/parsers/formatConfigOutline';
 import { isInternalVrf, requireString } from '../../src/lib/drivers/iosxe/parsers/leafValues';
 import { parseArpEntries, parseIpv6Neighbours } from '../../src/lib/drivers/iosxe/parsers/parseArpEntries';
@@ -114,6 +118,20 @@ function parseNativeCapture(text: string): unknown {
     switchports: parseSwitchportConfigs(interfaceConfigs),
     portChannels: parsePortChannels(null, interfaceConfigs, []),
     vrfDefinitions: parseVrfDefinitions(getMember(native, 'vrf')),
+    vxlan: parseVxlanNodes({
+      interfaces: getMember(native, 'interface'),
+      vlan: getMember(native, 'vlan'),
+      l2vpn: getMember(native, 'l2vpn'),
+      vrf: getMember(native, 'vrf'),
+    }),
+    multicast: parseMulticastNodes({
+      interfaces: getMember(native, 'interface'),
+      pim: getMember(native, 'ip', 'pim'),
+      routing: getMember(native, 'ip', 'Cisco-IOS-XE-multicast:mcr-conf'),
+      vrfRouting: getMember(native, 'ip', 'Cisco-IOS-XE-multicast:multicast-routing'),
+      igmp: getMember(native, 'ip', 'Cisco-IOS-XE-igmp:igmp'),
+      accessLists: getMember(native, 'ip', 'access-list', 'Cisco-IOS-XE-acl:standard'),
+    }),
     configuredImage: parseConfiguredImage(getMember(native, 'boot', 'system')),
   };
 }
@@ -176,6 +194,8 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
   'Cisco-IOS-XE-matm-oper': createPathCaptureParser(['matm-oper-data', 'matm-table'], parseMacTable),
   'Cisco-IOS-XE-memory-oper': createPathCaptureParser(['memory-statistics', 'memory-statistic'], parseMemory),
   'Cisco-IOS-XE-native': parseNativeCapture,
+  'Cisco-IOS-XE-nve-oper': createPathCaptureParser(['nve-oper-data', 'nve-oper'], parseIosxeNveState),
+  'Cisco-IOS-XE-pim-oper': createCaptureParser({ 'pim-oper-data': parseIosxePimState }),
   'Cisco-IOS-XE-platform-oper': createPathCaptureParser(['components', 'component'], parseComponents),
   'Cisco-IOS-XE-platform-software-oper': createCaptureParser({
     ...createPathParsers(['cisco-platform-software', 'q-filesystem'], parseFileSystems),

@@ -1,3 +1,6 @@
+import { parseExtenderStatuses } from '../../src/lib/config/fex/status';
+import { parseNxosPimInterfaces, parseNxosRendezvousPoints } from '../../src/lib/config/multicast/status';
+import { parseNxosNve, parseNxosPeers, parseNxosVnis } from '../../src/lib/config/vxlan/status';
 import { parseSessionStates } from '../../src/lib/config/span/status';
 import { assertActionSucceeded } from '../../src/lib/drivers/nxos/actions';
 import { createCommandError, isFailureText } from '../../src/lib/drivers/nxos/commandErrors';
@@ -121,6 +124,13 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   'show_vpc_peer-keepalive': createStructuredParser(parseKeepaliveAddress),
   show_vrf_detail: createStructuredParser(parseVrfs),
   show_vrf_interface: createStructuredParser((body) => Object.fromEntries(parseVrfMembership(body))),
+
+  show_fex: createTextParser(parseExtenderStatuses),
+  show_ip_pim_interface: createStructuredParser(parseNxosPimInterfaces),
+  show_ip_pim_rp: createStructuredParser(parseNxosRendezvousPoints),
+  show_nve_interface: createStructuredParser(parseNxosNve),
+  show_nve_peers: createStructuredParser(parseNxosPeers),
+  show_nve_vni: createStructuredParser(parseNxosVnis),
 
   // These print the same tables as a requested command.
   show_environment_fan_detail: createStructuredParser(parseEnvironment),
