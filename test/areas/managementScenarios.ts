@@ -17,11 +17,11 @@ import { type RemoteServer, setServer } from '../../src/lib/config/remoteServers
 import { snmpArea } from '../../src/lib/config/snmp/area';
 import { editCommunity } from '../../src/lib/config/snmp/communities';
 import type { SnmpCommunity, SnmpConfig, SnmpUser, TrapHost } from '../../src/lib/config/snmp/schema';
-import { NATIVE_PATH } from '../../src/lib/drivers/iosxe/paths';
 import type { Operation } from '../../src/lib/drivers/operation';
 import type { Platform } from '../../src/lib/model/platform';
 import { applyConfigChange } from '../applyConfigChange';
 import type { TestConnection } from '../createTestEnvironment';
+import { createNativePatch } from './plannerFixtures';
 import type { AreaScenario, ScenarioStep } from './runAreaScenario';
 
 const HOST = '192.0.2.40';
@@ -43,7 +43,7 @@ function createDestructiveStep<Config>(
 }
 
 function mergeNative(members: object): Operation[] {
-  return [{ method: 'PATCH', path: NATIVE_PATH, body: { 'Cisco-IOS-XE-native:native': members } }];
+  return [createNativePatch(members)];
 }
 
 function findServerKey({ servers }: { servers: Record<string, RemoteServer> }): string {
