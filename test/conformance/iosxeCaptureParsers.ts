@@ -1,5 +1,10 @@
 import { parseMulticastNodes } from '../../src/lib/config/multicast/iosxeParser';
 import { parseIosxePimState } from '../../src/lib/config/multicast/status';
+import { parseIosxeAaaConfig } from '../../src/lib/config/aaa/parseIosxeConfig';
+import { parseIosxeLoggingConfig } from '../../src/lib/config/logging/iosxe';
+import { parseIosxeNtpConfig } from '../../src/lib/config/ntp/iosxe';
+import { parseIosxeNtpPeers } from '../../src/lib/config/ntp/status';
+import { parseIosxeSnmpConfig } from '../../src/lib/config/snmp/parseIosxeConfig';
 import { parseVxlanNodes } from '../../src/lib/config/vxlan/iosxeParser';
 import { parseIosxeNveState } from '../../src/lib/config/vxlan/status';
 import { formatConfigOutline } from '../../src/lib/drivers/iosxe/parsers/formatConfigOutline';
@@ -47,6 +52,7 @@ import { DATA_PATH, removeModulePrefix } from '../../src/lib/drivers/iosxe/paths
 import { parseRestconfReply } from '../../src/lib/drivers/iosxe/restconfReply';
 import { parseJsonReply } from '../../src/lib/drivers/parseJsonReply';
 import { getMember, readRows, requireObject } from '../../src/lib/drivers/replyValues';
+import { maskSecrets } from '../../src/lib/model/secret';
 
 type NodeParser = (value: unknown) => unknown;
 type CaptureParser = (text: string, fileName: string) => unknown;
@@ -132,6 +138,10 @@ function parseNativeCapture(text: string): unknown {
       igmp: getMember(native, 'ip', 'Cisco-IOS-XE-igmp:igmp'),
       accessLists: getMember(native, 'ip', 'access-list', 'Cisco-IOS-XE-acl:standard'),
     }),
+    aaa: parseIosxeAaaConfig(requireObject(native, 'native')),
+    logging: parseIosxeLoggingConfig(getMember(native, 'logging')),
+    ntp: parseIosxeNtpConfig(getMember(native, 'ntp')),
+    snmp: maskSecrets(parseIosxeSnmpConfig(getMember(native, 'snmp-server'), null)),
     configuredImage: parseConfiguredImage(getMember(native, 'boot', 'system')),
   };
 }
@@ -196,6 +206,7 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
   'Cisco-IOS-XE-native': parseNativeCapture,
   'Cisco-IOS-XE-nve-oper': createPathCaptureParser(['nve-oper-data', 'nve-oper'], parseIosxeNveState),
   'Cisco-IOS-XE-pim-oper': createCaptureParser({ 'pim-oper-data': parseIosxePimState }),
+  'Cisco-IOS-XE-ntp-oper': createPathCaptureParser(['ntp-oper-data', 'ntp-status-info'], parseIosxeNtpPeers),
   'Cisco-IOS-XE-platform-oper': createPathCaptureParser(['components', 'component'], parseComponents),
   'Cisco-IOS-XE-platform-software-oper': createCaptureParser({
     ...createPathParsers(['cisco-platform-software', 'q-filesystem'], parseFileSystems),

@@ -1,5 +1,7 @@
 import { parseExtenderStatuses } from '../../src/lib/config/fex/status';
 import { parseNxosPimInterfaces, parseNxosRendezvousPoints } from '../../src/lib/config/multicast/status';
+import { parseServerVrfNames } from '../../src/lib/config/logging/nxos';
+import { parseNxosNtpPeers } from '../../src/lib/config/ntp/status';
 import { parseNxosNve, parseNxosPeers, parseNxosVnis } from '../../src/lib/config/vxlan/status';
 import { parseSessionStates } from '../../src/lib/config/span/status';
 import { assertActionSucceeded } from '../../src/lib/drivers/nxos/actions';
@@ -115,6 +117,7 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_lldp_neighbors_detail: createStructuredParser(parseLldpNeighbours),
   'show_mac_address-table': createStructuredParser(parseMacEntries),
   show_monitor_session_all: createStructuredParser(parseSessionStates),
+  'show_ntp_peer-status': createStructuredParser(parseNxosNtpPeers),
   'show_port-channel_summary': createStructuredParser(parsePortChannels),
   show_processes_cpu: createStructuredParser(parseProcesses),
   'show_spanning-tree_detail': createStructuredParser(parseSpanningTree),
@@ -146,6 +149,7 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_checkpoint_summary: createTextParser(parseCheckpoints),
   'show_diff_rollback-patch': createTextParser(parseRollbackPatch),
   show_logging: createTextParser(parseLogs),
+  show_logging_server: createTextParser(parseServerVrfNames),
   show_rollback_log: createTextParser(redactConfigText),
   'show_running-config': createTextParser(parseRunningConfig),
   'show_running-config_diff': createTextParser(parseUnsavedDiff),
