@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { t } from '../../i18n/i18n';
+import { DEFAULT_VRF_NAME } from '../../model/layer3';
+import { createIntegerSchema, createIpAddressSchema, createWordSchema } from '../../validation/fieldSchemas';
+import { reportFieldErrors } from '../../validation/reportFieldErrors';
+import { type BfdConfig, type BfdInterface, type BfdNextHop, type BfdTimers, getNextHopKey } from './schema';
+
+/** Cisco recommends no less on switches, where sessions run in software. */
+const SUGGESTED_TIMERS: BfdTimers = { transmitMs: 250, receiveMs: 250, multiplier: 3 };
+
+export function getTimerFieldValues(timers: BfdTimers | null | undefined): Record<keyof BfdTimers, string> {
+  const { transmitMs, receiveMs, multiplier } = timers ?? SUGGESTED_TIMERS;
+  return { transmitMs: String(transmitMs), receiveMs: String(receiveMs), multiplier: String(multiplier) };
+}
+
+function createInterfaceNameSchema({ context }: BfdConfig) {
+  return z
+    .string()
+    .refine((name) => Object.hasOwn(context.interfaceVrfs, name), t('routingAreas.chooseInterface'));
+}
+
+export function createBfdTimersFormSchema({ context }: BfdConfig) {
+  const intervalSchema = createIntegerSchema(50, context.maxIntervalMs);
+  return z.object({
+    transmitMs: intervalSchema,
+    receiveMs: intervalSchema,
+    multiplier: createIntegerSchema(context.minMultiplier, 50),
+  });
+}
+
+/** `editedName` is undefined for a new template. */
+export function createBfdTemplateFormSchema(config: BfdConfig, editedName: string | undefined) {
+  return createBfdTimersFormSchema(config).extend({
+    name: createWordSchema(32).refine(
+      (name) => name === editedName || !Object.hasOwn(config.templates, name),
+      t('routingAreas.policy.nameExists'),
+    ),
+  });
+}
+
+/** A chosen template takes the place of the timers. */
+export function createBfdInterfaceFormSchema(config: BfdConfig) {
+  return createBfdTimersFormSchema(config)
+    .extend({
+      interfaceName: createInterfaceNameSchema(config),
+      templateName: z.enum(['', ...Object.keys(config.templates)]),
+    })
+    .transform(({ interfaceName, templateName, ...timers }) => {
+      const settings: BfdInterface = templateName
+        ? { timers: null, templateName }
+        : { timers, templateName: null };
+      return { interfaceName, settings };
+    });
+}
+
+export function createBfdNextHopFormSchema(config: BfdConfig) {
+  return z
+    .object({ interfaceName: createInterfaceNameSchema(config), nextHop: createIpAddressSchema() })
+    .transform(
+      reportFieldErrors((values) => ({
+        nextHop: getNextHopKey(values) in config.nextHops && t('routingAreas.bfd.form.nextHopExists'),
+      })),
+    )
+    .transform((values): BfdNextHop => ({
+      ...values,
+      vrfName: config.context.interfaceVrfs[values.interfaceName] ?? DEFAULT_VRF_NAME,
+    }));
+}

@@ -1,0 +1,63 @@
+import { t } from '../../i18n/i18n';
+import { abbreviateInterfaceName, getInterfaceKind } from '../../model/interfaceName';
+import type { Impact, LiveState } from '../impact';
+import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import type { FhrpConfig, FhrpGroup } from './schema';
+
+export function stopsGateway({ before, after }: ObjectChange<FhrpGroup>): boolean {
+  if (!before?.virtualAddress || before.isShutdown) return false;
+  return !after || after.isShutdown || after.virtualAddress !== before.virtualAddress;
+}
+
+function affectsElection({ before, after }: ObjectChange<FhrpGroup>): boolean {
+  if (!before || !after) return false;
+  return before.priority !== after.priority || (after.isPreemptEnabled && !before.isPreemptEnabled);
+}
+
+/** The interfaces whose existing HSRP groups restart under another version. */
+export function listRestartedInterfaceNames(
+  { groups, hsrpVersions }: FhrpConfig,
+  desiredConfig: FhrpConfig,
+): string[] {
+  const hsrpGroups = Object.values(groups).filter(({ protocol }) => protocol === 'hsrp');
+  return listObjectChanges(hsrpVersions, desiredConfig.hsrpVersions)
+    .map(({ key }) => key)
+    .filter((name) => hsrpGroups.some(({ interfaceName }) => interfaceName === name));
+}
+
+export function assessVersionChange(interfaceName: string): Impact {
+  return {
+    severity: 'danger',
+    title: t('routingAreas.fhrp.impact.version', { interfaceName: abbreviateInterfaceName(interfaceName) }),
+    detail: t('routingAreas.fhrp.impact.versionDetail'),
+  };
+}
+
+export function assessStoppedGateway(change: ObjectChange<FhrpGroup>): Impact[] {
+  if (!stopsGateway(change)) return [];
+  return [
+    {
+      severity: 'danger',
+      title: t('routingAreas.fhrp.impact.stopped', { address: change.before?.virtualAddress ?? '' }),
+      detail: t('routingAreas.fhrp.impact.stoppedDetail'),
+    },
+  ];
+}
+
+/** Priorities are meant to differ between the peers, and every other setting to match. */
+export function assessPeer(change: ObjectChange<FhrpGroup>, { vpcStatus }: LiveState): Impact {
+  if (affectsElection(change)) {
+    return {
+      severity: 'warning',
+      title: t('routingAreas.fhrp.impact.election'),
+      detail: t('routingAreas.fhrp.impact.electionDetail'),
+    };
+  }
+  const interfaceName = (change.after ?? change.before)?.interfaceName ?? '';
+  return {
+    severity: 'warning',
+    title: t('routingAreas.fhrp.impact.peer'),
+    detail: t('routingAreas.fhrp.impact.peerDetail'),
+    needsVpcPeerChange: vpcStatus !== null && getInterfaceKind(interfaceName) === 'svi',
+  };
+}

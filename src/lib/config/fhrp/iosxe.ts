@@ -1,0 +1,66 @@
+import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/paths';
+import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
+import type { RestconfWrite } from '../../drivers/operation';
+import { getInterfaceKind } from '../../model/interfaceName';
+import type { IosxePlanner } from '../ConfigArea';
+import { nestLeaves, pickChangedLeaves, planEntryEdit, planMerge } from '../iosxeLeaves';
+import { planNode } from '../iosxePlanning';
+import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { getGroupLeaves, GROUP_LISTS, VRRPV3_FAMILY_PATH } from './iosxeModel';
+import { parseIosxeFhrpConfig } from './iosxeReading';
+import { planWithHsrpVersions } from './planWithHsrpVersions';
+import { createDefaultGroup, type FhrpConfig, type FhrpGroup } from './schema';
+
+const FHRP_PATH = `${NATIVE_PATH}/fhrp`;
+
+/** The lists of SVIs and port-channels have numeric keys. */
+function getInterfaceKey(interfaceName: string): string | number {
+  const key = interfaceName.replace(/^\D+/, '');
+  return ['svi', 'portChannel'].includes(getInterfaceKind(interfaceName)) ? Number(key) : key;
+}
+
+function planGroup({ before, after }: ObjectChange<FhrpGroup>): RestconfWrite[] {
+  const group = after ?? before;
+  if (!group) return [];
+  const { protocol, interfaceName, groupId } = group;
+  const { listPath, keyName } = GROUP_LISTS[protocol];
+  const keys = { [keyName]: groupId };
+  const entryPath = `${getInterfacePath(interfaceName)}/${listPath}=${encodeKeys(groupId)}`;
+
+  if (!after)
+    return [
+      { method: 'DELETE', path: protocol === 'vrrpv3' ? `${entryPath}/${VRRPV3_FAMILY_PATH}` : entryPath },
+    ];
+  if (before) return planEntryEdit(entryPath, keys, getGroupLeaves(before), getGroupLeaves(after));
+  // A merge keeps an IPv6 group of the same number, which shares the entry.
+  const leaves = pickChangedLeaves(getGroupLeaves(createDefaultGroup(after)), getGroupLeaves(after));
+  const entry = nestLeaves({ ...keys, ...leaves });
+  return [
+    planMerge(getInterfacePath(interfaceName), { name: getInterfaceKey(interfaceName), [listPath]: [entry] }),
+  ];
+}
+
+export const iosxeFhrpPlanner: IosxePlanner<FhrpConfig> = {
+  async readConfig(reader) {
+    return parseIosxeFhrpConfig(
+      ...(await Promise.all([reader.readNode(INTERFACE_CONFIG_PATH), reader.readNode(FHRP_PATH)])),
+    );
+  },
+
+  planChange(currentConfig, desiredConfig) {
+    const changes = listObjectChanges(currentConfig.groups, desiredConfig.groups);
+    const needsVrrpv3 =
+      !currentConfig.context.enabledFeatures.includes('vrrpv3') &&
+      changes.some(({ after }) => after?.protocol === 'vrrpv3');
+    return [
+      ...(needsVrrpv3 ? planNode(`${FHRP_PATH}/version/vrrp`, null, 'v3') : []),
+      ...planWithHsrpVersions(
+        currentConfig,
+        desiredConfig,
+        changes.flatMap(planGroup),
+        (interfaceName, version) =>
+          planNode(`${getInterfacePath(interfaceName)}/standby/version`, null, String(version)),
+      ),
+    ];
+  },
+};

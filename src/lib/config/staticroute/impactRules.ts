@@ -1,0 +1,60 @@
+import { t } from '../../i18n/i18n';
+import { isAddressInPrefix, splitIpPrefix } from '../../model/ipAddress';
+import type { Impact, LiveState } from '../impact';
+import { DISCARD_INTERFACE_NAME, isSameDestination, type StaticRoute } from './schema';
+
+export function assessRemovedRoute(route: StaticRoute, remainingRoutes: StaticRoute[]): Impact[] {
+  if (remainingRoutes.some((other) => isSameDestination(other, route))) return [];
+  const { prefix, vrfName } = route;
+  return [
+    {
+      severity: splitIpPrefix(prefix).length === 0 ? 'danger' : 'warning',
+      title: t('routingAreas.staticRoute.impact.lastRoute', { prefix }),
+      detail: t('routingAreas.staticRoute.impact.lastRouteDetail', { vrfName }),
+    },
+  ];
+}
+
+export function assessDiscardRoute({ prefix, interfaceName }: StaticRoute): Impact[] {
+  if (interfaceName !== DISCARD_INTERFACE_NAME) return [];
+  return [
+    {
+      severity: 'warning',
+      title: t('routingAreas.staticRoute.impact.discard', { prefix }),
+      detail: t('routingAreas.staticRoute.impact.discardDetail'),
+    },
+  ];
+}
+
+export function assessLoadSharing(route: StaticRoute, desiredRoutes: StaticRoute[]): Impact[] {
+  const count = desiredRoutes.filter(
+    (other) => isSameDestination(other, route) && other.distance === route.distance,
+  ).length;
+  if (count < 2) return [];
+  return [
+    {
+      severity: 'warning',
+      title: t('routingAreas.staticRoute.impact.loadSharing', { count }),
+      detail: t('routingAreas.staticRoute.impact.loadSharingDetail', { prefix: route.prefix }),
+    },
+  ];
+}
+
+export function assessNextHop(
+  { vrfName, interfaceName, nextHop }: StaticRoute,
+  { ipInterfaces }: LiveState,
+): Impact[] {
+  if (!nextHop || interfaceName || !ipInterfaces) return [];
+  const isConnected = ipInterfaces
+    .filter((ipInterface) => ipInterface.vrfName === vrfName)
+    .flatMap(({ ipv4Addresses, ipv6Addresses }) => [...ipv4Addresses, ...ipv6Addresses])
+    .some((subnet) => isAddressInPrefix(nextHop, subnet));
+  if (isConnected) return [];
+  return [
+    {
+      severity: 'warning',
+      title: t('routingAreas.staticRoute.impact.remoteNextHop', { nextHop }),
+      detail: t('routingAreas.staticRoute.impact.remoteNextHopDetail', { vrfName }),
+    },
+  ];
+}
