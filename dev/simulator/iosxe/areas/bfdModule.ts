@@ -27,6 +27,7 @@ export const bfdModule: DeviceModule = {
     },
     'interface/*/bfd/Cisco-IOS-XE-bfd:interval-interface': { isPresence: true },
     'interface/*/bfd/Cisco-IOS-XE-bfd:template': {},
+    'interface/*/bfd/Cisco-IOS-XE-bfd:local-address': {},
     'ip/route/static/bfd/interface': { keys: ['name', 'gateway_ip'] },
     'ipv6/route/static/bfd/iface_name': { keys: ['interface', 'ipv6'] },
     'ipv6/route/static/bfd/vrf': { keys: ['name', 'interface', 'ipv6'] },

@@ -2,10 +2,11 @@ import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { createIntegerSchema, createIpAddressSchema, createWordSchema } from '../../validation/fieldSchemas';
+import { parseField } from '../../validation/parseField';
 import { reportFieldErrors } from '../../validation/reportFieldErrors';
 import { type BfdConfig, type BfdInterface, type BfdNextHop, type BfdTimers, getNextHopKey } from './schema';
 
-/** Cisco recommends no less on switches, where sessions run in software. */
+/** Slow enough for a switch that runs its sessions in software. */
 const SUGGESTED_TIMERS: BfdTimers = { transmitMs: 250, receiveMs: 250, multiplier: 3 };
 
 export function getTimerFieldValues(timers: BfdTimers | null | undefined): Record<keyof BfdTimers, string> {
@@ -40,15 +41,26 @@ export function createBfdTemplateFormSchema(config: BfdConfig, editedName: strin
 
 /** A chosen template takes the place of the timers. */
 export function createBfdInterfaceFormSchema(config: BfdConfig) {
-  return createBfdTimersFormSchema(config)
-    .extend({
+  const timerSchemas = createBfdTimersFormSchema(config).shape;
+  return z
+    .object({
       interfaceName: createInterfaceNameSchema(config),
       templateName: z.enum(['', ...Object.keys(config.templates)]),
+      transmitMs: z.string(),
+      receiveMs: z.string(),
+      multiplier: z.string(),
     })
-    .transform(({ interfaceName, templateName, ...timers }) => {
-      const settings: BfdInterface = templateName
-        ? { timers: null, templateName }
-        : { timers, templateName: null };
+    .transform(({ interfaceName, templateName, ...fields }, refinement) => {
+      const parseTimer = (name: keyof BfdTimers) =>
+        parseField(timerSchemas[name], fields[name], refinement, name);
+      const timers = templateName
+        ? null
+        : {
+            transmitMs: parseTimer('transmitMs'),
+            receiveMs: parseTimer('receiveMs'),
+            multiplier: parseTimer('multiplier'),
+          };
+      const settings: BfdInterface = { timers, templateName: templateName || null };
       return { interfaceName, settings };
     });
 }

@@ -57,3 +57,13 @@ export function listMonitoredRoutes(
     (route) => route.interfaceName === interfaceName && route.nextHop === nextHop,
   );
 }
+
+/** The next hops of static routes that BFD could monitor and does not. */
+export function listUnmonitoredNextHops({ nextHops, context }: BfdConfig): BfdNextHop[] {
+  const candidates = context.staticRoutes.flatMap(({ vrfName, interfaceName, nextHop }) =>
+    nextHop && interfaceName && interfaceName in context.interfaceVrfs
+      ? { vrfName, interfaceName, nextHop }
+      : [],
+  );
+  return Object.values(indexNextHops(candidates)).filter((nextHop) => !nextHops[getNextHopKey(nextHop)]);
+}

@@ -7,6 +7,7 @@ import {
   createIpAddressSchema,
   createOptionalSchema,
 } from '../../validation/fieldSchemas';
+import { parseField } from '../../validation/parseField';
 import { type FieldErrors, reportFieldErrors } from '../../validation/reportFieldErrors';
 import {
   createDefaultGroup,
@@ -115,17 +116,19 @@ export function createFhrpFormSchema(config: FhrpConfig, editedKey: string | und
       priority: createOptionalSchema(createIntegerSchema(0, 255)),
       isPreemptEnabled: z.boolean(),
       helloIntervalMs: timerSchema,
-      holdTimeMs: timerSchema,
+      holdTimeMs: z.string(),
       isShutdown: z.boolean(),
     })
-    .transform((fields): GroupValues => {
+    .transform((fields, refinement): GroupValues => {
       const defaults = createDefaultGroup(fields);
       const isHsrp = fields.protocol === 'hsrp';
       return {
         ...fields,
         priority: fields.priority ?? defaults.priority,
         helloIntervalMs: fields.helloIntervalMs ?? defaults.helloIntervalMs,
-        holdTimeMs: isHsrp ? (fields.holdTimeMs ?? defaults.holdTimeMs) : null,
+        holdTimeMs: isHsrp
+          ? (parseField(timerSchema, fields.holdTimeMs, refinement, 'holdTimeMs') ?? defaults.holdTimeMs)
+          : null,
         isShutdown: !isHsrp && fields.isShutdown,
       };
     })

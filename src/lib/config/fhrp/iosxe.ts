@@ -1,8 +1,8 @@
 import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import type { RestconfWrite } from '../../drivers/operation';
-import { getInterfaceKind } from '../../model/interfaceName';
 import type { IosxePlanner } from '../ConfigArea';
+import { formatInterfaceChoice } from '../interfaceChoice';
 import { nestLeaves, pickChangedLeaves, planEntryEdit, planMerge } from '../iosxeLeaves';
 import { planNode } from '../iosxePlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
@@ -12,12 +12,6 @@ import { planWithHsrpVersions } from './planWithHsrpVersions';
 import { createDefaultGroup, type FhrpConfig, type FhrpGroup } from './schema';
 
 const FHRP_PATH = `${NATIVE_PATH}/fhrp`;
-
-/** The lists of SVIs and port-channels have numeric keys. */
-function getInterfaceKey(interfaceName: string): string | number {
-  const key = interfaceName.replace(/^\D+/, '');
-  return ['svi', 'portChannel'].includes(getInterfaceKind(interfaceName)) ? Number(key) : key;
-}
 
 function planGroup({ before, after }: ObjectChange<FhrpGroup>): RestconfWrite[] {
   const group = after ?? before;
@@ -34,10 +28,9 @@ function planGroup({ before, after }: ObjectChange<FhrpGroup>): RestconfWrite[] 
   if (before) return planEntryEdit(entryPath, keys, getGroupLeaves(before), getGroupLeaves(after));
   // A merge keeps an IPv6 group of the same number, which shares the entry.
   const leaves = pickChangedLeaves(getGroupLeaves(createDefaultGroup(after)), getGroupLeaves(after));
+  const [interfaceKey] = Object.values(formatInterfaceChoice(interfaceName));
   const entry = nestLeaves({ ...keys, ...leaves });
-  return [
-    planMerge(getInterfacePath(interfaceName), { name: getInterfaceKey(interfaceName), [listPath]: [entry] }),
-  ];
+  return [planMerge(getInterfacePath(interfaceName), { name: interfaceKey, [listPath]: [entry] })];
 }
 
 export const iosxeFhrpPlanner: IosxePlanner<FhrpConfig> = {

@@ -7,8 +7,8 @@ import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { setObject } from '../objectChanges';
 import { ipSlaArea } from './area';
+import { createIpSlaFormSchema } from './formSchema';
 import { parseNxosIpSlaConfig } from './nxosReading';
-import { createIpSlaFormSchema } from './schema';
 
 const { nxos, iosxe } = ipSlaArea;
 const parseConfig = (...lines) => parseNxosIpSlaConfig(parseConfigTree(lines.join('\n')));

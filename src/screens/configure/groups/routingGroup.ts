@@ -1,6 +1,82 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Split from 'lucide-react-native/icons/split';
+import Timer from 'lucide-react-native/icons/timer';
+import { bfdArea } from '../../../lib/config/bfd/area';
+import { fhrpArea } from '../../../lib/config/fhrp/area';
+import { ipSlaArea } from '../../../lib/config/ipsla/area';
+import { prefixListArea } from '../../../lib/config/prefixlist/area';
+import type { PrefixList } from '../../../lib/config/prefixlist/schema';
+import { routeMapArea } from '../../../lib/config/routemap/area';
+import { staticRouteArea } from '../../../lib/config/staticroute/area';
 import { t } from '../../../lib/i18n/i18n';
+import { BfdGlobalFormScreen } from '../../bfd/BfdGlobalFormScreen';
+import { BfdInterfaceFormScreen } from '../../bfd/BfdInterfaceFormScreen';
+import { BfdNextHopFormScreen } from '../../bfd/BfdNextHopFormScreen';
+import { BfdScreen } from '../../bfd/BfdScreen';
+import { BfdTemplateFormScreen } from '../../bfd/BfdTemplateFormScreen';
+import { FhrpGroupFormScreen } from '../../fhrp/FhrpGroupFormScreen';
+import { FhrpScreen } from '../../fhrp/FhrpScreen';
+import { IpSlaFormScreen } from '../../ipsla/IpSlaFormScreen';
+import { IpSlaScreen } from '../../ipsla/IpSlaScreen';
+import { PrefixListEntryFormScreen } from '../../prefixlist/PrefixListEntryFormScreen';
+import { PrefixListScreen } from '../../prefixlist/PrefixListScreen';
+import { PrefixListsScreen } from '../../prefixlist/PrefixListsScreen';
+import { RouteMapEntryFormScreen } from '../../routemap/RouteMapEntryFormScreen';
+import { RouteMapScreen } from '../../routemap/RouteMapScreen';
+import { RouteMapsScreen } from '../../routemap/RouteMapsScreen';
+import { StaticRouteFormScreen } from '../../staticroute/StaticRouteFormScreen';
+import { StaticRoutesScreen } from '../../staticroute/StaticRoutesScreen';
 import type { AreaGroup } from '../AreaGroup';
 
-export type RoutingRouteParams = Record<never, never>;
+type PrefixListIdentity = Pick<PrefixList, 'family' | 'name'>;
 
-export const routingGroup: AreaGroup = { title: t('configure.groups.routing'), entries: [], formScreens: {} };
+export type RoutingRouteParams = {
+  StaticRouteForm: { routeKey?: string };
+  PrefixList: PrefixListIdentity;
+  PrefixListEntryForm: { list?: PrefixListIdentity; sequence?: number };
+  RouteMap: { name: string };
+  RouteMapEntryForm: { name?: string; sequence?: number };
+  FhrpGroupForm: { groupKey?: string };
+  BfdGlobalForm: undefined;
+  BfdTemplateForm: { name?: string };
+  BfdInterfaceForm: { interfaceName?: string };
+  BfdNextHopForm: undefined;
+  IpSlaForm: { operationId?: number };
+};
+
+function getEntryTexts(name: 'staticRoute' | 'prefixList' | 'routeMap' | 'fhrp' | 'bfd' | 'ipSla') {
+  return { title: t(`routingAreas.${name}.title`), summary: t(`routingAreas.${name}.summary`) };
+}
+
+export const routingGroup: AreaGroup = {
+  title: t('configure.groups.routing'),
+  entries: [
+    {
+      area: staticRouteArea,
+      ...getEntryTexts('staticRoute'),
+      icon: Signpost,
+      ListScreen: StaticRoutesScreen,
+    },
+    { area: prefixListArea, ...getEntryTexts('prefixList'), icon: ListFilter, ListScreen: PrefixListsScreen },
+    { area: routeMapArea, ...getEntryTexts('routeMap'), icon: Split, ListScreen: RouteMapsScreen },
+    { area: fhrpArea, ...getEntryTexts('fhrp'), icon: ArrowLeftRight, ListScreen: FhrpScreen },
+    { area: bfdArea, ...getEntryTexts('bfd'), icon: HeartPulse, ListScreen: BfdScreen },
+    { area: ipSlaArea, ...getEntryTexts('ipSla'), icon: Timer, ListScreen: IpSlaScreen },
+  ],
+  formScreens: {
+    StaticRouteForm: StaticRouteFormScreen,
+    PrefixList: PrefixListScreen,
+    PrefixListEntryForm: PrefixListEntryFormScreen,
+    RouteMap: RouteMapScreen,
+    RouteMapEntryForm: RouteMapEntryFormScreen,
+    FhrpGroupForm: FhrpGroupFormScreen,
+    BfdGlobalForm: BfdGlobalFormScreen,
+    BfdTemplateForm: BfdTemplateFormScreen,
+    BfdInterfaceForm: BfdInterfaceFormScreen,
+    BfdNextHopForm: BfdNextHopFormScreen,
+    IpSlaForm: IpSlaFormScreen,
+  },
+};

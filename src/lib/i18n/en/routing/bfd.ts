@@ -44,6 +44,7 @@ export const bfd = {
     nextHopHint: 'Monitors every static route that names both this interface and this address.',
     nextHopExists: 'This next hop is monitored already.',
     suggestions: 'From your static routes',
+    noSuggestions: 'To monitor a route, first give it an interface in Static routes.',
     deleteInterface: 'Remove timers',
     deleteTemplate: 'Delete template',
   },

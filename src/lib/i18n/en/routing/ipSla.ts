@@ -9,7 +9,7 @@ export const ipSla = {
   types: { 'icmp-echo': 'ICMP echo', 'udp-jitter': 'UDP jitter', 'tcp-connect': 'TCP connect' },
   outcomes: {
     ok: 'OK',
-    slow: 'Over threshold',
+    slow: 'Slow',
     timeout: 'Timeout',
     failed: 'Failed',
     notRunning: 'Not running',
@@ -18,7 +18,6 @@ export const ipSla = {
   frequency: 'every {{frequencySeconds}} s',
   roundTrip: '{{roundTripMs}} ms',
   counts: '{{successCount}} succeeded · {{failureCount}} failed',
-  readOnly: 'Trunkline does not edit this type of probe',
   fixedProbe: 'The switch cannot change what a probe measures. Add another probe instead.',
   form: {
     newTitle: 'New probe',

@@ -15,7 +15,6 @@ export const staticRoute = {
     editTitle: 'Edit route',
     destination: 'Destination',
     destinationHint: 'Use 0.0.0.0/0 or ::/0 for a default route.',
-    interfaceHint: 'Needed for a link-local next hop, and for BFD.',
     discard: 'Discards the traffic',
     distance: 'Distance',
     distanceHint: 'The lowest wins.',

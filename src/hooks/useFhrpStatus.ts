@@ -1,0 +1,6 @@
+import { readFhrpStatus } from '../lib/config/fhrp/status';
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useFhrpStatus() {
+  return useSwitchQuery(['fhrpStatus'], readFhrpStatus);
+}

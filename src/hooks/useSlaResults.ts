@@ -1,0 +1,6 @@
+import { readSlaResults } from '../lib/config/ipsla/status';
+import { useSwitchQuery } from './useSwitchQuery';
+
+export function useSlaResults() {
+  return useSwitchQuery(['slaResults'], readSlaResults);
+}

@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SelectField } from '../../components/form/SelectField';
+import { bfdArea } from '../../lib/config/bfd/area';
+import { createBfdInterfaceFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
+import type { BfdConfig } from '../../lib/config/bfd/schema';
+import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
+import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { ChangeForm } from '../configure/ChangeForm';
+import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
+import type { RouteProps } from '../navigation/routeParams';
+import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
+
+export function BfdInterfaceFormScreen({ route }: RouteProps<'BfdInterfaceForm'>) {
+  const { t } = useTranslation();
+  const { interfaceName } = route.params;
+  const title = interfaceName
+    ? t('routingAreas.bfd.subjects.interface', { interfaceNames: abbreviateInterfaceName(interfaceName) })
+    : t('routingAreas.bfd.form.newInterfaceTitle');
+  return (
+    <AreaFormLoader area={bfdArea} title={title}>
+      {(config) => <InterfaceForm title={title} config={config} objectKey={interfaceName} />}
+    </AreaFormLoader>
+  );
+}
+
+function InterfaceForm({ title, config, objectKey: editedName }: ObjectFormProps<BfdConfig>) {
+  const { t } = useTranslation();
+  const currentSettings = editedName ? config.interfaces[editedName] : undefined;
+  const form = useForm({
+    resolver: zodResolver(createBfdInterfaceFormSchema(config)),
+    defaultValues: {
+      interfaceName: editedName ?? '',
+      templateName: currentSettings?.templateName ?? '',
+      ...getTimerFieldValues(currentSettings?.timers),
+    },
+  });
+  const { control } = form;
+  const templateName = useWatch({ control, name: 'templateName' });
+  const templateOptions = Object.keys(config.templates).map((name) => ({ value: name, label: name }));
+  const untimedNames = Object.keys(config.context.interfaceVrfs).filter((name) => !config.interfaces[name]);
+
+  return (
+    <ChangeForm
+      area={bfdArea}
+      title={title}
+      config={config}
+      form={form}
+      buildDesiredConfig={({ interfaceName, settings }) =>
+        setObject(config, 'interfaces', interfaceName, settings)
+      }
+      deletion={
+        editedName !== undefined && {
+          label: t('routingAreas.bfd.form.deleteInterface'),
+          buildDesiredConfig: () => removeObject(config, 'interfaces', editedName),
+        }
+      }
+    >
+      {!editedName && (
+        <RoutedInterfaceField control={control} name="interfaceName" interfaceNames={untimedNames} />
+      )}
+      {templateOptions.length > 0 && (
+        <SelectField
+          control={control}
+          name="templateName"
+          label={t('routingAreas.bfd.form.template')}
+          options={templateOptions}
+          noneValue=""
+        />
+      )}
+      {!templateName && <BfdTimerFields control={control} names={TIMER_FIELD_NAMES} />}
+    </ChangeForm>
+  );
+}

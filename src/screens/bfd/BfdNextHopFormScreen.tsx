@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/form/TextField';
+import { ListRow } from '../../components/ListRow';
+import { bfdArea } from '../../lib/config/bfd/area';
+import { createBfdNextHopFormSchema } from '../../lib/config/bfd/formSchemas';
+import {
+  type BfdConfig,
+  getNextHopKey,
+  listMonitoredRoutes,
+  listUnmonitoredNextHops,
+} from '../../lib/config/bfd/schema';
+import { setObject } from '../../lib/config/objectChanges';
+import { joinDetails } from '../../lib/format/joinDetails';
+import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
+import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaSection } from '../configure/AreaSection';
+import { ChangeForm } from '../configure/ChangeForm';
+import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
+
+export function BfdNextHopFormScreen() {
+  const { t } = useTranslation();
+  const title = t('routingAreas.bfd.addNextHop');
+  return (
+    <AreaFormLoader area={bfdArea} title={title}>
+      {(config) => <NextHopForm title={title} config={config} />}
+    </AreaFormLoader>
+  );
+}
+
+function NextHopForm({ title, config }: ObjectFormProps<BfdConfig>) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(createBfdNextHopFormSchema(config)),
+    defaultValues: { interfaceName: '', nextHop: '' },
+  });
+  return (
+    <ChangeForm
+      area={bfdArea}
+      title={title}
+      config={config}
+      form={form}
+      buildDesiredConfig={(nextHop) => setObject(config, 'nextHops', getNextHopKey(nextHop), nextHop)}
+    >
+      <RoutedInterfaceField
+        control={form.control}
+        name="interfaceName"
+        interfaceNames={Object.keys(config.context.interfaceVrfs)}
+      />
+      <TextField
+        control={form.control}
+        name="nextHop"
+        label={t('routingAreas.nextHop')}
+        hint={t('routingAreas.bfd.form.nextHopHint')}
+        keyboard="address"
+      />
+      <AreaSection
+        title={t('routingAreas.bfd.form.suggestions')}
+        emptyText={t('routingAreas.bfd.form.noSuggestions')}
+      >
+        {listUnmonitoredNextHops(config).map((nextHop) => (
+          <ListRow
+            key={getNextHopKey(nextHop)}
+            title={nextHop.nextHop}
+            isTitleMono
+            titleTone="accent"
+            subtitle={joinDetails(
+              abbreviateInterfaceName(nextHop.interfaceName),
+              t('routingAreas.bfd.routeCount', { count: listMonitoredRoutes(config, nextHop).length }),
+            )}
+            onPress={() => form.reset(nextHop, { keepDefaultValues: true })}
+          />
+        ))}
+      </AreaSection>
+    </ChangeForm>
+  );
+}

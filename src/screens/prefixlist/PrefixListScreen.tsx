@@ -1,0 +1,55 @@
+import { useCallback } from 'react';
+import { removeObject } from '../../lib/config/objectChanges';
+import { prefixListArea } from '../../lib/config/prefixlist/area';
+import {
+  formatPrefixRange,
+  getLengthRange,
+  getPrefixListKey,
+  type PrefixListEntry,
+} from '../../lib/config/prefixlist/schema';
+import { t } from '../../lib/i18n/i18n';
+import type { ObjectSummary } from '../configure/ObjectRow';
+import type { RouteProps } from '../navigation/routeParams';
+import { useOpenEditor } from '../navigation/useAppNavigation';
+import { PolicyScreen } from '../routingPolicy/PolicyScreen';
+import { summarisePolicyEntry } from '../routingPolicy/policySummaries';
+
+function describeLengths(entry: PrefixListEntry): string {
+  if (entry.mask) return formatPrefixRange(entry);
+  if (entry.minLength === null && entry.maxLength === null) return t('routingAreas.prefixList.exactMatch');
+  const { min, max } = getLengthRange(entry);
+  return min === max
+    ? t('routingAreas.prefixList.oneLength', { min })
+    : t('routingAreas.prefixList.lengthRange', { min, max });
+}
+
+function summariseEntry(sequence: number, entry: PrefixListEntry): ObjectSummary {
+  return {
+    ...summarisePolicyEntry(sequence, entry.action),
+    title: entry.prefix,
+    subtitle: describeLengths(entry),
+    isReadOnly: entry.mask !== undefined,
+  };
+}
+
+export function PrefixListScreen({ route: { params: list } }: RouteProps<'PrefixList'>) {
+  const openEditor = useOpenEditor();
+  const key = getPrefixListKey(list.family, list.name);
+  const openEntry = useCallback(
+    (sequence?: number) => openEditor('PrefixListEntryForm', { list, sequence }),
+    [openEditor, list],
+  );
+  return (
+    <PolicyScreen
+      area={prefixListArea}
+      name={list.name}
+      findPolicy={({ prefixLists }) => prefixLists[key]}
+      summariseEntry={summariseEntry}
+      onOpenEntry={openEntry}
+      deletion={{
+        label: t('routingAreas.prefixList.delete'),
+        buildDesiredConfig: (config) => removeObject(config, 'prefixLists', key),
+      }}
+    />
+  );
+}
