@@ -1,3 +1,9 @@
+import { parseIosxeBfdSessions } from '../../src/lib/config/bfd/status';
+import { parseIosxeFhrpConfig } from '../../src/lib/config/fhrp/iosxeReading';
+import { parseIosxeHsrpStatus, parseIosxeVrrpStatus } from '../../src/lib/config/fhrp/status';
+import { parseIosxeSlaResults } from '../../src/lib/config/ipsla/status';
+import { parseIosxeRouteMaps } from '../../src/lib/config/routemap/iosxeReading';
+import { parseIosxeStaticRoutes } from '../../src/lib/config/staticroute/iosxeReading';
 import { parseMulticastNodes } from '../../src/lib/config/multicast/iosxeParser';
 import { parseIosxePimState } from '../../src/lib/config/multicast/status';
 import { parseIosxeAaaConfig } from '../../src/lib/config/aaa/parseIosxeConfig';
@@ -142,6 +148,13 @@ function parseNativeCapture(text: string): unknown {
     logging: parseIosxeLoggingConfig(getMember(native, 'logging')),
     ntp: parseIosxeNtpConfig(getMember(native, 'ntp')),
     snmp: maskSecrets(parseIosxeSnmpConfig(getMember(native, 'snmp-server'), null)),
+    staticRoutes: parseIosxeStaticRoutes({
+      ipv4: getMember(native, 'ip', 'route'),
+      ipv6: getMember(native, 'ipv6', 'route'),
+    }).routes,
+    // A capture does not record its release, which only decides between nodes that are both present.
+    routeMaps: parseIosxeRouteMaps(getMember(native, 'route-map'), { major: 17, minor: 15, patch: 1 }),
+    gatewayGroups: parseIosxeFhrpConfig(getMember(native, 'interface'), getMember(native, 'fhrp')).groups,
     configuredImage: parseConfiguredImage(getMember(native, 'boot', 'system')),
   };
 }
@@ -151,6 +164,7 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
   'Cisco-IOS-XE-arp-oper': createPathCaptureParser(['arp-data', 'arp-vrf'], (vrfs) =>
     parseArpEntries(vrfs, null),
   ),
+  'Cisco-IOS-XE-bfd-oper': createPathCaptureParser(['bfd-state', 'sessions'], parseIosxeBfdSessions),
   'Cisco-IOS-XE-cdp-oper': createPathCaptureParser(
     ['cdp-neighbor-details', 'cdp-neighbor-detail'],
     parseCdpNeighbours,
@@ -179,6 +193,7 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
     ),
     'fib-entries': parseFibEntries,
   }),
+  'Cisco-IOS-XE-hsrp-oper': createCaptureParser({ 'hsrp-oper-data': parseIosxeHsrpStatus }),
   'Cisco-IOS-XE-install-oper': createPathCaptureParser(
     ['install-oper-data', 'install-location-information'],
     parseInstallState,
@@ -187,6 +202,10 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
     interfaces: parseInterfaces(rows, null),
     ipInterfaces: parseIpInterfaces(rows, []),
   })),
+  'Cisco-IOS-XE-ip-sla-oper': createPathCaptureParser(
+    ['ip-sla-stats', 'sla-oper-entry'],
+    parseIosxeSlaResults,
+  ),
   'Cisco-IOS-XE-ipv6-oper': createPathCaptureParser(['ipv6-data', 'nd6-info'], parseIpv6Neighbours),
   'Cisco-IOS-XE-lacp-oper': createCaptureParser({
     'lag-oper-data': (value) => parsePortChannels(value, [], []),
@@ -245,6 +264,7 @@ export const iosxeCaptureParsers: Record<string, CaptureParser> = {
   'Cisco-IOS-XE-vrf-oper': createPathCaptureParser(['vrf-oper-data', 'vrf-entry'], (entries) =>
     parseVrfs(entries, [], []),
   ),
+  'Cisco-IOS-XE-vrrp-oper': createCaptureParser({ 'vrrp-oper-data': parseIosxeVrrpStatus }),
   'CISCO-SYSLOG-MIB': createCaptureParser({
     'CISCO-SYSLOG-MIB': (value) => parseLogs(value, { bootTime: null, currentTime: null }),
     ...createPathParsers(['clogHistoryTable', 'clogHistoryEntry'], (clogHistoryEntry) =>

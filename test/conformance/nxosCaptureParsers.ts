@@ -1,3 +1,6 @@
+import { parseNxosBfdSessions } from '../../src/lib/config/bfd/status';
+import { parseNxosFhrpStatus } from '../../src/lib/config/fhrp/status';
+import { parseNxosSlaResults } from '../../src/lib/config/ipsla/status';
 import { parseExtenderStatuses } from '../../src/lib/config/fex/status';
 import { parseNxosPimInterfaces, parseNxosRendezvousPoints } from '../../src/lib/config/multicast/status';
 import { parseServerVrfNames } from '../../src/lib/config/logging/nxos';
@@ -99,10 +102,13 @@ function parseEnvelopeCapture(text: string, fileName: string): unknown {
 }
 
 export const nxosCaptureParsers: Record<string, CaptureParser> = {
+  show_bfd_ipv6_neighbors: createStructuredParser(parseNxosBfdSessions),
+  show_bfd_neighbors: createStructuredParser(parseNxosBfdSessions),
   show_cdp_neighbors_detail: createStructuredParser(parseCdpNeighbours),
   show_environment: createStructuredParser(parseEnvironment),
   // The login probe, whose body the app does not interpret.
   show_hostname: createStructuredParser((body) => body),
+  show_hsrp: createStructuredParser((body) => parseNxosFhrpStatus(body, 'hsrp')),
   show_interface: createStructuredParser(parseInterfaces),
   show_interface_switchport: createStructuredParser(parseSwitchports),
   show_interface_transceiver_details: createStructuredParser(parseTransceivers),
@@ -111,6 +117,7 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_ip_arp_detail: createStructuredParser(parseArpEntries),
   show_ip_interface: createStructuredParser((body) => parseIpInterfaces(body, {})),
   show_ip_route: createStructuredParser(parseRoutes),
+  show_ip_sla_statistics_details: createStructuredParser(parseNxosSlaResults),
   show_ipv6_interface: createStructuredParser((body) => parseIpInterfaces({}, body)),
   show_ipv6_neighbor: createStructuredParser(parseArpEntries),
   show_ipv6_route: createStructuredParser(parseRoutes),
@@ -134,8 +141,11 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_nve_interface: createStructuredParser(parseNxosNve),
   show_nve_peers: createStructuredParser(parseNxosPeers),
   show_nve_vni: createStructuredParser(parseNxosVnis),
+  show_vrrp_detail: createStructuredParser((body) => parseNxosFhrpStatus(body, 'vrrp')),
+  show_vrrpv3: createStructuredParser((body) => parseNxosFhrpStatus(body, 'vrrpv3')),
 
   // These print the same tables as a requested command.
+  show_vrrp: createStructuredParser((body) => parseNxosFhrpStatus(body, 'vrrp')),
   show_environment_fan_detail: createStructuredParser(parseEnvironment),
   show_environment_power_detail: createStructuredParser(parseEnvironment),
   show_environment_temperature: createStructuredParser(parseEnvironment),
