@@ -25,6 +25,7 @@ export async function createSwitchConnection(
   { services, store, credentialStore }: StoreContext,
   profile: SwitchProfile,
   signal?: AbortSignal,
+  onLoginAccepted?: () => void,
 ): Promise<SwitchConnection> {
   const profileId = profile.id;
   const trustPolicy = getTrustPolicy(profile);
@@ -45,6 +46,7 @@ export async function createSwitchConnection(
   function recordRequestOutcome(connectionError: unknown): void {
     const kind = connectionError instanceof SwitchError ? connectionError.kind : null;
     if (kind !== 'cancelled') store.dispatch(setConnectionError({ profileId, kind }));
+    if (connectionError === null) onLoginAccepted?.();
   }
 
   const options: DriverOptions = {

@@ -44,7 +44,7 @@ export function groupStpStates({ instances }: SpanningTree, interfaceName: strin
 }
 
 /** One protocol often advertises the domain name and the other does not. */
-function isSameDevice(left: Neighbour, right: Neighbour): boolean {
+export function isSameDevice(left: Neighbour, right: Neighbour): boolean {
   const leftName = `${left.deviceName.toLowerCase()}.`;
   const rightName = `${right.deviceName.toLowerCase()}.`;
   return leftName.startsWith(rightName) || rightName.startsWith(leftName);

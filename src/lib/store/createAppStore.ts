@@ -3,6 +3,8 @@ import { persistReducer, persistStore, type Storage } from 'redux-persist';
 import type { KeyValueStorage } from '../services/AppServices';
 import { connectionSlice } from './connectionSlice';
 import { entitlementSlice } from './entitlementSlice';
+import { healthSlice } from './healthSlice';
+import { loginRefusalsSlice } from './loginRefusalsSlice';
 import {
   loadPersistedState,
   PERSISTED_SLICE_NAMES,
@@ -18,6 +20,8 @@ const rootReducer = combineSlices(
   settingsSlice,
   entitlementSlice,
   connectionSlice,
+  healthSlice,
+  loginRefusalsSlice,
   storageNoticeSlice,
 );
 
