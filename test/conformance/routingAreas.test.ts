@@ -155,12 +155,16 @@ describe('captures', () => {
   });
 
   it('finds the interfaces that can hold a gateway group', () => {
-    expect(Object.keys(parseNxosFhrpConfig(runningConfig).context.interfaceAddresses)).toEqual(INTERFACES);
+    expect(Object.keys(parseNxosFhrpConfig(runningConfig).context.interfaceAddresses)).toEqual([
+      'Vlan10',
+      'Vlan30',
+      'Vlan3960',
+    ]);
   });
 
   it('finds the VRF of each interface that can run BFD', async () => {
     const { context } = await readNxosBfdConfig({ readRunningConfig: async () => runningConfig });
-    expect(context.interfaceVrfs).toMatchObject(VRFS);
+    expect(context.interfaceVrfs).toMatchObject({ Vlan10: 'evpn-vrf', 'Ethernet1/1': 'default' });
   });
 
   it.each([

@@ -8,6 +8,7 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
 import { useAreaConfig } from '../../hooks/useAreaConfig';
+import { aclArea } from '../../lib/config/acl/area';
 import { prefixListArea } from '../../lib/config/prefixlist/area';
 import type { ClauseId } from '../../lib/config/routemap/clauses';
 import type { RouteMapFormValues } from '../../lib/config/routemap/formSchema';
@@ -31,6 +32,9 @@ function GroupHeading({ text }: { text: string }) {
 export function ClauseFields({ control, readOnlyClauseIds }: ClauseFieldsProps) {
   const { t } = useTranslation();
   const prefixLists = Object.values(useAreaConfig(prefixListArea).data?.prefixLists ?? {});
+  const aclOptions = Object.entries(useAreaConfig(aclArea).data?.lists ?? {})
+    .filter(([, { kind }]) => kind !== 'ipv6')
+    .map(([name]) => ({ value: name, label: name }));
 
   function listPrefixListOptions(family: AddressFamily) {
     return prefixLists
@@ -62,7 +66,7 @@ export function ClauseFields({ control, readOnlyClauseIds }: ClauseFieldsProps) 
         noneValue=""
       />
       <FieldRow>
-        <TextField {...getFieldProps('matchAccessList')} keyboard="name" isMono />
+        <SelectField {...getFieldProps('matchAccessList')} options={aclOptions} noneValue="" />
         <TextField {...getFieldProps('matchTags')} keyboard="list" />
       </FieldRow>
 
