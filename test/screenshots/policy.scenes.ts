@@ -33,8 +33,9 @@ test('moving an ACL entry', async ({ app }) => {
   await app.pressButton('Move to…');
   await app.captureScreen('acl-move');
   await app.pressButton(/^40 deny/);
-  await app.pressButton('Bindings');
   await app.captureScreen('acl-shadowed');
+  await app.pressButton('Bindings');
+  await app.captureScreen('acl-bindings');
   await app.pressButton('Preview 1 change');
   await app.expectText('A temporary copy filters meanwhile');
   await app.captureScreen('acl-preview');
@@ -52,12 +53,21 @@ test('an ACL with 2,000 entries', async ({ app }) => {
   });
   await openArea(app, 'dc1-leaf-01', 'Access lists');
   await app.pressButton(/^PARTNERS/);
+  // A browser gives a covered screen's rows no height, so its list would mount all of them.
+  await app.fillField('Address, port or sequence', '10.7.200.');
+  await app.expectText('19930');
   await app.pressButton('Edit access list');
   await app.expectText('Add entry');
   await app.captureScreen('acl-large');
   await app.fillField('Address, port or sequence', '10.7.200.');
   await app.pressButton(/^19930 permit/);
   await app.captureScreen('acl-entry');
+  await app.chooseOption('Deny');
+  await app.getControl('button', 'Close').click({ position: { x: 20, y: 10 } });
+  await app.captureScreen('acl-entry-discard');
+  await app.pressButton('Keep editing');
+  await app.pressButton('Done');
+  await app.expectText('19929');
 });
 
 test('a new ACL', async ({ app }) => {

@@ -82,7 +82,7 @@ export function EntryEditor({ draft, kind, maxSequence, hitCounts, header, onCha
           setMovedRow(null);
           if (item.index !== movedIndex) onChange(moveEntry(draft, movedIndex, item.index));
         };
-        return <EntryRow row={item} onPress={finishMove} />;
+        return <EntryRow row={item} isSelected={item.index === movedIndex} onPress={finishMove} />;
       }
       const { entry } = item;
       const openActions = () => setActionRow(item);

@@ -68,7 +68,7 @@ function RuleFields({ control, kind }: EntryFieldsProps) {
         <TextField control={control} name="otherProtocol" label={t('otherProtocol')} keyboard="name" isMono />
       )}
       {sides.map((side) => (
-        <FieldRow key={side} weights={[5, 3]}>
+        <FieldRow key={side} weights={[3, 2]}>
           <TextField
             control={control}
             name={side}

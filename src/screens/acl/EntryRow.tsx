@@ -2,7 +2,6 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
@@ -15,12 +14,14 @@ import { getRuleLine, isEntryEditable, listRemarks, parseRule } from '../../lib/
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatCompactCount, formatCount } from '../../lib/format/numbers';
 import { CARD_PADDING, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
 import type { EntryRowData } from './useEntryRows';
 
 const MAX_EXACT_HIT_COUNT = 99_999;
 
 interface EntryRowProps {
   row: EntryRowData;
+  isSelected?: boolean;
   onPress?: () => void;
   onOpenActions?: () => void;
 }
@@ -31,10 +32,12 @@ function joinWords(...words: (string | null)[]): string {
 
 export function EntryRow({
   row: { entry, kind, hitCount, coveringSequence },
+  isSelected,
   onPress,
   onOpenActions,
 }: EntryRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { sequence, text } = entry;
   const remarkText = listRemarks(text).join('\n');
   const ruleLine = getRuleLine(text) ?? '';
@@ -61,7 +64,7 @@ export function EntryRow({
   );
 
   return (
-    <HStack gap="none">
+    <HStack gap="none" style={isSelected && styles.selected}>
       <Touchable
         feedback="highlight"
         onPress={onPress}
@@ -119,7 +122,8 @@ export function EntryRow({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
+  selected: { borderLeftWidth: spacing.xs, borderLeftColor: colors.accent },
   entry: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
@@ -131,4 +135,4 @@ const styles = StyleSheet.create({
   },
   entryBesideButton: { paddingRight: 0 },
   sequence: { minWidth: 24, flexShrink: 0 },
-});
+}));

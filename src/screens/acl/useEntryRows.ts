@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { DraftEntry } from '../../lib/config/acl/draft';
 import type { AclKind } from '../../lib/config/acl/schema';
-import { findShadowedEntries } from '../../lib/config/acl/shadowedEntries';
+import { createShadowSearch } from '../../lib/config/acl/shadowedEntries';
 import type { HitCounts } from '../../lib/config/acl/status';
 
 export interface EntryRowData {
@@ -23,7 +23,8 @@ export function useEntryRows(
   kind: AclKind,
   hitCounts: HitCounts | undefined,
 ): EntryRowData[] {
-  const coveringSequences = useMemo(() => findShadowedEntries({ kind, entries }), [kind, entries]);
+  const findShadowedEntries = useMemo(() => createShadowSearch(kind), [kind]);
+  const coveringSequences = useMemo(() => findShadowedEntries(entries), [findShadowedEntries, entries]);
   return useMemo(
     () =>
       entries.map((entry, index) => ({

@@ -7,7 +7,7 @@ import { countDraftEdits, createDraft, moveEntry, saveEntry, suggestSequence } f
 import { createEntryFormSchema, createEntryFormValues } from './entryFormSchema';
 import { parseIosxeAclConfig } from './iosxeReader';
 import { parseNxosAclConfig } from './nxosReader';
-import { findShadowedEntries } from './shadowedEntries';
+import { createShadowSearch } from './shadowedEntries';
 
 const EMPTY_CONFIGS = { nxos: parseNxosAclConfig([], []), iosxe: parseIosxeAclConfig({}) };
 const UNBOUND = { in: [], out: [] };
@@ -155,6 +155,8 @@ describe('a draft', () => {
 });
 
 describe('shadowing', () => {
+  const findShadowedEntries = ({ kind, entries }) => createShadowSearch(kind)(entries);
+
   it.each([
     ['permit ip 10.0.0.0/8 any', 'deny tcp 10.1.0.0/16 any eq 22', true],
     ['permit ip 10.0.0.1 0.255.255.0 any', 'deny ip host 10.7.7.1 any', true],

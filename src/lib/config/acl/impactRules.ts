@@ -4,7 +4,7 @@ import type { Impact } from '../impact';
 import type { ObjectChange } from '../objectChanges';
 import { hasRules } from './entryText';
 import type { Acl, AclBinding, AclEntry } from './schema';
-import { findShadowedEntries } from './shadowedEntries';
+import { createShadowSearch } from './shadowedEntries';
 
 /** These filter other ways into the switch, or VLANs that the management path analysis is not told about. */
 const LOCKOUT_LOCATION_PATTERN = /^(line|ip ssh|vlan access-map)\b/;
@@ -48,8 +48,9 @@ export function assessUnmatchedTraffic({ name, entries }: Acl): Impact[] {
   ];
 }
 
-export function assessShadowedEntries(acl: Acl): Impact[] {
-  const shadowedEntries = [...findShadowedEntries(acl)];
+export function assessShadowedEntries({ kind, entries }: Acl): Impact[] {
+  const findShadowedEntries = createShadowSearch(kind);
+  const shadowedEntries = [...findShadowedEntries(entries)];
   if (!shadowedEntries[0]) return [];
   const [sequence, coveringSequence] = shadowedEntries[0];
   return [

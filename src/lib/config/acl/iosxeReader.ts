@@ -21,12 +21,16 @@ export const ACL_NODES = {
 
 export const ENTRY_LIST = 'access-list-seq-rule';
 
+/** Interfaces that getInterfacePath can address. An ACL on any other is a reference instead of a binding. */
+const ADDRESSABLE_NAME_PATTERN = /^(\w+(Ethernet|GigE)[\d/.]+|(Port-channel|Vlan|Loopback|Tunnel)\d+)$/;
+
 export function listAclNodes(native: unknown, kind: AclKind): ReplyObject[] {
   const { container, list } = ACL_NODES[kind];
   return readRows(getMember(native, container, 'access-list', list), list);
 }
 
 function parseBindings({ interfaceName, config }: InterfaceConfig): AclBinding[] {
+  if (!ADDRESSABLE_NAME_PATTERN.test(interfaceName)) return [];
   const trafficFilters = readRows(getMember(config, 'ipv6', 'traffic-filter'), 'traffic-filter');
   return DIRECTIONS.flatMap((direction) => {
     const aclNames = {
