@@ -94,13 +94,13 @@ export const spanScenarios: AreaScenario<SpanConfig>[] = [
     name: `an ${type} session`,
     area: spanArea,
     platforms: ['iosxe'],
-    prepareSwitch: createVlans([900, 901]),
+    prepareSwitch: createVlans([1900, 1901]),
     steps: [
-      { name: 'create', editConfig: setSession({ type, remoteVlanId: 900 }), isDestructive: false },
-      { name: 'change the VLAN', editConfig: setSession({ remoteVlanId: 901 }), isDestructive: false },
+      { name: 'create', editConfig: setSession({ type, remoteVlanId: 1900 }), isDestructive: false },
+      { name: 'change the VLAN', editConfig: setSession({ remoteVlanId: 1901 }), isDestructive: false },
       {
         name: 'unmark the old VLAN',
-        editConfig: (config) => setRemoteVlanIds(config, [901]),
+        editConfig: (config) => setRemoteVlanIds(config, [1901]),
         isDestructive: true,
       },
       deleteStep,

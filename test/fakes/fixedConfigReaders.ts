@@ -8,7 +8,7 @@ export function createRelease(minor: number): IosxeRelease {
   return { major: 17, minor, patch: 1 };
 }
 
-/** Serves `text` as the configuration and as any text output, and derives `show interface switchport` from it. */
+/** Serves `text` as the configuration and every text output, and derives `show interface switchport` from it. */
 export function createFixedNxosReader(text: string) {
   const runningConfig = parseConfigTree(text);
   const switchportRows = matchNodes(runningConfig, /^interface ((?:Ethernet|port-channel)\S+)$/).map(

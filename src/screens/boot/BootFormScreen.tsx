@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '../../components/form/SelectField';
+import { RadioCardField } from '../../components/form/RadioCardField';
 import type { Option } from '../../components/option';
 import { useFlashListing } from '../../hooks/useFlashListing';
 import { bootArea } from '../../lib/config/boot/area';
@@ -54,14 +54,13 @@ function BootForm({ config, chosenImages }: { config: BootConfig; chosenImages: 
       <QueryContent query={flashQuery} isCompact>
         {({ files }) =>
           (needsKickstart ? (['system', 'kickstart'] as const) : (['system'] as const)).map((kind) => (
-            <SelectField
+            <RadioCardField
               key={kind}
               control={form.control}
               name={`${kind}Image`}
               label={t(`boot.form.${kind}Image`)}
               hint={t(`boot.form.${kind}ImageHint`)}
               options={listImageOptions(files, kind)}
-              isMono
             />
           ))
         }

@@ -44,7 +44,8 @@ export function BootSummary({ bootInfo }: { bootInfo: BootInfo }) {
               key={use}
               title={t(`boot.uses.${use}`)}
               subtitle={
-                formatImageSet(bootInfo[use]) || t(use === 'running' ? 'common.unknown' : 'boot.notSet')
+                formatImageSet(bootInfo[use]) ||
+                t(use === 'running' || isInstallMode ? 'common.unknown' : 'boot.notSet')
               }
               isSubtitleMono
             />

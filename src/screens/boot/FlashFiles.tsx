@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
-import { getImageKind } from '../../lib/config/boot/imageFiles';
+import { getImageKind, IMAGE_KINDS } from '../../lib/config/boot/imageFiles';
 import { findImageUse } from '../../lib/config/boot/status';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatBytes } from '../../lib/format/numbers';
@@ -34,7 +34,7 @@ export function FlashFiles({ files, bootInfo }: FlashFilesProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const sortedFiles = sortNaturally(files, ({ name }) => name);
-  const images = sortedFiles.filter((file) => getImageKind(file) !== null);
+  const images = IMAGE_KINDS.flatMap((kind) => sortedFiles.filter((file) => getImageKind(file) === kind));
   const otherFiles = sortedFiles.filter((file) => getImageKind(file) === null);
   const visibleFiles = isExpanded ? otherFiles : otherFiles.slice(0, COLLAPSED_FILE_COUNT);
 
@@ -71,7 +71,7 @@ export function FlashFiles({ files, bootInfo }: FlashFilesProps) {
 function ImageRow({ file, bootInfo }: { file: FlashFile } & Pick<FlashFilesProps, 'bootInfo'>) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const actions = useImageActions(file, bootInfo);
+  const { actions, protection } = useImageActions(file, bootInfo);
   const imageUse = bootInfo && findImageUse(file.name, bootInfo);
   const heading = { title: file.name, isTitleMono: true, subtitle: formatFileDetails(file) };
   return (
@@ -83,6 +83,7 @@ function ImageRow({ file, bootInfo }: { file: FlashFile } & Pick<FlashFilesProps
       </ListRow>
       <ActionSheet
         {...heading}
+        subtitle={protection ?? heading.subtitle}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         actions={actions}

@@ -9,7 +9,11 @@ import type { BootInfo, FlashFile } from '../../lib/model/system';
 import { usePreviewAction } from '../changes/usePreviewAction';
 import { useOpenEditor } from '../navigation/useAppNavigation';
 
-export function useImageActions(file: FlashFile, bootInfo: BootInfo | undefined): SheetAction[] {
+/** `protection` is why the image cannot be deleted. */
+export function useImageActions(
+  file: FlashFile,
+  bootInfo: BootInfo | undefined,
+): { actions: SheetAction[]; protection: string | null } {
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const createPreviewAction = usePreviewAction();
@@ -23,15 +27,17 @@ export function useImageActions(file: FlashFile, bootInfo: BootInfo | undefined)
     icon: Trash,
     isDestructive: true,
     isDisabled: previewAction.isDisabled || protection !== null,
-    detail: protection ?? t('boot.deleteImageDetail', { size: formatBytes(sizeBytes) }),
+    detail: protection ? undefined : t('boot.deleteImageDetail', { size: formatBytes(sizeBytes) }),
   };
 
   const kind = getImageKind(file);
   const isConfigured = Object.values(bootInfo?.configured ?? {}).includes(fileName);
-  if (kind === 'package' || isConfigured) return [deleteAction];
+  if (kind === 'package' || isConfigured) return { actions: [deleteAction], protection };
   const images = kind === 'kickstart' ? { kickstartImage: fileName } : { systemImage: fileName };
-  return [
-    { label: t('boot.useImage'), icon: Power, onPress: () => openEditor('BootForm', images) },
-    deleteAction,
-  ];
+  const bootAction = {
+    label: t('boot.useImage'),
+    icon: Power,
+    onPress: () => openEditor('BootForm', images),
+  };
+  return { actions: [bootAction, deleteAction], protection };
 }

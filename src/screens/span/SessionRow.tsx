@@ -43,7 +43,6 @@ export function SessionRow({ sessionId, session, state }: SessionRowProps) {
         sources: sources || t('layer2Areas.span.noSource'),
         destinations: destinations || t('layer2Areas.span.noDestination'),
       })}
-      isSubtitleMono
       trailing={state && <Pill label={t(`common.${state}`)} tone={STATE_TONES[state]} />}
       hasChevron
       onPress={() => openEditor('SpanSessionForm', { sessionId })}

@@ -5,7 +5,6 @@ import { useSpanningTree } from '../../hooks/useSpanningTree';
 import { stpArea } from '../../lib/config/stp/area';
 import { groupByPriority } from '../../lib/config/stp/schema';
 import { listRootBridges, listStpProblems } from '../../lib/config/stp/status';
-import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import type { SpanningTree } from '../../lib/model/layer2';
 import { AreaProblems } from '../configure/AreaProblems';
@@ -91,12 +90,15 @@ function RootBridges({ spanningTree }: { spanningTree: SpanningTree }) {
             key={treeList}
             title={isRoot ? t('layer2Areas.stp.thisSwitch') : (rootMacAddress ?? t('common.unknown'))}
             isTitleMono={!isRoot}
-            subtitle={joinDetails(
-              t(`layer2Areas.stp.trees.${treeKind}`, { treeList: treeList.replaceAll(',', ', ') }),
-              rootInterfaceName &&
-                t('layer2Areas.stp.throughPort', { portName: abbreviateInterfaceName(rootInterfaceName) }),
-            )}
-            trailing={isRoot && <Pill label={t('layer2Areas.stp.root')} tone="success" />}
+            subtitle={t(`layer2Areas.stp.trees.${treeKind}`, { treeList: treeList.replaceAll(',', ', ') })}
+            trailing={
+              isRoot ? (
+                <Pill label={t('layer2Areas.stp.root')} tone="success" />
+              ) : (
+                rootInterfaceName &&
+                t('layer2Areas.stp.throughPort', { portName: abbreviateInterfaceName(rootInterfaceName) })
+              )
+            }
             hasChevron
             onPress={() => navigation.navigate('SpanningTree')}
           />

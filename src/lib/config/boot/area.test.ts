@@ -130,3 +130,12 @@ it.each([
   const problems = listBootProblems({ running: { systemImage: 'a.bin' }, nextReload: { systemImage } });
   expect(problems.map(({ title }) => title)).toEqual(expectedTitles);
 });
+
+it('does not report an unreadable boot variable in install mode', () => {
+  const bootInfo = {
+    running: { systemImage: 'packages.conf' },
+    nextReload: { systemImage: null },
+    isInstallMode: true,
+  };
+  expect(listBootProblems(bootInfo)).toEqual([]);
+});

@@ -1,7 +1,8 @@
 import type { FlashFile } from '../../model/system';
 
 /** A `package` is software that a boot variable cannot name. */
-export type ImageKind = 'system' | 'kickstart' | 'package';
+export const IMAGE_KINDS = ['system', 'kickstart', 'package'] as const;
+export type ImageKind = (typeof IMAGE_KINDS)[number];
 
 /** null for a file that is not software. */
 export function getImageKind({ name, isDirectory }: FlashFile): ImageKind | null {

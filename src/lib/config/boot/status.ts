@@ -11,10 +11,12 @@ export function findImageUse(fileName: string, bootInfo: BootInfo): ImageUse | n
   return uses.find((use) => Object.values(bootInfo[use]).includes(fileName)) ?? null;
 }
 
-export function listBootProblems({ running, nextReload }: BootInfo): AreaProblem[] {
+export function listBootProblems({ running, nextReload, isInstallMode }: BootInfo): AreaProblem[] {
   const runningImage = running.systemImage;
   const nextImage = nextReload.systemImage;
   if (nextImage === null) {
+    // Before 17.14 IOS-XE does not report its boot variable, and install mode needs no boot statement.
+    if (isInstallMode) return [];
     return [{ severity: 'warning', title: t('boot.problem.unset'), evidence: t('boot.problem.unsetDetail') }];
   }
   if (runningImage === null || runningImage === nextImage) return [];

@@ -110,21 +110,28 @@ describe('on IOS-XE', () => {
     const config = await readIosxe([], minor);
     const values = {
       type: 'rspanSource',
-      remoteVlanId: 900,
+      remoteVlanId: 1900,
       sources: { portNames: [], vlanIds: [10], direction: 'rx' },
     };
     expect(spanArea.iosxe.planChange(config, submitForm(config, values), createRelease(minor))).toEqual([
       {
         method: 'PUT',
-        path: `${NATIVE}/vlan/Cisco-IOS-XE-vlan:vlan-list=900/remote-span`,
+        path: `${NATIVE}/vlan/Cisco-IOS-XE-vlan:vlan-list=1900/remote-span`,
         body: { 'Cisco-IOS-XE-vlan:remote-span': [null] },
       },
       {
         method: 'PUT',
         path: `${NATIVE}/monitor/session=1`,
-        body: { 'Cisco-IOS-XE-native:session': [{ id: 1, destination: { remote: { vlan: 900 } }, source }] },
+        body: { 'Cisco-IOS-XE-native:session': [{ id: 1, destination: { remote: { vlan: 1900 } }, source }] },
       },
     ]);
+  });
+
+  it('rejects sending to a normal-range VLAN on 17.12, whose model lacks that range', async () => {
+    const config = await readIosxe([], 12);
+    expect(() =>
+      submitForm(config, { type: 'rspanSource', remoteVlanId: 900, sources: PORT_SOURCE }),
+    ).toThrow('from 1006 up');
   });
 
   it('deletes a destination by the key that the switch stores', async () => {

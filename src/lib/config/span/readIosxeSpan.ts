@@ -97,6 +97,8 @@ export async function readIosxeSpan(reader: IosxeConfigReader): Promise<SpanConf
       sessionTypes: ['local', 'rspanSource', 'rspanDestination'],
       maxSessionId: MAX_SESSION_ID,
       maxSourceVlanCount: hasSourceVlanList(release) ? MAX_VLAN_ID : 1,
+      // Earlier models accept extended-range VLANs only.
+      minDestinationVlanId: isReleaseAtLeast(release, 17, 15) ? 2 : 1006,
       canMixSources: false,
       canDisableSessions: false,
       switchportNames: parseIosxePorts(interfaceNode).map(({ interfaceName }) => interfaceName),

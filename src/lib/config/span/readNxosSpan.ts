@@ -80,6 +80,7 @@ export async function readNxosSpan(reader: NxosConfigReader): Promise<SpanConfig
       // Some models number sessions beyond the Nexus 9000's range.
       maxSessionId: Math.max(MAX_SESSION_ID, ...Object.keys(sessions).map(Number)),
       maxSourceVlanCount: MAX_VLAN_ID,
+      minDestinationVlanId: 2,
       canMixSources: true,
       canDisableSessions: true,
       switchportNames: ports.map(({ interfaceName }) => interfaceName),

@@ -45,6 +45,8 @@ export interface SpanConfig {
     sessionTypes: SessionType[];
     maxSessionId: number;
     maxSourceVlanCount: number;
+    /** The lowest RSPAN VLAN that a session can send to. */
+    minDestinationVlanId: number;
     /** Whether one session can have both ports and VLANs as sources. */
     canMixSources: boolean;
     canDisableSessions: boolean;

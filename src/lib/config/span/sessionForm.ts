@@ -81,6 +81,7 @@ export function createSessionFormSchema(config: SpanConfig, editedSessionId?: nu
     ),
     isEnabled: z.boolean(),
   });
+  const { minDestinationVlanId } = config.context;
   const sources = createSourcesSchema(config.context);
   const destinationPortNames = portNamesSchema.transform((names) => sortNaturally(names));
   const remoteVlanId = z
@@ -90,7 +91,14 @@ export function createSessionFormSchema(config: SpanConfig, editedSessionId?: nu
 
   return z.discriminatedUnion('type', [
     commonSchema.extend({ type: z.literal('local'), sources, destinationPortNames }),
-    commonSchema.extend({ type: z.literal('rspanSource'), sources, remoteVlanId }),
+    commonSchema.extend({
+      type: z.literal('rspanSource'),
+      sources,
+      remoteVlanId: remoteVlanId.refine(
+        (vlanId) => vlanId >= minDestinationVlanId,
+        t('layer2Areas.span.form.remoteVlanTooLow', { minDestinationVlanId }),
+      ),
+    }),
     commonSchema.extend({ type: z.literal('rspanDestination'), remoteVlanId, destinationPortNames }),
     commonSchema.extend({
       type: z.literal('erspanSource'),

@@ -1,6 +1,7 @@
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
 import { stpScenarios } from '../../../../test/areas/layer2Scenarios';
+import { planOnBothPlatforms } from '../../../../test/areas/plannerFixtures';
 import {
   createFixedIosxeReader,
   createFixedNxosReader,
@@ -20,12 +21,6 @@ function readNxos(text = 'interface Ethernet1/1') {
 
 function setPriority(config, treeIds, priority) {
   return { ...config, priorities: assignPriorities(config.priorities, [{ treeIds, priority }]) };
-}
-
-function planOnBothPlatforms(config, desiredConfig) {
-  return [stpArea.nxos, stpArea.iosxe].flatMap((planner) =>
-    planner.planChange(config, desiredConfig, createRelease(15)),
-  );
 }
 
 function buildTree(overrides = {}) {
@@ -127,7 +122,7 @@ describe('typed text', () => {
       validValues: { treeIds: '10', priority: 0 },
       textFieldNames: ['treeIds'],
       planOperations: ({ treeIds, priority }) =>
-        planOnBothPlatforms(config, setPriority(config, treeIds, priority)),
+        planOnBothPlatforms(stpArea, config, setPriority(config, treeIds, priority)),
     });
   });
 
@@ -138,7 +133,7 @@ describe('typed text', () => {
       validValues: { interfaceNames: ['Ethernet1/1'], cost: '4', guard: 'root' },
       textFieldNames: ['cost'],
       planOperations: ({ interfaceNames, ...port }) =>
-        planOnBothPlatforms(config, setPorts(config, interfaceNames, port)),
+        planOnBothPlatforms(stpArea, config, setPorts(config, interfaceNames, port)),
     });
   });
 });

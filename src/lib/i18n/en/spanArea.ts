@@ -6,9 +6,9 @@ export const spanArea = {
   sessions: 'Sessions',
   noSessions: 'No traffic is mirrored. A session copies ports or VLANs to an analyser.',
   addSession: 'Add session',
-  route: '{{sources}} → {{destinations}}',
-  noSource: 'No source',
-  noDestination: 'no destination',
+  route: 'From {{sources}}\nTo {{destinations}}',
+  noSource: 'no source yet',
+  noDestination: 'no destination yet',
   types: {
     local: 'Local SPAN',
     rspanSource: 'RSPAN source',
@@ -47,6 +47,8 @@ export const spanArea = {
     destinationHint: 'A destination port stops forwarding ordinary traffic.',
     remoteVlan: 'RSPAN VLAN',
     remoteVlanHint: 'Choose an unused VLAN. It will carry mirrored traffic only.',
+    remoteVlanTooLow:
+      'Choose a VLAN from {{minDestinationVlanId}} up. Lower ones need IOS-XE 17.15 or later.',
     chooseRemoteVlan: 'Choose the VLAN that carries the copy.',
     destinationAddress: 'Analyser address',
     originAddress: 'Origin address',

@@ -100,7 +100,7 @@ describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unu
   it('sets the boot image', async () => {
     const { simulatedSwitch } = await openArea(switchName, 'Boot & Images');
     await pressButton('Change boot image');
-    await selectOne('System image', new RegExp(`^${spareImage}`));
+    await chooseOption(new RegExp(`^${spareImage}`));
     await applyForm(platform === 'iosxe' && 'boot image');
     expect(simulatedSwitch.device.getRunningConfig()).toContain(spareImage);
   });
