@@ -1,3 +1,6 @@
+import { parseIosxeAclConfig } from '../../src/lib/config/acl/iosxeReader';
+import { parseIosxeHitCounts } from '../../src/lib/config/acl/status';
+import { parseIosxeQosConfig } from '../../src/lib/config/qos/iosxeReader';
 import { parseIosxeBfdSessions } from '../../src/lib/config/bfd/status';
 import { parseIosxeFhrpConfig } from '../../src/lib/config/fhrp/iosxeReading';
 import { parseIosxeHsrpStatus, parseIosxeVrrpStatus } from '../../src/lib/config/fhrp/status';
@@ -129,6 +132,8 @@ function parseNativeCapture(text: string): unknown {
     outline: formatConfigOutline(native),
     switchports: parseSwitchportConfigs(interfaceConfigs),
     portChannels: parsePortChannels(null, interfaceConfigs, []),
+    acl: parseIosxeAclConfig(native),
+    qos: parseIosxeQosConfig(native),
     vrfDefinitions: parseVrfDefinitions(getMember(native, 'vrf')),
     vxlan: parseVxlanNodes({
       interfaces: getMember(native, 'interface'),
@@ -161,6 +166,7 @@ function parseNativeCapture(text: string): unknown {
 
 /** Keyed by YANG module. Each parser returns undefined for a reply that the app never requests. */
 export const iosxeCaptureParsers: Record<string, CaptureParser> = {
+  'Cisco-IOS-XE-acl-oper': createPathCaptureParser(['access-lists', 'access-list'], parseIosxeHitCounts),
   'Cisco-IOS-XE-arp-oper': createPathCaptureParser(['arp-data', 'arp-vrf'], (vrfs) =>
     parseArpEntries(vrfs, null),
   ),

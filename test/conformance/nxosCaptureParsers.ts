@@ -1,3 +1,4 @@
+import { parseNxosHitCounts } from '../../src/lib/config/acl/status';
 import { parseNxosBfdSessions } from '../../src/lib/config/bfd/status';
 import { parseNxosFhrpStatus } from '../../src/lib/config/fhrp/status';
 import { parseNxosSlaResults } from '../../src/lib/config/ipsla/status';
@@ -154,6 +155,7 @@ export const nxosCaptureParsers: Record<string, CaptureParser> = {
   show_vlan: createStructuredParser(parseVlans),
   show_vrf: createStructuredParser(parseVrfs),
 
+  'show_access-lists': createTextParser(parseNxosHitCounts),
   dir_bootflash: createTextParser(parseFlashListing),
   show_boot: createTextParser(parseBootVariables),
   show_checkpoint_summary: createTextParser(parseCheckpoints),
