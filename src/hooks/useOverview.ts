@@ -5,7 +5,8 @@ import type { SavedState } from '../lib/model/platform';
 import { getSwitchQueryKey, type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 import { useConnectionStatus, useSwitchSession } from './useSwitchSession';
 
-const OVERVIEW_KEY = ['overview'];
+export const OVERVIEW_KEY = ['overview'];
+export const SAVED_STATE_KEY = ['savedState'];
 
 /** Stores the overview that connecting read, so that the Dashboard needs no request of its own. */
 export function seedOverview(queryClient: QueryClient, profileId: string, overview: Overview): void {
@@ -35,7 +36,7 @@ export function useReconnectPolling(): void {
 
 export function useSavedState(): SavedState {
   const overviewSavedState = useOverview().data?.savedState;
-  const query = useSwitchQuery(['savedState'], (driver) => driver.getSavedState(), {
+  const query = useSwitchQuery(SAVED_STATE_KEY, (driver) => driver.getSavedState(), {
     isEnabled: overviewSavedState === null,
   });
   return overviewSavedState ?? query.data ?? 'unknown';

@@ -37,8 +37,6 @@ export function checkFleetHealth(
     const checkedAt = services.clock.getCurrentTime();
     const checks = progress.failures
       .slice(storedFailureCount)
-      // These say nothing about the switch, so its previous result stays.
-      .filter(({ reason }) => reason !== 'cancelled' && reason !== 'offline')
       .map(({ profile, reason }) => ({ profile, checkedAt, failureReason: reason }));
     storedFailureCount = progress.failures.length;
     if (checks.length > 0) store.dispatch(recordHealthChecks(checks));

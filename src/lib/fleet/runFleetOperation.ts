@@ -45,6 +45,10 @@ interface SwitchWorker {
   nextTaskIndex: number;
 }
 
+export function countSuccesses({ switchCount, pendingIds, failures }: FleetProgress): number {
+  return switchCount - pendingIds.size - failures.filter(({ profile }) => !pendingIds.has(profile.id)).length;
+}
+
 /** Why the profile cannot be used without a decision of the user, or null. */
 export function getSkipReason(profile: SwitchProfile): FailureReason | null {
   if (!profile.credentialRef) return 'missingCredential';

@@ -1,6 +1,9 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { FailureReason } from '../model/failureReason';
 import type { SwitchProfile } from '../profiles/SwitchProfile';
-import type { HealthCheck } from '../store/healthSlice';
+import type { AppState } from '../store/createAppStore';
+import { findHealthCheck, type HealthCheck } from '../store/healthSlice';
+import { selectProfiles } from '../store/profilesSlice';
 import { getSkipReason } from './runFleetOperation';
 
 export type SwitchStatus =
@@ -23,6 +26,12 @@ export function listSwitchStatuses(profile: SwitchProfile, check: HealthCheck | 
   return statuses.length > 0 ? statuses : [{ type: 'healthy' }];
 }
 
-export function needsAttention(profile: SwitchProfile, check: HealthCheck | undefined): boolean {
-  return listSwitchStatuses(profile, check).some(({ type }) => type !== 'healthy');
-}
+export const selectProfilesNeedingAttention = createSelector(
+  [selectProfiles, (state: AppState) => state.health],
+  (profiles, healthState) =>
+    profiles.filter((profile) =>
+      listSwitchStatuses(profile, findHealthCheck(healthState, profile)).some(
+        ({ type }) => type !== 'healthy',
+      ),
+    ),
+);

@@ -1,5 +1,5 @@
 import type { InterfaceStatus } from '../model/interfaces';
-import type { Neighbour } from '../model/layer2';
+import type { Neighbour, Vlan } from '../model/layer2';
 import type { SwitchProfile } from '../profiles/SwitchProfile';
 
 /** The switch at the other end of an uplink. `profile` is undefined when it is not saved. */
@@ -21,11 +21,12 @@ export interface PortDetails {
   description: string | null;
   status: InterfaceStatus | null;
   speedMbps: number | null;
-  vlanName: string | null;
   /** The members of a port-channel. */
   memberNames: string[];
   /** Every physical port of the switch, for drawing its front panel. */
   panelPortNames: string[];
+  /** Every VLAN of the switch. */
+  vlans: Vlan[];
 }
 
 /** A port on which one switch has learned the MAC address, or whose text matches the query. */

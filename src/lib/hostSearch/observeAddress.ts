@@ -69,7 +69,7 @@ async function observePort(
     isAccessPort: findByInterfaceName(switchports, interfaceName)?.mode === 'access',
     macAddressCount: new Set(macEntries.map(({ macAddress }) => macAddress)).size || null,
   };
-  const details = buildPortDetails(location, { interfaces, vlans, portChannels });
+  const details = buildPortDetails(interfaceName, { interfaces, vlans, portChannels });
   return { ...location, role: classifyPort(evidence, profiles), details, vpcKey };
 }
 
@@ -148,5 +148,9 @@ export async function observeRoutedPort(
 
   const { neighbours, portChannels } = await readLinkPartners(driver, interfaceName, profiles);
   const role = classifyPort({ neighbours, isAccessPort: false, macAddressCount: null }, profiles);
-  return { ...location, role, details: buildPortDetails(location, { interfaces, vlans: [], portChannels }) };
+  return {
+    ...location,
+    role,
+    details: buildPortDetails(interfaceName, { interfaces, vlans: [], portChannels }),
+  };
 }

@@ -48,7 +48,7 @@ export async function observeText(
     return {
       ...location,
       role: classifyPort({ neighbours, isAccessPort, macAddressCount: null }, profiles),
-      details: buildPortDetails(location, { interfaces, vlans, portChannels }),
+      details: buildPortDetails(interfaceName, { interfaces, vlans, portChannels }),
       matchingNeighbour: selectPortNeighbours(matchingNeighbours, portChannels, interfaceName)[0],
     };
   });

@@ -35,7 +35,7 @@ export function selectPortNeighbours(
 }
 
 export function buildPortDetails(
-  { interfaceName, vlanId }: { interfaceName: string; vlanId: number | null },
+  interfaceName: string,
   tables: { interfaces: SwitchInterface[]; vlans: Vlan[]; portChannels: PortChannel[] },
 ): PortDetails {
   const port = tables.interfaces.find(({ name }) => name === interfaceName);
@@ -43,7 +43,7 @@ export function buildPortDetails(
     description: port?.description ?? null,
     status: port?.status ?? null,
     speedMbps: port?.speedMbps ?? null,
-    vlanName: tables.vlans.find(({ id }) => id === vlanId)?.name ?? null,
+    vlans: tables.vlans,
     memberNames: listMemberNames(tables.portChannels, interfaceName),
     panelPortNames: tables.interfaces.filter(({ kind }) => kind === 'physical').map(({ name }) => name),
   };

@@ -118,7 +118,10 @@ export function resolveAddressResults(
     const arpEntries = arpObservations.filter((arp) => isSameVlanAddress(arp, address));
     for (const conclusion of concludeLocations(ports, pendingIds)) {
       const path = tracePath(conclusion.observation, ports, arpEntries);
-      resultsByKey.set(getResultKey(conclusion), { ...conclusion, path });
+      // A switch uses one address on all of its SVIs, and is listed once.
+      const key =
+        conclusion.kind === 'switchAddress' ? conclusion.observation.profile.id : getResultKey(conclusion);
+      resultsByKey.set(key, { ...conclusion, path });
     }
   }
   return sortResults([...resultsByKey.values()]);

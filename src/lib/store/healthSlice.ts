@@ -14,7 +14,12 @@ export type HealthCheck = HealthOutcome & {
   checkedAt: number;
 };
 
-export type HealthState = Record<string, HealthCheck>;
+type HealthState = Record<string, HealthCheck>;
+
+/** A cancellation or a phone without a link says nothing about the switch, so its previous result stays. */
+function isConclusive(check: HealthCheck): boolean {
+  return 'health' in check || !['cancelled', 'offline'].includes(check.failureReason);
+}
 
 /** An edit, a new pin or a new password may have removed the cause of a failure. */
 function deleteFailedCheck(state: HealthState, profileId: string): void {
@@ -34,7 +39,7 @@ export const healthSlice = createSlice({
   initialState: {} as HealthState,
   reducers: {
     recordHealthChecks(state, { payload: checks }: PayloadAction<HealthCheck[]>) {
-      for (const check of checks) state[check.profile.id] = check;
+      for (const check of checks.filter(isConclusive)) state[check.profile.id] = check;
     },
   },
   extraReducers: (builder) =>

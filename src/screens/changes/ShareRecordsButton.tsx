@@ -1,10 +1,6 @@
-import Share from 'lucide-react-native/icons/share';
-import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/IconButton';
-import { useToast } from '../../components/Toast';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
 import { formatHistoryText } from '../../lib/changes/history/formatHistoryText';
+import { ShareTextButton } from '../shared/ShareTextButton';
 
 export function ShareRecordsButton({
   records,
@@ -13,15 +9,5 @@ export function ShareRecordsButton({
   records: readonly ChangeRecord[];
   switchName: string;
 }) {
-  const { t } = useTranslation();
-  const { shareService } = useRuntime().services;
-  const { showToast } = useToast();
-
-  function shareRecords(): void {
-    shareService
-      .shareText(formatHistoryText(records, switchName))
-      .catch(() => showToast(t('changes.history.shareFailed'), 'danger'));
-  }
-
-  return records.length > 0 && <IconButton icon={Share} label={t('common.share')} onPress={shareRecords} />;
+  return records.length > 0 && <ShareTextButton getText={() => formatHistoryText(records, switchName)} />;
 }

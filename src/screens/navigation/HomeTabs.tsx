@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Radar from 'lucide-react-native/icons/radar';
 import Server from 'lucide-react-native/icons/server';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { createTabBarIcon, useTabBarOptions } from '../../components/tabBar';
+import { FindScreen } from '../find/FindScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SwitchListScreen } from '../switches/SwitchListScreen';
 import type { HomeTabParams } from './routeParams';
@@ -17,6 +19,11 @@ export function HomeTabs() {
         name="Switches"
         component={SwitchListScreen}
         options={{ title: t('switches.title'), tabBarIcon: createTabBarIcon(Server) }}
+      />
+      <Tabs.Screen
+        name="Find"
+        component={FindScreen}
+        options={{ title: t('find.tab'), tabBarIcon: createTabBarIcon(Radar) }}
       />
       <Tabs.Screen
         name="Settings"

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useRecordSessionHealth } from '../../hooks/useRecordSessionHealth';
 import { useSwitchConnector } from '../../hooks/useSwitchConnector';
 import { SwitchSessionContext } from '../../hooks/useSwitchSession';
 import { ConnectScreen } from '../connect/ConnectScreen';
@@ -12,6 +13,7 @@ export function SwitchSessionScreen({ route }: RouteProps<'Switch'>) {
 /** A prompt during a session covers the switch's screens instead of replacing them, so that typed text is kept. */
 function SwitchSession({ profileId }: { profileId: string }) {
   const { step, session, retryConnection } = useSwitchConnector(profileId);
+  useRecordSessionHealth(profileId, step);
   return (
     <>
       {session && (

@@ -1,65 +1,96 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { PortStrip } from '../../components/charts/PortStrip';
 import { Icon } from '../../components/Icon';
 import { Pill } from '../../components/Pill';
 import { HStack } from '../../components/Stack';
 import { SwipeActions } from '../../components/SwipeActions';
 import { Text } from '../../components/Text';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { listSwitchStatuses } from '../../lib/fleet/switchStatus';
 import { formatTimeSince } from '../../lib/format/time';
 import { PLATFORM_NAMES } from '../../lib/model/platform';
 import { formatEndpoint } from '../../lib/profiles/endpoint';
 import type { SwitchProfile } from '../../lib/profiles/SwitchProfile';
+import { findHealthCheck } from '../../lib/store/healthSlice';
 import { useAppNavigation } from '../navigation/useAppNavigation';
+import { PORT_TONES } from '../shared/portTones';
 import { TRUST_MODE_ICONS } from '../shared/trustModes';
+import { SwitchStatusPill } from './SwitchStatusPill';
+import { useProfileActions } from './useProfileActions';
 
-export function SwitchCard({
-  profile,
-  onDelete,
-}: {
+const AGE_UPDATE_INTERVAL_MS = 15_000;
+
+interface SwitchCardProps {
   profile: SwitchProfile;
+  onLongPress: (profile: SwitchProfile) => void;
   onDelete: (profile: SwitchProfile) => void;
-}) {
+}
+
+export function SwitchCard({ profile, onLongPress, onDelete }: SwitchCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { id: profileId, platform, trustMode, lastConnectedAt } = profile;
-  const actions = [
-    {
-      label: t('common.edit'),
-      icon: Pencil,
-      onPress: () => navigation.navigate('ProfileEditor', { profileId }),
-    },
-    { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: () => onDelete(profile) },
-  ];
+  const check = useAppSelector((state) => findHealthCheck(state.health, profile));
+  const { swipeActions } = useProfileActions(profile, onDelete);
+  const { id: profileId, platform, trustMode } = profile;
+  const ports = check && 'health' in check ? check.health.ports : [];
+  const upCount = ports.filter((port) => port === 'up' || port === 'risingErrors').length;
 
   return (
-    <SwipeActions isCard itemKey={profileId} actions={actions}>
-      <Card gap="sm" onPress={() => navigation.navigate('Switch', { profileId })}>
-        <HStack justify="space-between" canWrap>
-          <Text variant="headline">{profile.name}</Text>
-          {!profile.credentialRef && (
-            <Pill tone="warning" icon={KeyRound} label={t('switches.needsCredentials')} />
-          )}
+    <SwipeActions isCard itemKey={profileId} actions={swipeActions}>
+      <Card
+        gap="sm"
+        onPress={() => navigation.navigate('Switch', { profileId })}
+        onLongPress={() => onLongPress(profile)}
+      >
+        <HStack canWrap gap="xs">
+          <Text variant="headline" style={styles.name}>
+            {profile.name}
+          </Text>
+          {listSwitchStatuses(profile, check).map((status) => (
+            <SwitchStatusPill key={status.type} status={status} />
+          ))}
         </HStack>
         <HStack justify="space-between" canWrap>
-          <HStack canWrap>
-            <Icon
-              icon={TRUST_MODE_ICONS[trustMode]}
-              tone={trustMode === 'lab' ? 'warning' : 'muted'}
-              size={16}
-            />
+          <HStack style={styles.endpoint}>
+            <View accessible role="img" aria-label={t(`switches.trustModes.${trustMode}.label`)}>
+              <Icon
+                icon={TRUST_MODE_ICONS[trustMode]}
+                tone={trustMode === 'lab' ? 'warning' : 'muted'}
+                size={16}
+              />
+            </View>
             <Text variant="footnote" tone="muted" isMono>
               {formatEndpoint(profile)}
             </Text>
             {platform !== 'unknown' && <Pill tone="muted" label={PLATFORM_NAMES[platform]} />}
           </HStack>
-          <Text variant="footnote" tone="muted">
-            {lastConnectedAt ? formatTimeSince(lastConnectedAt) : t('switches.neverConnected')}
-          </Text>
+          <AgeLabel timestamp={check?.checkedAt ?? profile.lastConnectedAt} />
         </HStack>
+        {ports.length > 0 && (
+          <PortStrip
+            tones={ports.map((port) => PORT_TONES[port])}
+            label={t('fleet.portsUp', { upCount, count: ports.length })}
+          />
+        )}
       </Card>
     </SwipeActions>
   );
 }
+
+function AgeLabel({ timestamp }: { timestamp: number | string | null }) {
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
+  return (
+    <Text variant="footnote" tone="muted">
+      {timestamp === null ? t('switches.neverConnected') : formatTimeSince(timestamp, currentTime)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { flexGrow: 1 },
+  endpoint: { flexShrink: 1 },
+});

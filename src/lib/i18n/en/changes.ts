@@ -99,7 +99,6 @@ export const changes = {
     searchPlaceholder: 'Change, note or ticket',
     emptyTitle: 'No changes yet',
     emptyDetail: 'Changes that you make to this switch from this phone are listed here, with a way back.',
-    shareFailed: 'Could not share the text. Try again.',
     switch: 'Switch',
     time: 'Time',
     user: 'User',

@@ -33,6 +33,7 @@ export const common = {
   search: 'Search',
   select: 'Select',
   share: 'Share',
+  shareFailed: 'Could not share the text. Try again.',
   status: 'Status',
   unknown: 'Unknown',
   up: 'Up',

@@ -4,7 +4,6 @@ export const switches = {
   emptyTitle: 'No switches yet',
   emptyDetail:
     'Add an NX-OS or IOS-XE switch. Your phone talks to it directly, and your password stays on this device.',
-  needsCredentials: 'Needs credentials',
   neverConnected: 'Never connected',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
