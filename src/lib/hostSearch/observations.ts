@@ -33,7 +33,7 @@ export interface PortDetails {
 export interface PortObservation {
   profile: SwitchProfile;
   interfaceName: string;
-  /** null for a text match. */
+  /** null for a text match, and for the address at which a switch is saved. */
   macAddress: string | null;
   vlanId: number | null;
   role: PortRole;

@@ -154,3 +154,19 @@ export async function observeRoutedPort(
     details: buildPortDetails(interfaceName, { interfaces, vlans: [], portChannels }),
   };
 }
+
+/** NX-OS has no ARP entry for its own addresses, but the one at which a switch is saved is known without asking. */
+export function observeSavedAddress(
+  ipAddress: string,
+  profiles: readonly SwitchProfile[],
+): PortObservation[] {
+  return profiles
+    .filter(({ host }) => host === ipAddress)
+    .map((profile) => ({
+      profile,
+      interfaceName: '',
+      macAddress: null,
+      vlanId: null,
+      role: { type: 'internal' },
+    }));
+}

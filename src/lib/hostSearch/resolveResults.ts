@@ -121,7 +121,7 @@ export function resolveAddressResults(
       // A switch uses one address on all of its SVIs, and is listed once.
       const key =
         conclusion.kind === 'switchAddress' ? conclusion.observation.profile.id : getResultKey(conclusion);
-      resultsByKey.set(key, { ...conclusion, path });
+      if (address.macAddress || !resultsByKey.has(key)) resultsByKey.set(key, { ...conclusion, path });
     }
   }
   return sortResults([...resultsByKey.values()]);

@@ -3,7 +3,12 @@ import type { SwitchProfile } from '../profiles/SwitchProfile';
 import type { StoreContext } from '../store/profileCommands';
 import type { HostResult } from './HostResult';
 import type { ArpObservation, PortObservation } from './observations';
-import { observeIpAddress, observeMacAddress, observeRoutedPort } from './observeAddress';
+import {
+  observeIpAddress,
+  observeMacAddress,
+  observeRoutedPort,
+  observeSavedAddress,
+} from './observeAddress';
 import { observeText } from './observeText';
 import type { HostQuery } from './parseHostQuery';
 import { getResultKey, resolveAddressResults, resolveTextResults } from './resolveResults';
@@ -32,7 +37,7 @@ export async function searchHost(
   query: HostQuery,
   { signal, onProgress }: HostSearchOptions = {},
 ): Promise<HostSearch> {
-  const portObservations: PortObservation[] = [];
+  const portObservations = query.type === 'ipAddress' ? observeSavedAddress(query.value, profiles) : [];
   const arpObservations: ArpObservation[] = [];
 
   function createMacTask(macAddress: string, vlanId: number | null): FleetTask {

@@ -1,0 +1,96 @@
+import { expect } from '@playwright/test';
+import type { AppPage } from '../e2e/AppPage';
+import { test } from '../e2e/fixtures';
+
+const QUERY_LABEL = 'IP, MAC, description or name';
+
+async function submitQuery(app: AppPage, text: string, expectedText: string | RegExp) {
+  await app.fillField(QUERY_LABEL, text);
+  await app.page.keyboard.press('Enter');
+  await app.expectText(expectedText);
+}
+
+function injectFaults(app: AppPage, switchName: string, faults: object) {
+  return app.page.evaluate(
+    (target) => void Object.assign(trunklineDev.network.getSwitch(target.switchName).faults, target.faults),
+    { switchName, faults },
+  );
+}
+
+test('Find before a result', async ({ app }) => {
+  await app.openTab('Find');
+  await app.captureScreen('find-no-switches');
+  await app.loadSwitches({ isSubscriber: false });
+  await app.captureScreen('find-intro');
+  await submitQuery(app, '198.51.100.870', /not a valid IP address/);
+  await app.captureScreen('find-invalid');
+  await injectFaults(app, 'hq-floor2', { latencyMs: 4000 });
+  await submitQuery(app, '198.51.100.87', '3 of 4');
+  await app.captureScreen('find-searching');
+  await app.pressButton('Cancel');
+  await injectFaults(app, 'hq-floor2', { latencyMs: 0 });
+  await submitQuery(app, '198.51.100.250', 'Not found');
+  await app.captureScreen('find-not-found');
+});
+
+test('Find results', async ({ app }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await injectFaults(app, 'lab-9300', { connectionError: 'unreachable' });
+  await app.openTab('Find');
+  await submitQuery(app, '198.51.100.87', 'Search again');
+  await app.captureScreen('find-result');
+  await submitQuery(app, 'ap-2', '8 results');
+  await app.captureScreen('find-several');
+  await submitQuery(app, '198.51.100.70', 'Add hq-floor3');
+  await app.captureScreen('find-unsaved-neighbour');
+  await app.page.evaluate(() => {
+    const entry = { macAddress: '0000.5e00.53ff', vlanId: 110, interfaceName: 'GigabitEthernet1/0/18' };
+    trunklineDev.network.getSwitch('hq-floor2').definition.macEntries.push(entry);
+    trunklineDev.network.getSwitch('dc1-leaf-02').replaceCertificate();
+  });
+  await submitQuery(app, '00:00:5e:00:53:ff', 'Unconfirmed');
+  await app.captureScreen('find-unconfirmed');
+  await app.pressButton('Details');
+  await app.captureScreen('find-not-searched');
+});
+
+test('Switch List health', async ({ app }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await injectFaults(app, 'lab-9300', { latencyMs: 4900 });
+  await app.pressButton('Check all');
+  await app.expectText('3 of 4');
+  await app.captureScreen('switches-checking');
+  await injectFaults(app, 'lab-9300', { latencyMs: 0, connectionError: 'unreachable' });
+  await app.pressButton('Check all');
+  await app.expectText('Unreachable');
+  await app.captureScreen('switches-health');
+  await app.getControl('button', /dc1-leaf-02/).click({ delay: 900 });
+  await app.captureScreen('switches-actions');
+  await app.pressButton('Cancel');
+  await app.page.evaluate(() => {
+    for (const { faults } of trunklineDev.network.switches) faults.selectRequestFault = () => 'http401';
+  });
+  await app.pressButton('Check all');
+  await app.expectText(/refused the login/);
+  await app.captureScreen('switches-login-refused');
+});
+
+test('a Switch List of 5,000 profiles', async ({ app }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await app.page.evaluate(() => {
+    const { store } = trunklineDev.runtime;
+    const [template] = Object.values(store.getState().profiles);
+    const payload = Array.from({ length: 4996 }, (_, index) => ({
+      ...template,
+      id: `branch-${index}`,
+      name: index === 1 ? 'branch-access-with-a-very-long-name-1.example.net' : `branch-access-${index}`,
+      host: `access-${index}.branch.example.net`,
+      site: `Branch ${1 + Math.floor(index / 3)}`,
+      credentialRef: index % 2 === 0 ? template.credentialRef : null,
+    }));
+    store.dispatch({ type: 'profiles/storeProfiles', payload });
+  });
+  await app.expectText('branch-access-0');
+  expect(await app.page.getByText(/^branch-access/).count()).toBeLessThan(40);
+  await app.captureScreen('switches-many');
+});
