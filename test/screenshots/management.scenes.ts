@@ -82,9 +82,11 @@ test('AAA servers and login methods', async ({ app }) => {
   await app.expectText('Not in use');
   await app.captureScreen('aaa');
   await app.pressButton(/^default/);
-  await app.pressButton(/^Method 1/);
-  await app.chooseOption('Group OPS');
+  await app.pressButton(/^Ask first/);
+  await app.getControl('checkbox', 'Group OPS').click();
+  await app.pressButton('Done');
   await app.captureScreen('aaa-methods-form');
+  await app.getControl('switch', /^Fall back/).click();
   await app.pressButton('Preview change');
   await app.expectText('No local fallback');
   await app.captureScreen('aaa-methods-preview');

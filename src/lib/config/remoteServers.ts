@@ -4,6 +4,7 @@ import { DEFAULT_VRF_NAME } from '../model/layer3';
 import { hostSchema } from '../validation/fieldSchemas';
 import type { ChangeSummary } from './ConfigArea';
 import { listConfigEdits } from './configEdits';
+import { createImpact } from './findings';
 import type { Impact } from './impact';
 import { formatChangeTitle, listObjectChanges } from './objectChanges';
 import type { UnmodelledOptions } from './unmodelledOptions';
@@ -75,13 +76,7 @@ export function assessLastServer(
 ): Impact[] {
   if (Object.keys(currentConfig.servers).length === 0 || Object.keys(desiredConfig.servers).length > 0)
     return [];
-  return [
-    {
-      severity: 'warning',
-      title: t(`managementAreas.${areaId}.lastServer`),
-      detail: t(`managementAreas.${areaId}.lastServerDetail`),
-    },
-  ];
+  return [createImpact('warning', `managementAreas.${areaId}.lastServer`)];
 }
 
 /** A new server is most likely reached as the existing ones are. */

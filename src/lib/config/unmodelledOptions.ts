@@ -1,5 +1,5 @@
-import { formatConfigOutline } from '../drivers/iosxe/parsers/formatConfigOutline';
 import type { ReplyObject } from '../drivers/replyValues';
+import { formatUnmodelledLeaves } from './iosxeLeaves';
 
 /** Options of one object that its form does not show. A plan that recreates the object repeats them. Never secret. */
 export interface UnmodelledOptions {
@@ -25,8 +25,8 @@ export function joinKeywords(...parts: (string | false | null | undefined)[]): s
 
 /** Members of the native model as text, with secrets masked. */
 export function formatNativeLines(members: ReplyObject): string[] {
-  const entries = Object.entries(members).filter(([, value]) => value !== undefined);
-  return formatConfigOutline(Object.fromEntries(entries)).split('\n').filter(Boolean);
+  const absentNames = Object.keys(members).filter((name) => members[name] === undefined);
+  return formatUnmodelledLeaves(members, absentNames);
 }
 
 export function formatUnmodelledOptions({

@@ -7,10 +7,8 @@ import { TextField } from '../../components/form/TextField';
 import { aaaArea } from '../../lib/config/aaa/area';
 import { createAaaServerFormSchema } from '../../lib/config/aaa/formSchemas';
 import { type AaaConfig, getServerKey, STANDARD_PORTS } from '../../lib/config/aaa/schema';
-import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { getObject, setObject } from '../../lib/config/objectChanges';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { HostField } from '../configure/ServerFields';
 import type { RouteProps } from '../navigation/routeParams';
 import { ProtocolField } from './ProtocolField';
@@ -18,14 +16,11 @@ import { ProtocolField } from './ProtocolField';
 export function AaaServerFormScreen({ route: { params } }: RouteProps<'AaaServerForm'>) {
   const { t } = useTranslation();
   const title = params.name ?? t('managementAreas.aaa.newServer');
-  return (
-    <AreaFormLoader area={aaaArea} title={title}>
-      {(config) => <ServerForm title={title} config={config} objectKey={params.serverKey} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={aaaArea} title={title} objectKey={params.serverKey} Form={ServerForm} />;
 }
 
-function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>) {
+function ServerForm(props: LoadedFormProps<AaaConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const { hasServerNames } = config.context;
   const server = getObject(config.servers, objectKey);
@@ -44,18 +39,12 @@ function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig
   const { control } = form;
   const protocol = useWatch({ control, name: 'protocol' });
   return (
-    <ChangeForm
-      area={aaaArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'servers', getServerKey(values), values)}
-      deletion={
-        server && {
-          label: t('managementAreas.deleteServer'),
-          buildDesiredConfig: () => removeObject(config, 'servers', objectKey),
-        }
-      }
+      section="servers"
+      deleteLabel={t('managementAreas.deleteServer')}
     >
       {!server && <ProtocolField control={control} name="protocol" />}
       {!server && hasServerNames && (
@@ -93,6 +82,6 @@ function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig
         hint={t('managementAreas.aaa.timeoutHint')}
         keyboard="number"
       />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

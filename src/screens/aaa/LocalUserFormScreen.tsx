@@ -7,23 +7,18 @@ import { TextField } from '../../components/form/TextField';
 import { aaaArea } from '../../lib/config/aaa/area';
 import { createUserFormSchema } from '../../lib/config/aaa/formSchemas';
 import type { AaaConfig } from '../../lib/config/aaa/schema';
-import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { getObject, setObject } from '../../lib/config/objectChanges';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function LocalUserFormScreen({ route: { params } }: RouteProps<'LocalUserForm'>) {
   const { t } = useTranslation();
   const title = params.username ?? t('managementAreas.aaa.newUser');
-  return (
-    <AreaFormLoader area={aaaArea} title={title}>
-      {(config) => <UserForm title={title} config={config} objectKey={params.username} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={aaaArea} title={title} objectKey={params.username} Form={UserForm} />;
 }
 
-function UserForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>) {
+function UserForm(props: LoadedFormProps<AaaConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const { roleNames } = config.context;
   const user = getObject(config.users, objectKey);
@@ -38,18 +33,12 @@ function UserForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>)
   });
   const { control } = form;
   return (
-    <ChangeForm
-      area={aaaArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={({ username, ...values }) => setObject(config, 'users', username, values)}
-      deletion={
-        user && {
-          label: t('managementAreas.deleteUser'),
-          buildDesiredConfig: () => removeObject(config, 'users', objectKey),
-        }
-      }
+      section="users"
+      deleteLabel={t('managementAreas.deleteUser')}
     >
       {!user && (
         <TextField
@@ -83,6 +72,6 @@ function UserForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>)
           keyboard="number"
         />
       )}
-    </ChangeForm>
+    </ObjectForm>
   );
 }

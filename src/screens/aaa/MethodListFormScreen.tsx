@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
-import { SelectField } from '../../components/form/SelectField';
+import { MultiSelectField } from '../../components/form/MultiSelectField';
+import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { aaaArea } from '../../lib/config/aaa/area';
 import { createMethodListFormSchema } from '../../lib/config/aaa/formSchemas';
@@ -11,56 +12,45 @@ import {
   type AaaConfig,
   DEFAULT_LIST_NAME,
   formatGroupMethod,
+  hasLocalFallback,
   LOCAL_METHOD,
 } from '../../lib/config/aaa/schema';
 import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { formatMethod } from './formatMethod';
-
-const MAX_METHOD_COUNT = 4;
 
 export function MethodListFormScreen({ route }: RouteProps<'MethodListForm'>) {
   const { t } = useTranslation();
   const { name } = route.params;
   const title = name ? t('managementAreas.aaa.listTitle', { name }) : t('managementAreas.aaa.newList');
-  return (
-    <AreaFormLoader area={aaaArea} title={title}>
-      {(config) => <MethodListForm title={title} config={config} objectKey={name} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={aaaArea} title={title} objectKey={name} Form={MethodListForm} />;
 }
 
-function MethodListForm({ title, config, objectKey }: ObjectFormProps<AaaConfig>) {
+function MethodListForm(props: LoadedFormProps<AaaConfig>) {
+  const { config, objectKey } = props;
   const { t } = useTranslation();
   const listName = objectKey ?? '';
   const currentMethods = getObject(config.methodLists, listName);
   const initialMethods = currentMethods ?? [LOCAL_METHOD];
+  const hasFallback = initialMethods.at(-1) === LOCAL_METHOD;
+  const leadingMethods = hasFallback ? initialMethods.slice(0, -1) : initialMethods;
   const form = useForm({
     resolver: zodResolver(createMethodListFormSchema(config, objectKey)),
-    defaultValues: {
-      name: listName,
-      methods: Array.from(
-        { length: Math.max(MAX_METHOD_COUNT, initialMethods.length) },
-        (_, index) => initialMethods[index] ?? null,
-      ),
-    },
+    defaultValues: { name: listName, leadingMethods, hasFallback },
   });
-  const methods = useWatch({ control: form.control, name: 'methods' });
-  const visibleCount = methods.findLastIndex((method) => method !== null) + 2;
+  const selectedMethods = useWatch({ control: form.control, name: 'leadingMethods' });
   const groupNames = [...Object.keys(config.groups), ...listBuiltInGroupNames(config)];
   // Other methods, such as `none`, stay available only to a list that already has them.
-  const options = [...new Set([...groupNames.map(formatGroupMethod), LOCAL_METHOD, ...initialMethods])].map(
-    (value) => ({ value, label: formatMethod(value) }),
-  );
+  const options = [...new Set([...groupNames.map(formatGroupMethod), ...leadingMethods])].map((value) => ({
+    value,
+    label: formatMethod(value),
+  }));
 
   return (
     <ChangeForm
-      area={aaaArea}
-      title={title}
-      config={config}
+      {...props}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'methodLists', values.name, values.methods)}
       deletion={
@@ -82,16 +72,27 @@ function MethodListForm({ title, config, objectKey }: ObjectFormProps<AaaConfig>
           autoFocus
         />
       )}
-      {methods.slice(0, visibleCount).map((_, index) => (
-        <SelectField
-          key={index}
+      <MultiSelectField
+        control={form.control}
+        name="leadingMethods"
+        label={t('managementAreas.aaa.leadingMethods')}
+        hint={
+          options.length > 0
+            ? t('managementAreas.aaa.membersHint')
+            : t('managementAreas.aaa.groupNeedsServer')
+        }
+        placeholder={t('managementAreas.aaa.noGroups')}
+        options={options}
+        isDisabled={options.length === 0}
+      />
+      {!hasLocalFallback(selectedMethods) && (
+        <SwitchField
           control={form.control}
-          name={`methods.${index}`}
-          label={t('managementAreas.aaa.methodPosition', { position: index + 1 })}
-          options={options}
-          noneValue={index === 0 ? undefined : null}
+          name="hasFallback"
+          label={t('managementAreas.aaa.fallback')}
+          hint={t('managementAreas.aaa.fallbackHint')}
         />
-      ))}
+      )}
       <Footnote text={t('managementAreas.aaa.methodsFootnote')} />
     </ChangeForm>
   );

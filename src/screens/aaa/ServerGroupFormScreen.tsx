@@ -6,11 +6,9 @@ import { TextField } from '../../components/form/TextField';
 import { aaaArea } from '../../lib/config/aaa/area';
 import { createGroupFormSchema } from '../../lib/config/aaa/formSchemas';
 import type { AaaConfig } from '../../lib/config/aaa/schema';
-import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
+import { getObject, setObject } from '../../lib/config/objectChanges';
 import { suggestVrfName } from '../../lib/config/remoteServers';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { ServerVrfField, SourceInterfaceField } from '../configure/ServerFields';
 import type { RouteProps } from '../navigation/routeParams';
 import { ProtocolField } from './ProtocolField';
@@ -18,14 +16,11 @@ import { ProtocolField } from './ProtocolField';
 export function ServerGroupFormScreen({ route: { params } }: RouteProps<'ServerGroupForm'>) {
   const { t } = useTranslation();
   const title = params.name ?? t('managementAreas.aaa.newGroup');
-  return (
-    <AreaFormLoader area={aaaArea} title={title}>
-      {(config) => <GroupForm title={title} config={config} objectKey={params.name} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={aaaArea} title={title} objectKey={params.name} Form={GroupForm} />;
 }
 
-function GroupForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>) {
+function GroupForm(props: LoadedFormProps<AaaConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const group = getObject(config.groups, objectKey);
   const servers = Object.values(config.servers);
@@ -46,18 +41,12 @@ function GroupForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>
     .filter((server) => server.protocol === protocol)
     .map(({ name, host }) => ({ value: name, label: name, detail: host === name ? null : host }));
   return (
-    <ChangeForm
-      area={aaaArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={({ name, ...values }) => setObject(config, 'groups', name, values)}
-      deletion={
-        group && {
-          label: t('managementAreas.aaa.deleteGroup'),
-          buildDesiredConfig: () => removeObject(config, 'groups', objectKey),
-        }
-      }
+      section="groups"
+      deleteLabel={t('managementAreas.aaa.deleteGroup')}
     >
       {!group && (
         <TextField control={control} name="name" label={t('common.name')} keyboard="name" isMono autoFocus />
@@ -74,6 +63,6 @@ function GroupForm({ title, config, objectKey = '' }: ObjectFormProps<AaaConfig>
       />
       <ServerVrfField control={control} name="vrfName" />
       <SourceInterfaceField control={control} name="sourceInterface" />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

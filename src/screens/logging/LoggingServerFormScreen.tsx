@@ -3,12 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { loggingArea } from '../../lib/config/logging/area';
 import { createLoggingServerFormSchema, type LoggingConfig } from '../../lib/config/logging/schema';
-import { getObject, removeObject } from '../../lib/config/objectChanges';
+import { getObject } from '../../lib/config/objectChanges';
 import { setServer, suggestVrfName } from '../../lib/config/remoteServers';
 import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -17,14 +15,11 @@ import { SeverityField } from './SeverityField';
 export function LoggingServerFormScreen({ route: { params } }: RouteProps<'LoggingServerForm'>) {
   const { t } = useTranslation();
   const title = params.host ?? t('managementAreas.logging.newServer');
-  return (
-    <AreaFormLoader area={loggingArea} title={title}>
-      {(config) => <ServerForm title={title} config={config} objectKey={params.serverKey} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={loggingArea} title={title} objectKey={params.serverKey} Form={ServerForm} />;
 }
 
-function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<LoggingConfig>) {
+function ServerForm(props: LoadedFormProps<LoggingConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const server = getObject(config.servers, objectKey);
   const hasOwnSeverity = config.settings.serverSeverity === null;
@@ -37,18 +32,12 @@ function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<LoggingCo
     },
   });
   return (
-    <ChangeForm
-      area={loggingArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={(values) => setServer(config, values, objectKey)}
-      deletion={
-        server && {
-          label: t('managementAreas.deleteServer'),
-          buildDesiredConfig: () => removeObject(config, 'servers', objectKey),
-        }
-      }
+      section="servers"
+      deleteLabel={t('managementAreas.deleteServer')}
     >
       {!server && <HostField control={form.control} name="host" autoFocus />}
       <ServerVrfField control={form.control} name="vrfName" />
@@ -56,6 +45,6 @@ function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<LoggingCo
         <SeverityField control={form.control} name="severity" label={t('managementAreas.logging.severity')} />
       )}
       <UnmodelledConfig lines={formatUnmodelledOptions(server)} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -9,23 +9,19 @@ import {
   type LoggingConfig,
   MIN_BUFFER_BYTES,
 } from '../../lib/config/logging/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { SourceInterfaceField } from '../configure/ServerFields';
 import { SeverityField } from './SeverityField';
 
 export function LoggingSettingsFormScreen() {
   const { t } = useTranslation();
   const title = t('managementAreas.logging.settingsTitle');
-  return (
-    <AreaFormLoader area={loggingArea} title={title}>
-      {(config) => <SettingsForm title={title} config={config} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={loggingArea} title={title} Form={SettingsForm} />;
 }
 
-function SettingsForm({ title, config }: ObjectFormProps<LoggingConfig>) {
+function SettingsForm(props: LoadedFormProps<LoggingConfig>) {
+  const { config } = props;
   const { t } = useTranslation();
   const { settings, context } = config;
   const form = useForm({
@@ -39,13 +35,7 @@ function SettingsForm({ title, config }: ObjectFormProps<LoggingConfig>) {
   const { control } = form;
   const isBufferEnabled = useWatch({ control, name: 'isBufferEnabled' });
   return (
-    <ChangeForm
-      area={loggingArea}
-      title={title}
-      config={config}
-      form={form}
-      buildDesiredConfig={(values) => ({ ...config, settings: values })}
-    >
+    <ChangeForm {...props} form={form} buildDesiredConfig={(values) => ({ ...config, settings: values })}>
       {settings.serverSeverity && (
         <SeverityField
           control={control}

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { SwitchField } from '../../components/form/SwitchField';
 import { ntpArea } from '../../lib/config/ntp/area';
 import { createNtpServerFormSchema, type NtpConfig } from '../../lib/config/ntp/schema';
-import { getObject, removeObject } from '../../lib/config/objectChanges';
+import { getObject } from '../../lib/config/objectChanges';
 import { setServer, suggestVrfName } from '../../lib/config/remoteServers';
 import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -17,14 +15,11 @@ import type { RouteProps } from '../navigation/routeParams';
 export function NtpServerFormScreen({ route: { params } }: RouteProps<'NtpServerForm'>) {
   const { t } = useTranslation();
   const title = params.host ?? t('managementAreas.ntp.newServer');
-  return (
-    <AreaFormLoader area={ntpArea} title={title}>
-      {(config) => <ServerForm title={title} config={config} objectKey={params.serverKey} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={ntpArea} title={title} objectKey={params.serverKey} Form={ServerForm} />;
 }
 
-function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<NtpConfig>) {
+function ServerForm(props: LoadedFormProps<NtpConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const server = getObject(config.servers, objectKey);
   const form = useForm({
@@ -32,18 +27,12 @@ function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<NtpConfig
     defaultValues: server ?? { host: '', vrfName: suggestVrfName(config.servers), isPreferred: false },
   });
   return (
-    <ChangeForm
-      area={ntpArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={(values) => setServer(config, values, objectKey)}
-      deletion={
-        server && {
-          label: t('managementAreas.deleteServer'),
-          buildDesiredConfig: () => removeObject(config, 'servers', objectKey),
-        }
-      }
+      section="servers"
+      deleteLabel={t('managementAreas.deleteServer')}
     >
       {!server && <HostField control={form.control} name="host" autoFocus />}
       <ServerVrfField control={form.control} name="vrfName" />
@@ -54,6 +43,6 @@ function ServerForm({ title, config, objectKey = '' }: ObjectFormProps<NtpConfig
         hint={t('managementAreas.ntp.preferredHint')}
       />
       <UnmodelledConfig lines={formatUnmodelledOptions(server)} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

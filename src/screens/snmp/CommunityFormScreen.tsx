@@ -12,7 +12,6 @@ import type { SnmpConfig } from '../../lib/config/snmp/schema';
 import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 import { formatAccess } from './formatAccess';
@@ -34,7 +33,11 @@ function CommunityForm({
   title,
   config,
   reference,
-}: ObjectFormProps<SnmpConfig> & { reference?: CommunityReference }) {
+}: {
+  title: string;
+  config: SnmpConfig;
+  reference?: CommunityReference;
+}) {
   const { t } = useTranslation();
   const community = reference && config.communities.byNumber[reference.number];
   const { access = 'ro', aclName = null } = community ?? {};

@@ -5,34 +5,24 @@ import { TextField } from '../../components/form/TextField';
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createSnmpSettingsFormSchema } from '../../lib/config/snmp/formSchemas';
 import type { SnmpConfig } from '../../lib/config/snmp/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 
 export function SnmpSettingsFormScreen() {
   const { t } = useTranslation();
   const title = t('managementAreas.snmp.settingsName');
-  return (
-    <AreaFormLoader area={snmpArea} title={title}>
-      {(config) => <SettingsForm title={title} config={config} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={snmpArea} title={title} Form={SettingsForm} />;
 }
 
-function SettingsForm({ title, config }: ObjectFormProps<SnmpConfig>) {
+function SettingsForm(props: LoadedFormProps<SnmpConfig>) {
+  const { config } = props;
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createSnmpSettingsFormSchema(config)),
     defaultValues: { location: config.settings.location ?? '', contact: config.settings.contact ?? '' },
   });
   return (
-    <ChangeForm
-      area={snmpArea}
-      title={title}
-      config={config}
-      form={form}
-      buildDesiredConfig={(settings) => ({ ...config, settings })}
-    >
+    <ChangeForm {...props} form={form} buildDesiredConfig={(settings) => ({ ...config, settings })}>
       <TextField
         control={form.control}
         name="location"

@@ -6,14 +6,12 @@ import { SegmentedField } from '../../components/form/SegmentedField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import type { Option } from '../../components/option';
-import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
+import { getObject, setObject } from '../../lib/config/objectChanges';
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createSnmpUserFormSchema } from '../../lib/config/snmp/formSchemas';
 import { AUTH_ALGORITHMS, type SnmpConfig } from '../../lib/config/snmp/schema';
 import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 
@@ -29,14 +27,11 @@ function selectAlgorithm(algorithms: string[], currentAlgorithm: string | null |
 export function SnmpUserFormScreen({ route: { params } }: RouteProps<'SnmpUserForm'>) {
   const { t } = useTranslation();
   const title = params.username ?? t('managementAreas.snmp.newUser');
-  return (
-    <AreaFormLoader area={snmpArea} title={title}>
-      {(config) => <UserForm title={title} config={config} objectKey={params.username} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={snmpArea} title={title} objectKey={params.username} Form={UserForm} />;
 }
 
-function UserForm({ title, config, objectKey = '' }: ObjectFormProps<SnmpConfig>) {
+function UserForm(props: LoadedFormProps<SnmpConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const { groups, privacyAlgorithms } = config.context;
   const user = getObject(config.users, objectKey);
@@ -56,20 +51,14 @@ function UserForm({ title, config, objectKey = '' }: ObjectFormProps<SnmpConfig>
   const { control } = form;
   const privacyAlgorithm = useWatch({ control, name: 'privacyAlgorithm' });
   return (
-    <ChangeForm
-      area={snmpArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={({ username, ...values }) =>
         setObject(config, 'users', username, { ...user, ...values })
       }
-      deletion={
-        user && {
-          label: t('managementAreas.deleteUser'),
-          buildDesiredConfig: () => removeObject(config, 'users', objectKey),
-        }
-      }
+      section="users"
+      deleteLabel={t('managementAreas.deleteUser')}
     >
       {!user && (
         <>
@@ -121,6 +110,6 @@ function UserForm({ title, config, objectKey = '' }: ObjectFormProps<SnmpConfig>
         />
       )}
       <UnmodelledConfig lines={formatUnmodelledOptions(user)} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -6,7 +6,7 @@ import { SegmentedField } from '../../components/form/SegmentedField';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
+import { getObject, setObject } from '../../lib/config/objectChanges';
 import { suggestVrfName } from '../../lib/config/remoteServers';
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createTrapHostFormSchema } from '../../lib/config/snmp/formSchemas';
@@ -17,9 +17,7 @@ import {
   type SnmpConfig,
 } from '../../lib/config/snmp/schema';
 import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -27,14 +25,11 @@ import type { RouteProps } from '../navigation/routeParams';
 export function TrapHostFormScreen({ route: { params } }: RouteProps<'TrapHostForm'>) {
   const { t } = useTranslation();
   const title = params.host ?? t('managementAreas.snmp.newHost');
-  return (
-    <AreaFormLoader area={snmpArea} title={title}>
-      {(config) => <HostForm title={title} config={config} objectKey={params.host} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={snmpArea} title={title} objectKey={params.host} Form={HostForm} />;
 }
 
-function HostForm({ title, config, objectKey = '' }: ObjectFormProps<SnmpConfig>) {
+function HostForm(props: LoadedFormProps<SnmpConfig>) {
+  const { config, objectKey = '' } = props;
   const { t } = useTranslation();
   const trapHost = getObject(config.hosts, objectKey);
   const form = useForm({
@@ -53,20 +48,14 @@ function HostForm({ title, config, objectKey = '' }: ObjectFormProps<SnmpConfig>
   const { control } = form;
   const version = useWatch({ control, name: 'version' });
   return (
-    <ChangeForm
-      area={snmpArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={({ host, ...values }) =>
         setObject(config, 'hosts', host, { ...trapHost, ...values })
       }
-      deletion={
-        trapHost && {
-          label: t('managementAreas.snmp.deleteHost'),
-          buildDesiredConfig: () => removeObject(config, 'hosts', objectKey),
-        }
-      }
+      section="hosts"
+      deleteLabel={t('managementAreas.snmp.deleteHost')}
     >
       {!trapHost && <HostField control={control} name="host" autoFocus />}
       <SegmentedField
@@ -123,6 +112,6 @@ function HostForm({ title, config, objectKey = '' }: ObjectFormProps<SnmpConfig>
         />
       )}
       <UnmodelledConfig lines={formatUnmodelledOptions(trapHost)} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

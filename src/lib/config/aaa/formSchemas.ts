@@ -15,6 +15,7 @@ import {
   AAA_PROTOCOLS,
   type AaaConfig,
   type AaaServer,
+  hasLocalFallback,
   LOCAL_METHOD,
   PROTOCOL_KEYWORDS,
   STANDARD_PORTS,
@@ -132,11 +133,21 @@ export function createGroupFormSchema({ groups }: AaaConfig, editedName?: string
     });
 }
 
+/** The fallback is a field of its own, so that choosing a group does not remove it. */
 export function createMethodListFormSchema({ methodLists }: AaaConfig, editedName?: string) {
-  return z.object({
-    name: createNameSchema(MAX_NAME_LENGTH, Object.keys(methodLists), editedName),
-    methods: z
-      .array(z.string().nullable())
-      .transform((methods) => [...new Set(methods)].filter((method) => method !== null)),
-  });
+  return z
+    .object({
+      name: createNameSchema(MAX_NAME_LENGTH, Object.keys(methodLists), editedName),
+      leadingMethods: z.array(z.string()),
+      hasFallback: z.boolean(),
+    })
+    .refine(({ leadingMethods, hasFallback }) => hasFallback || leadingMethods.length > 0, {
+      message: t('managementAreas.aaa.methodRequired'),
+      path: ['hasFallback'],
+    })
+    .transform(({ name, leadingMethods, hasFallback }) => ({
+      name,
+      methods:
+        hasFallback && !hasLocalFallback(leadingMethods) ? [...leadingMethods, LOCAL_METHOD] : leadingMethods,
+    }));
 }

@@ -1,4 +1,4 @@
-import { t } from '../../i18n/i18n';
+import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { listAdministratorNames } from './accountRules';
 import { listAaaChanges } from './listAaaChanges';
@@ -14,14 +14,7 @@ const IMPACT_SEVERITIES = {
 } as const;
 
 function createImpacts(name: keyof typeof IMPACT_SEVERITIES, isApplicable: boolean): Impact[] {
-  if (!isApplicable) return [];
-  return [
-    {
-      severity: IMPACT_SEVERITIES[name],
-      title: t(`managementAreas.aaa.impact.${name}`),
-      detail: t(`managementAreas.aaa.impact.${name}Detail`),
-    },
-  ];
+  return isApplicable ? [createImpact(IMPACT_SEVERITIES[name], `managementAreas.aaa.impact.${name}`)] : [];
 }
 
 export function assessAaaImpact(currentConfig: AaaConfig, desiredConfig: AaaConfig): Impact[] {

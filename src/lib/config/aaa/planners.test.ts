@@ -212,7 +212,7 @@ describe('forms', () => {
     {
       name: 'method list',
       formSchema: createMethodListFormSchema(config),
-      validValues: { name: 'VTY', methods: ['local', null] },
+      validValues: { name: 'VTY', leadingMethods: ['group OPS'], hasFallback: true },
       textFieldNames: ['name'],
       editConfig: ({ name, methods }) => setObject(config, 'methodLists', name, methods),
     },

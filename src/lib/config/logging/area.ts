@@ -1,5 +1,5 @@
-import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
+import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { assessLastServer, describeServerChange, formatVrfKeyword } from '../remoteServers';
 import { joinKeywords } from '../unmodelledOptions';
@@ -23,13 +23,7 @@ function formatSettings(settings: LoggingSettings): string[] {
 
 function assessBufferResize(before: LoggingSettings, after: LoggingSettings): Impact[] {
   if (!before.isBufferEnabled || before.bufferBytes === after.bufferBytes) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('managementAreas.logging.bufferResized'),
-      detail: t('managementAreas.logging.bufferResizedDetail'),
-    },
-  ];
+  return [createImpact('warning', 'managementAreas.logging.bufferResized')];
 }
 
 export const loggingArea: ConfigArea<LoggingConfig> = {

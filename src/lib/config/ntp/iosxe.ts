@@ -76,7 +76,8 @@ export const iosxeNtpPlanner: IosxePlanner<NtpConfig> = {
   readConfig: async (reader) => parseIosxeNtpConfig(await reader.readNode(NTP_PATH)),
 
   planChange: (currentConfig, desiredConfig) => [
-    ...listObjectChanges(currentConfig.servers, desiredConfig.servers).flatMap(planServer),
+    // Reversed, so that a server that moves to another VRF is added before it is removed.
+    ...listObjectChanges(currentConfig.servers, desiredConfig.servers).reverse().flatMap(planServer),
     ...planNode(`${NTP_PATH}/${SOURCE_NODE}`, formatSource(currentConfig), formatSource(desiredConfig)),
   ],
 };

@@ -7,6 +7,7 @@ import { t } from '../../i18n/i18n';
 import { parseIpAddress } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { AreaProblem } from '../ConfigArea';
+import { createProblem } from '../findings';
 import type { NtpServer } from './schema';
 
 export const NTP_STATUS_PATH = `${DATA_PATH}/Cisco-IOS-XE-ntp-oper:ntp-oper-data/ntp-status-info`;
@@ -95,9 +96,7 @@ export function listNtpProblems(peers: NtpPeer[]): AreaProblem[] {
       },
     ];
   }
-  return unreachablePeers.map(({ address, vrfName }) => ({
-    severity: 'warning',
-    title: t('managementAreas.ntp.peerUnreachable', { address }),
-    evidence: t('managementAreas.ntp.peerUnreachableDetail', { vrfName }),
-  }));
+  return unreachablePeers.map(({ address, vrfName }) =>
+    createProblem('warning', 'managementAreas.ntp.peerUnreachable', { address, vrfName }),
+  );
 }

@@ -1,24 +1,8 @@
-import { t } from '../../i18n/i18n';
+import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { listCommunityChanges } from './communities';
 import type { SnmpCommunity, SnmpConfig, SnmpUser } from './schema';
-
-type ImpactName =
-  | 'openWriteAccess'
-  | 'accountCreated'
-  | 'accountEdited'
-  | 'accountRemoved'
-  | 'userOutsideCheckpoint'
-  | 'trapsDisabled';
-
-function createImpact(severity: Impact['severity'], name: ImpactName, username = ''): Impact {
-  return {
-    severity,
-    title: t(`managementAreas.snmp.impact.${name}`, { username }),
-    detail: t(`managementAreas.snmp.impact.${name}Detail`),
-  };
-}
 
 function isWritableFromAnywhere(community: SnmpCommunity | undefined): boolean {
   return community?.access === 'rw' && community.aclName === null;
@@ -28,9 +12,11 @@ function assessUser(
   { key: username, before, after }: ObjectChange<SnmpUser>,
   { context }: SnmpConfig,
 ): Impact {
-  if (!context.accounts) return createImpact('warning', 'userOutsideCheckpoint');
-  if (!before) return createImpact('warning', 'accountCreated', username);
-  return createImpact('danger', after ? 'accountEdited' : 'accountRemoved', username);
+  if (!context.accounts) return createImpact('warning', 'managementAreas.snmp.impact.userOutsideCheckpoint');
+  if (!before) return createImpact('warning', 'managementAreas.snmp.impact.accountCreated', { username });
+  return createImpact('danger', `managementAreas.snmp.impact.${after ? 'accountEdited' : 'accountRemoved'}`, {
+    username,
+  });
 }
 
 export function assessSnmpImpact(currentConfig: SnmpConfig, desiredConfig: SnmpConfig): Impact[] {
@@ -39,10 +25,12 @@ export function assessSnmpImpact(currentConfig: SnmpConfig, desiredConfig: SnmpC
   );
   const addsHost = listObjectChanges(currentConfig.hosts, desiredConfig.hosts).some(({ before }) => !before);
   return [
-    ...(opensWriteAccess ? [createImpact('danger', 'openWriteAccess')] : []),
+    ...(opensWriteAccess ? [createImpact('danger', 'managementAreas.snmp.impact.openWriteAccess')] : []),
     ...listObjectChanges(currentConfig.users, desiredConfig.users).map((change) =>
       assessUser(change, currentConfig),
     ),
-    ...(addsHost && !currentConfig.context.areTrapsEnabled ? [createImpact('warning', 'trapsDisabled')] : []),
+    ...(addsHost && !currentConfig.context.areTrapsEnabled
+      ? [createImpact('warning', 'managementAreas.snmp.impact.trapsDisabled')]
+      : []),
   ];
 }

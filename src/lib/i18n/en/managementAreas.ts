@@ -16,7 +16,7 @@ export const managementAreas = {
   port: 'Port',
   vrf: 'VRF',
   vrfHint: 'The routing table through which the switch reaches it.',
-  vrfDetail: 'VRF {{vrfName}}',
+  vrfDetail: 'VRF\u00a0{{vrfName}}',
   portDetail: 'port {{port}}',
   source: 'Source interface',
   sourceHint: 'Servers see this interface’s address as the sender.',

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { snmpCommunity } from '../../../../dev/testCredentials';
 import { PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { renderSwitch } from '../../../../test/renderApp';
-import { fillField, openTab, pressButton } from '../../../../test/userActions';
+import { fillField, openTab, pressButton, pressControl } from '../../../../test/userActions';
 
 /** Every typed secret contains it, in any encoding. */
 const SECRET_MARKER = 'Zq7Marker';
@@ -167,4 +167,16 @@ it('identifies a community by its string without keeping it', async () => {
 
   expect(await screen.findByText('This is Community 1')).toBeOnTheScreen();
   expect(collectAppText(app)).not.toContain(snmpCommunity);
+});
+
+it('keeps the local fallback when a server group is chosen', async () => {
+  const { simulatedSwitch } = await openArea('dc1-leaf-01', /^Users and AAA/);
+  simulatedSwitch.device.applyOperatorEdit(['aaa group server radius OPS']);
+  await pressButton(/^default/);
+  await pressButton(/^Ask first/);
+  await pressControl('checkbox', 'Group OPS');
+  await pressButton('Done');
+  await openPreview();
+
+  expect(screen.getByText('aaa authentication login default group OPS local')).toBeOnTheScreen();
 });

@@ -52,7 +52,10 @@ export const aaa = {
   listTitle: 'Login: {{name}}',
   deleteList: 'Delete method list',
   listNameHint: 'A named list takes effect on the lines that refer to it.',
-  methodPosition: 'Method {{position}}',
+  leadingMethods: 'Ask first',
+  fallback: 'Fall back to local users',
+  fallbackHint: 'Keeps a way in when no server replies.',
+  methodRequired: 'Keep the local users, or choose a server group.',
   methodsFootnote:
     'The next method is tried when a group’s servers do not reply, but not when they refuse the password.',
   methodSeparator: ', then ',

@@ -19,7 +19,7 @@ export const ntp = {
   noneSelected:
     'A server replies, but the switch has not accepted its time. A new server can take several minutes.',
   peerUnreachable: 'NTP server {{address}} does not reply',
-  peerUnreachableDetail: 'Its recent polls in VRF {{vrfName}} went unanswered.',
+  peerUnreachableEvidence: 'Its recent polls in VRF {{vrfName}} went unanswered.',
   lastServer: 'No NTP server will remain',
   lastServerDetail: 'Without another time source the clock will drift, and log times with it.',
 } as const;
