@@ -6,8 +6,8 @@ import { parseMacAddress } from '../model/macAddress';
 export interface SearchTerm {
   /** Matches anywhere in a row. null for a complete interface name or IP address. */
   substring: string | null;
-  /** Spellings of an interface name or IP address, which must not match inside a longer one. */
-  identifiers: string[];
+  /** Matches the spellings of an interface name or IP address. */
+  identifierPattern: RegExp | null;
   /** The hexadecimal digits of a term that may be part of a MAC address. */
   macDigits: string | null;
   vlanId: number | null;
@@ -47,14 +47,28 @@ function parseMacDigits(text: string): string | null {
   return fragment.replace(/:(?=[0-9a-f]:)/g, ':0').replace(/[.:-]/g, '');
 }
 
+/** `gigabitethernet1/1` matches neither `gigabitethernet1/10` nor `tengigabitethernet1/1`. */
+function createIdentifierPattern(spellings: string[]): RegExp {
+  // A dot is the only pattern character that a parsed name or address can contain.
+  const alternatives = spellings.map((spelling) =>
+    spelling.replace(/\./g, '\\.').replace(/\d$/, '$&(?!\\d)'),
+  );
+  return new RegExp(`\\b(?:${[...new Set(alternatives)].join('|')})`);
+}
+
 function parseTerm(text: string): SearchTerm {
   const ipAddress = parseIpAddress(text);
   if (ipAddress)
-    return { substring: null, identifiers: [...new Set([ipAddress, text])], macDigits: null, vlanId: null };
+    return {
+      substring: null,
+      identifierPattern: createIdentifierPattern([ipAddress, text]),
+      macDigits: null,
+      vlanId: null,
+    };
 
   const macDigits = parseMacDigits(text);
   const interfaceName = parseInterfaceName(text);
-  if (!interfaceName) return { substring: text, identifiers: [], macDigits, vlanId: null };
+  if (!interfaceName) return { substring: text, identifierPattern: null, macDigits, vlanId: null };
 
   const { type, number } = interfaceName;
   const spellings = [type.longName, type.shortName].map((name) => name.toLowerCase() + number);
@@ -62,7 +76,7 @@ function parseTerm(text: string): SearchTerm {
   const isIncomplete = /Ethernet|GigE/.test(type.longName) && !number.includes('/');
   return {
     substring: isIncomplete ? text : null,
-    identifiers: [...new Set([...spellings, text])],
+    identifierPattern: createIdentifierPattern([...spellings, text]),
     macDigits,
     vlanId: type.kind === 'svi' ? Number(number) : null,
   };
