@@ -55,7 +55,19 @@ const DEVICES: Record<
   server: { switchport: TRUNK, vlanIdsPerAddress: [[10, 20]] },
   unmanagedSwitch: { switchport: ACCESS, vlanIdsPerAddress: [[10], [10]] },
 };
-const NEIGHBOUR_KINDS = { phone: 'phone', accessPoint: 'accessPoint', server: 'host' } as const;
+const NEIGHBOUR_KINDS = {
+  computer: undefined,
+  unmanagedSwitch: undefined,
+  phone: 'phone',
+  accessPoint: 'accessPoint',
+  server: 'host',
+} as const;
+
+export function getItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items.at(index);
+  if (item === undefined) throw new Error(`index ${index} is outside ${items.length} items`);
+  return item;
+}
 
 function createSwitchNode(
   index: number,
@@ -118,8 +130,13 @@ function connectSwitches(
 ): string[] {
   const ports = nodes.map((node) => allocatePort(node, { switchport: TRUNK, channelGroupId }));
   return ports.map((port, index) => {
-    const { name: deviceName, host: managementAddress } = nodes[1 - index].definition;
-    const neighbour = { deviceName, managementAddress, interfaceName: ports[1 - index].name, protocols };
+    const { name: deviceName, host: managementAddress } = getItem(nodes, 1 - index).definition;
+    const neighbour = {
+      deviceName,
+      managementAddress,
+      interfaceName: getItem(ports, 1 - index).name,
+      protocols,
+    };
     port.link = createLink(1000, 1, 1, { neighbour: { ...neighbour, kind: 'switch' } });
     return port.name;
   });
@@ -134,7 +151,7 @@ function createCorePair(portCount: number): [SwitchNode, SwitchNode] {
   cores.forEach((core, index) => {
     addPortChannel(core, 1);
     const role = index === 0 ? 'primary' : 'secondary';
-    const peerAddress = cores[1 - index].definition.host;
+    const peerAddress = getItem(cores, 1 - index).definition.host;
     core.definition.vpc = { domainId: 1, role, peerAddress, peerLinkName: PEER_LINK_NAME };
     for (const vlanId of VLAN_IDS) {
       const addresses = [`10.${vlanId}.0.${index + 1}/16`, `2001:db8:${vlanId}::${index + 1}/64`];
@@ -147,17 +164,19 @@ function createCorePair(portCount: number): [SwitchNode, SwitchNode] {
 function addUplink(node: SwitchNode, earlierNodes: SwitchNode[], plan: SwitchPlan): void {
   const { uplinkType, uplinkProtocols, parentIndex } = plan;
   const parents =
-    uplinkType === 'vpc' ? earlierNodes.slice(0, 2) : [earlierNodes[parentIndex % earlierNodes.length]];
+    uplinkType === 'vpc'
+      ? earlierNodes.slice(0, 2)
+      : [getItem(earlierNodes, parentIndex % earlierNodes.length)];
   const channelId = uplinkType === 'singleLink' ? undefined : earlierNodes.length;
-  node.portNamesByAncestor = new Map(parents[0].portNamesByAncestor);
+  node.portNamesByAncestor = new Map(parents[0]?.portNamesByAncestor);
   for (const parent of parents) {
-    const [parentPortName, portName] = connectSwitches([parent, node], uplinkProtocols, channelId);
+    const portNames = connectSwitches([parent, node], uplinkProtocols, channelId);
     const vpcId = uplinkType === 'vpc' ? channelId : undefined;
     node.portNamesByAncestor.set(
       parent,
-      channelId ? addPortChannel(parent, channelId, { vpcId }) : parentPortName,
+      channelId ? addPortChannel(parent, channelId, { vpcId }) : getItem(portNames, 0),
     );
-    node.uplinkName = portName;
+    node.uplinkName = getItem(portNames, 1);
   }
   if (channelId) node.uplinkName = addPortChannel(node, channelId);
 }
@@ -190,7 +209,7 @@ export function buildTopology(
       `10.${vlanId}.${Math.floor(hostNumber / 256)}.${hostNumber % 256}`,
       `2001:db8:${vlanId}::${hostNumber}`,
     ];
-    const portNamesByNode = new Map([...ports[0][0].portNamesByAncestor, ...ports]);
+    const portNamesByNode = new Map([...getItem(ports, 0)[0].portNamesByAncestor, ...ports]);
     for (const node of nodes)
       node.definition.macEntries.push({
         macAddress,
@@ -235,14 +254,14 @@ export function buildTopology(
     return [core, addPortChannel(core, 100, { switchport: ACCESS, vpcId: 100 })];
   });
   addHost(vpcPorts, formatMacAddress(0, 0), 10);
-  const lastNode = nodes[nodes.length - 1];
+  const lastNode = getItem(nodes, -1);
   const duplicatePort = allocatePort(lastNode, {
     switchport: { mode: 'access', vlanId: 20 },
     link: createLink(1000, 1, 1),
   });
   addHost([[lastNode, duplicatePort.name]], formatMacAddress(0, 0), 20);
   plans.forEach(({ deviceKinds }, index) =>
-    deviceKinds.forEach((kind) => addDevice(nodes[cores.length + index], kind)),
+    deviceKinds.forEach((kind) => addDevice(getItem(nodes, cores.length + index), kind)),
   );
 
   return { definitions: nodes.map(({ definition }) => definition), hosts };
@@ -250,7 +269,7 @@ export function buildTopology(
 
 /** 50 switches: the core pair, 14 NX-OS leaves, and 34 IOS-XE switches of which half are stacks of two. */
 export function buildCampusTopology(deviceCountPerSwitch: number) {
-  const deviceKinds = createRange(1, deviceCountPerSwitch).map((number) => DEVICE_KINDS[number % 4]);
+  const deviceKinds = createRange(1, deviceCountPerSwitch).map((number) => getItem(DEVICE_KINDS, number % 4));
   return buildTopology(
     createRange(0, 47).map((index) => ({
       platform: index < 14 ? 'nxos' : 'iosxe',

@@ -86,7 +86,7 @@ test('a Switch List of 5,000 profiles', async ({ app }) => {
       name: index === 1 ? 'branch-access-with-a-very-long-name-1.example.net' : `branch-access-${index}`,
       host: `access-${index}.branch.example.net`,
       site: `Branch ${1 + Math.floor(index / 3)}`,
-      credentialRef: index % 2 === 0 ? template.credentialRef : null,
+      credentialRef: index % 2 === 0 ? template?.credentialRef : null,
     }));
     store.dispatch({ type: 'profiles/storeProfiles', payload });
   });
