@@ -12,10 +12,10 @@ export function isRestconfText(operationText: string): boolean {
   return /^[A-Z]+ \/restconf\//.test(operationText);
 }
 
-/** Marks the lines of a `no` command or a DELETE as removals, and all others as additions. */
+/** A DELETE, or a `no` command other than `no shutdown`, is a removal. All other lines are additions. */
 export function formatOperationLines(operationTexts: string[]): DiffLine[] {
   return operationTexts.flatMap((operationText) => {
-    const kind = /^\s*(no|delete) /i.test(operationText) ? 'removed' : 'added';
+    const kind = /^\s*(no (?!shut)|delete )/i.test(operationText) ? 'removed' : 'added';
     return operationText.split('\n').map((text) => ({ kind, text }));
   });
 }
