@@ -1,7 +1,10 @@
+import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { NumberBadge } from '../../components/NumberBadge';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
+import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/theme';
 
 export interface ObjectSummary {
@@ -27,6 +30,8 @@ export function ObjectRow({
   onSelect: (key: string) => void;
 }) {
   const { key, title, isTitlePlain, subtitle, isSubtitleMono, note, badge, pill, isReadOnly } = summary;
+  // An address must not wrap between a badge and a pill.
+  const isPillBelow = useIsNarrowLayout() || badge !== undefined;
   return (
     <ListRow
       title={title}
@@ -34,7 +39,7 @@ export function ObjectRow({
       subtitle={subtitle}
       isSubtitleMono={isSubtitleMono}
       leading={badge !== undefined && <NumberBadge value={badge} />}
-      trailing={pill && <Pill {...pill} />}
+      trailing={pill && !isPillBelow && <Pill {...pill} />}
       hasChevron={!isReadOnly}
       onPress={isReadOnly ? undefined : () => onSelect(key)}
     >
@@ -42,6 +47,11 @@ export function ObjectRow({
         <Text variant="footnote" tone={note.tone}>
           {note.text}
         </Text>
+      )}
+      {pill && isPillBelow && (
+        <View style={{ paddingTop: spacing.xs }}>
+          <Pill {...pill} />
+        </View>
       )}
     </ListRow>
   );

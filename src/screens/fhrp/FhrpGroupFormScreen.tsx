@@ -123,7 +123,7 @@ function GroupForm({ title, config, objectKey: groupKey }: ObjectFormProps<FhrpC
           </FieldRow>
         </>
       )}
-      <FieldRow weights={[3, 2]}>
+      <FieldRow weights={[2, 1]}>
         <TextField
           control={control}
           name="virtualAddress"

@@ -33,6 +33,8 @@ function isWholeSeconds(durationMs: number, min: number, max: number): boolean {
 
 function findAddressError(values: GroupValues, { groups, context }: FhrpConfig): string | false {
   const { protocol, interfaceName, virtualAddress } = values;
+  // NX-OS accepts an address outside the subnet, which must not block other edits of that group.
+  if (groups[getGroupKey(values)]?.virtualAddress === virtualAddress) return false;
   const addresses = context.interfaceAddresses[interfaceName] ?? [];
   const subnet = addresses.find((address) => isAddressInPrefix(virtualAddress, address));
   if (!subnet)
@@ -69,7 +71,7 @@ function findHsrpErrors(values: GroupValues, { context }: FhrpConfig): FieldErro
   const isHoldValid =
     hold.unit === 'msec' ? holdTimeMs >= context.minHsrpHoldMs : isWholeSeconds(holdTimeMs, 2, 255);
   return {
-    groupId:
+    hsrpVersion:
       hsrpVersion === 1 &&
       groupId > MAX_HSRP_V1_GROUP_ID &&
       t('routingAreas.fhrp.refusal.needsVersion2', { groupId }),

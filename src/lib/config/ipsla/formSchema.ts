@@ -98,6 +98,7 @@ export function createIpSlaFormSchema(config: IpSlaConfig, editedId: number | un
         const { frequencySeconds, timeoutMs, thresholdMs } = createSettings(fields);
         return {
           sourceAddress:
+            editedId === undefined &&
             sourceAddress !== null &&
             getAddressFamily(sourceAddress) !== getAddressFamily(target) &&
             t('routingAreas.ipSla.form.otherFamily'),

@@ -108,6 +108,11 @@ it.each([
   expect(routeMapArea.assessImpact(parseConfig(), parseConfig(...lines))).toMatchObject([{ title }]);
 });
 
+it('has a policy-routed interface in its scope', () => {
+  const config = parseConfig('route-map OUT permit 10', 'interface Vlan10', '  ip policy route-map OUT');
+  expect(routeMapArea.describeChange(config, parseConfig()).scope).toEqual({ interfaceNames: ['Vlan10'] });
+});
+
 describe('the form', () => {
   const formSchema = createRouteMapFormSchema(parseConfig());
   const emptyValues = { ...getRouteMapFormValues(), name: 'OUT' };

@@ -22,6 +22,13 @@ function isRemoval({ before, after }: ObjectChange<RouteMapEntry>): boolean {
   );
 }
 
+/** An IOS-XE outline separates an interface's type from its number. */
+function listPolicyRoutedInterfaces({ context }: RouteMapConfig, routeMapName: string): string[] {
+  return context.references
+    .filter(({ name, location }) => name === routeMapName && location.startsWith('interface '))
+    .map(({ location }) => location.split(' ').slice(1).join(''));
+}
+
 export const routeMapArea: ConfigArea<RouteMapConfig> = {
   id: 'routemap',
   nxos: nxosRouteMapPlanner,
@@ -44,7 +51,7 @@ export const routeMapArea: ConfigArea<RouteMapConfig> = {
     return {
       ...describePolicyChanges(changes, (name) => t('routingAreas.routeMap.objectName', { name })),
       isDestructive: changes.some((change) => !change.after || listEntryChanges(change).some(isRemoval)),
-      scope: {},
+      scope: { interfaceNames: changes.flatMap(({ key }) => listPolicyRoutedInterfaces(currentConfig, key)) },
     };
   },
 

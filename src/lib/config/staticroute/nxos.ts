@@ -76,13 +76,19 @@ export const nxosStaticRoutePlanner: NxosPlanner<StaticRouteConfig> = {
   /** Additions come first, so that a prefix keeps a next hop while one is replaced. */
   planChange(currentConfig, desiredConfig) {
     const changes = listObjectChanges(currentConfig.routes, desiredConfig.routes);
-    return [
+    const steps = [
       ...changes.flatMap(({ before, after }) =>
-        after ? planInVrf(after.vrfName, planRoute(before, after)) : [],
+        after ? { vrfName: after.vrfName, commands: planRoute(before, after) } : [],
       ),
       ...changes.flatMap(({ before, after }) =>
-        before && !after ? planInVrf(before.vrfName, [`no ${formatRouteCommand(before)}`]) : [],
+        before && !after ? { vrfName: before.vrfName, commands: [`no ${formatRouteCommand(before)}`] } : [],
       ),
     ];
+    return [...new Set(steps.map(({ vrfName }) => vrfName))].flatMap((vrfName) =>
+      planInVrf(
+        vrfName,
+        steps.flatMap((step) => (step.vrfName === vrfName ? step.commands : [])),
+      ),
+    );
   },
 };

@@ -77,7 +77,7 @@ it('shows a viewer the role and peer of each HSRP group', async () => {
   await renderSwitch('dc1-leaf-02', { isSubscriber: false });
   await openArea('HSRP and VRRP');
 
-  expect(
-    await screen.findByRole('button', { name: /HSRP 110.*Active peer 198.51.100.65.*Standby/ }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /HSRP 110/ })).toHaveTextContent(
+    /Active peer 198.51.100.65.*Standby/,
+  );
 });

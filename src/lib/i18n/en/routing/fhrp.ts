@@ -22,7 +22,7 @@ export const fhrp = {
     virtualAddress: 'Virtual address',
     subnetHint: 'In {{subnets}}',
     priority: 'Priority',
-    priorityHint: 'The highest wins.',
+    priorityHint: 'Highest wins',
     preempt: 'Preempt',
     preemptHint: 'Take over from a peer with a lower priority',
     hello: 'Hello (ms)',

@@ -17,7 +17,7 @@ export const staticRoute = {
     destinationHint: 'Use 0.0.0.0/0 or ::/0 for a default route.',
     discard: 'Discards the traffic',
     distance: 'Distance',
-    distanceHint: 'The lowest wins.',
+    distanceHint: 'Lowest wins',
     tag: 'Tag',
     fixedPath:
       'The destination and next hop are locked, because replacing the route would lose the settings below.',
