@@ -33,11 +33,18 @@ export function useRecordSessionHealth(profileId: string, step: ConnectStep): vo
     }
 
     function recordOverview(): void {
-      const { data: overview, error } = queryClient.getQueryState<OverviewWithHistory>(overviewKey) ?? {};
+      const {
+        data: overview,
+        error,
+        isInvalidated,
+      } = queryClient.getQueryState<OverviewWithHistory>(overviewKey) ?? {};
       if (error) return recordOutcome({ failureReason: getFailureReason(error) });
       if (!overview) return;
-      const savedState = overview.savedState ?? queryClient.getQueryData<SavedState>(savedStateKey);
-      recordOutcome({ health: summarizeHealth(overview, savedState ?? 'unknown') }, overview.capturedAt);
+      // A change invalidates both queries, and each is read again only by a screen that shows it.
+      const savedStateQuery = queryClient.getQueryState<SavedState>(savedStateKey);
+      const isOutdated = isInvalidated || savedStateQuery?.isInvalidated;
+      const savedState = isOutdated ? null : (overview.savedState ?? savedStateQuery?.data ?? null);
+      recordOutcome({ health: summarizeHealth(overview, savedState) }, overview.capturedAt);
     }
 
     if (step.outcome === 'connecting') return;
@@ -48,8 +55,9 @@ export function useRecordSessionHealth(profileId: string, step: ConnectStep): vo
     recordOverview();
     const queryHashes = [overviewKey, savedStateKey].map(hashKey);
     return queryClient.getQueryCache().subscribe((event) => {
-      const hasSettled = event.type === 'updated' && ['success', 'error'].includes(event.action.type);
-      if (hasSettled && queryHashes.includes(event.query.queryHash)) recordOverview();
+      const hasChanged =
+        event.type === 'updated' && ['success', 'error', 'invalidate'].includes(event.action.type);
+      if (hasChanged && queryHashes.includes(event.query.queryHash)) recordOverview();
     });
   }, [profileId, step, store, services, queryClient]);
 }

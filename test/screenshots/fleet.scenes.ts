@@ -50,6 +50,7 @@ test('Find results', async ({ app }) => {
   });
   await submitQuery(app, '00:00:5e:00:53:ff', 'Unconfirmed');
   await app.captureScreen('find-unconfirmed');
+  await submitQuery(app, '192.0.2.11', 'A switch’s own address');
   await app.pressButton('Details');
   await app.captureScreen('find-not-searched');
 });

@@ -1,6 +1,9 @@
+import { createTestConnection, PLATFORM_SWITCHES } from '../../../test/createTestEnvironment';
 import { createTestFleet } from '../../../test/fleet/createTestFleet';
+import { applyVlanChange } from '../../../test/vlanChanges';
 import { findHealthCheck } from '../store/healthSlice';
 import { pinFingerprint, storeProfiles } from '../store/profilesSlice';
+import { checkFleetHealth } from './checkFleetHealth';
 import { listSwitchStatuses } from './switchStatus';
 
 function getStatuses(fleet, switchName) {
@@ -16,6 +19,16 @@ it.each([
   const fleet = await createTestFleet();
   await fleet.checkHealth();
   expect(getStatuses(fleet, switchName)).toMatchObject([{ type: expectedType }]);
+});
+
+it.each(PLATFORM_SWITCHES)('reports unsaved changes on $platform', async ({ switchName }) => {
+  const testConnection = await createTestConnection(switchName);
+  const { runtime, profile } = testConnection;
+  await applyVlanChange(testConnection, { 30: 'USERS' });
+  await checkFleetHealth(runtime, [profile]);
+  expect(listSwitchStatuses(profile, runtime.store.getState().health[profile.id])).toContainEqual({
+    type: 'unsaved',
+  });
 });
 
 it('replaces the health of a switch that has become unreachable', async () => {

@@ -12,8 +12,8 @@ import {
 } from './runFleetOperation';
 
 /** Comparing a large NX-OS configuration can time out on a switch that is otherwise answering. */
-function treatTimeoutAsUnknown(error: unknown): 'unknown' {
-  if (hasErrorKind(error, 'timeout')) return 'unknown';
+function ignoreTimeout(error: unknown): null {
+  if (hasErrorKind(error, 'timeout')) return null;
   throw error;
 }
 
@@ -28,7 +28,7 @@ export function checkFleetHealth(
 
   async function checkHealth({ profile, driver }: FleetSwitch): Promise<void> {
     const overview = await driver.getOverview();
-    const savedState = overview.savedState ?? (await driver.getSavedState().catch(treatTimeoutAsUnknown));
+    const savedState = overview.savedState ?? (await driver.getSavedState().catch(ignoreTimeout));
     const health = summarizeHealth(appendOverview(undefined, overview), savedState);
     store.dispatch(recordHealthChecks([{ profile, checkedAt: overview.capturedAt, health }]));
   }

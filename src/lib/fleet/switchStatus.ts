@@ -18,10 +18,10 @@ export function listSwitchStatuses(profile: SwitchProfile, check: HealthCheck | 
   if (skipReason) return [{ type: 'failure', reason: skipReason }];
   if (!check) return [];
 
-  const { alarmCount, hasCriticalAlarm, savedState, isComplete } = check.health;
+  const { alarmCount, hasCriticalAlarm, hasUnsavedChanges, isComplete } = check.health;
   const statuses: SwitchStatus[] = [];
   if (alarmCount > 0) statuses.push({ type: 'alarms', alarmCount, isCritical: hasCriticalAlarm });
-  if (savedState === 'unsaved') statuses.push({ type: 'unsaved' });
+  if (hasUnsavedChanges) statuses.push({ type: 'unsaved' });
   if (!isComplete) statuses.push({ type: 'incomplete' });
   return statuses.length > 0 ? statuses : [{ type: 'healthy' }];
 }

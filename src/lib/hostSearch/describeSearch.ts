@@ -17,7 +17,7 @@ export function describeCoverage(progress: FleetProgress): string {
   if (successCount === count) return t('find.coverage.all', { count });
   const namedFailures = failures.length > MAX_NAMED_FAILURE_COUNT ? [] : failures;
   const summary = t('find.coverage.some', { count, successCount });
-  return [summary, ...namedFailures.map(describeFailure)].join(' ');
+  return [summary, ...namedFailures.map(describeFailure)].join('\n');
 }
 
 /** For a search that ended without a result. */

@@ -12,7 +12,7 @@ import type { ArpObservation, PortObservation } from './observations';
 import { buildPortDetails, readOptionalRows, readPortChannels, selectPortNeighbours } from './portReads';
 
 /** What a MAC table shows in place of a port. */
-const INTERNAL_PORT_PATTERN = /^(sup-eth|cpu|router|switch|vlan)/i;
+const INTERNAL_PORT_PATTERN = /^(sup[-_]|cpu|router|switch|vlan)/i;
 const PEER_LINK_PATTERN = /peer-link/i;
 const TUNNEL_PATTERN = /^(nve|tunnel)/i;
 

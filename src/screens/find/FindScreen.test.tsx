@@ -60,7 +60,7 @@ describe('Find', () => {
     await findDevice(PRINTER_ADDRESS);
     await pressButton('Cancel');
     expect(screen.getByText('Found on an edge port')).toBeVisible();
-    expect(screen.getByText('Searched 3 of 4 switches. lab-9300: Cancelled.')).toBeVisible();
+    expect(screen.getByText('Searched 3 of 4 switches. lab-9300: Cancelled')).toBeVisible();
   });
 
   it('offers to add the unsaved switch to which the path leads', async () => {
@@ -71,7 +71,9 @@ describe('Find', () => {
   });
 
   it('says which switch refused the login', async () => {
-    await renderFleet({ getProfileOverrides: () => ({ credential: { ...adminCredential, password: 'stale' } }) });
+    await renderFleet({
+      getProfileOverrides: () => ({ credential: { ...adminCredential, password: 'stale' } }),
+    });
     await findDevice('printer');
     expect(screen.getByText('dc1-leaf-01 refused the login')).toBeVisible();
   });
@@ -113,7 +115,11 @@ describe('the Switch List', () => {
   it('mounts only the visible cards of 5,000 profiles', async () => {
     const fleet = await createTestFleet();
     const [template] = fleet.getProfiles();
-    const profiles = Array.from({ length: 5000 }, (_, index) => ({ ...template, id: `${index}`, name: `access-${index}` }));
+    const profiles = Array.from({ length: 5000 }, (_, index) => ({
+      ...template,
+      id: `${index}`,
+      name: `access-${index}`,
+    }));
     fleet.runtime.store.dispatch(storeProfiles(profiles));
     await renderApp(fleet);
     expect(screen.getAllByText(/^access-\d+$/).length).toBeLessThan(50);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '../../components/CardList';
 import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { HStack, VStack } from '../../components/Stack';
 import { TextLink } from '../../components/TextLink';
@@ -15,16 +16,21 @@ import { formatEndpoint } from '../../lib/profiles/endpoint';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FailurePill } from '../shared/FailurePill';
 
+/** A longer list is virtualised, which needs a full-height sheet. */
+const MAX_SHORT_LIST_LENGTH = 10;
+
 /** Says how many switches were searched, and lists the others. */
 export function SearchCoverage({ progress }: { progress: FleetProgress }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const failures = useMemo(() => sortNaturally(progress.failures, ({ profile }) => profile.name), [progress]);
+  const isShortList = failures.length <= MAX_SHORT_LIST_LENGTH;
 
   const renderFailure = useCallback(
     ({ profile, reason }: FleetFailure) => (
       <ListRow
+        key={profile.id}
         title={profile.name}
         subtitle={formatEndpoint(profile)}
         isSubtitleMono
@@ -50,12 +56,16 @@ export function SearchCoverage({ progress }: { progress: FleetProgress }) {
       )}
       <Sheet
         isOpen={isSheetOpen}
-        isScrollable={false}
+        isScrollable={isShortList}
         title={t('find.coverage.sheetTitle')}
         subtitle={t('find.coverage.sheetSubtitle')}
         onClose={() => setIsSheetOpen(false)}
       >
-        <CardList items={failures} getKey={({ profile }) => profile.id} renderItem={renderFailure} />
+        {isShortList ? (
+          <RowGroup>{failures.map(renderFailure)}</RowGroup>
+        ) : (
+          <CardList items={failures} getKey={({ profile }) => profile.id} renderItem={renderFailure} />
+        )}
       </Sheet>
     </HStack>
   );

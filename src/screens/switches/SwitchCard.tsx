@@ -7,6 +7,7 @@ import { Pill } from '../../components/Pill';
 import { HStack } from '../../components/Stack';
 import { SwipeActions } from '../../components/SwipeActions';
 import { Text } from '../../components/Text';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { listSwitchStatuses } from '../../lib/fleet/switchStatus';
@@ -32,6 +33,7 @@ interface SwitchCardProps {
 export function SwitchCard({ profile, onLongPress, onDelete }: SwitchCardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
   const check = useAppSelector((state) => findHealthCheck(state.health, profile));
   const { swipeActions } = useProfileActions(profile, onDelete);
   const { id: profileId, platform, trustMode } = profile;
@@ -45,7 +47,7 @@ export function SwitchCard({ profile, onLongPress, onDelete }: SwitchCardProps) 
         onPress={() => navigation.navigate('Switch', { profileId })}
         onLongPress={() => onLongPress(profile)}
       >
-        <HStack canWrap gap="xs">
+        <HStack canWrap gap="xs" style={styles.titleRow}>
           <Text variant="headline" style={styles.name}>
             {profile.name}
           </Text>
@@ -53,7 +55,7 @@ export function SwitchCard({ profile, onLongPress, onDelete }: SwitchCardProps) 
             <SwitchStatusPill key={status.type} status={status} />
           ))}
         </HStack>
-        <HStack justify="space-between" canWrap>
+        <HStack justify="space-between" canWrap={isNarrow}>
           <HStack style={styles.endpoint}>
             <View accessible role="img" aria-label={t(`switches.trustModes.${trustMode}.label`)}>
               <Icon
@@ -62,7 +64,7 @@ export function SwitchCard({ profile, onLongPress, onDelete }: SwitchCardProps) 
                 size={16}
               />
             </View>
-            <Text variant="footnote" tone="muted" isMono>
+            <Text variant="footnote" tone="muted" isMono numberOfLines={1}>
               {formatEndpoint(profile)}
             </Text>
             {platform !== 'unknown' && <Pill tone="muted" label={PLATFORM_NAMES[platform]} />}
@@ -84,13 +86,16 @@ function AgeLabel({ timestamp }: { timestamp: number | string | null }) {
   const { t } = useTranslation();
   const currentTime = useCurrentTime(AGE_UPDATE_INTERVAL_MS);
   return (
-    <Text variant="footnote" tone="muted">
+    <Text variant="footnote" tone="muted" style={styles.age}>
       {timestamp === null ? t('switches.neverConnected') : formatTimeSince(timestamp, currentTime)}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
+  // A pill's height, so that a result that arrives does not move the text.
+  titleRow: { minHeight: 24 },
+  age: { flexShrink: 0 },
   name: { flexGrow: 1 },
   endpoint: { flexShrink: 1 },
 });

@@ -78,7 +78,7 @@ export const find = {
     cancelledTitle: 'Search cancelled',
     cancelled: 'Nothing was found before the search stopped.',
     ipAddress:
-      'No searched switch has resolved {{value}}. If its gateway is a router or firewall, search for its MAC address instead.',
+      'None of the searched switches knows {{value}}. If its gateway is a router or firewall, search for its MAC address instead.',
     macAddress:
       'No searched switch lists {{value}}. Switches forget a quiet device, so ping it and search again.',
     resolvedAddress:
@@ -90,7 +90,7 @@ export const find = {
     all_other: 'Searched all {{count}} switches.',
     some_one: 'Searched {{successCount}} of {{count}} switch.',
     some_other: 'Searched {{successCount}} of {{count}} switches.',
-    failure: '{{name}}: {{reason}}.',
+    failure: '{{name}}: {{reason}}',
     details: 'Details',
     sheetTitle: 'Not searched',
     sheetSubtitle: 'Open a switch to see why and fix it.',

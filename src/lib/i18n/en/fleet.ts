@@ -6,7 +6,7 @@ export const fleet = {
   checkHint: 'Pull down to check every switch for alarms and unsaved changes.',
   offline: 'This phone is offline. Join a network, then check again.',
   checking: 'Checking switches',
-  progress: '{{finishedCount}} of {{switchCount}}',
+  progress: '{{finishedCount}} of {{switchCount}} done',
   changeHistory: 'Change history',
   portsUp_one: '{{upCount}} of {{count}} port up',
   portsUp_other: '{{upCount}} of {{count}} ports up',
