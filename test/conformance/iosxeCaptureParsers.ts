@@ -10,6 +10,7 @@ import { parseIosxeStaticRoutes } from '../../src/lib/config/staticroute/iosxeRe
 import { parseMulticastNodes } from '../../src/lib/config/multicast/iosxeParser';
 import { parseIosxePimState } from '../../src/lib/config/multicast/status';
 import { parseIosxeAaaConfig } from '../../src/lib/config/aaa/parseIosxeConfig';
+import { parseIosxeInterfaces } from '../../src/lib/config/interface/iosxeReading';
 import { parseIosxeLoggingConfig } from '../../src/lib/config/logging/iosxe';
 import { parseIosxeNtpConfig } from '../../src/lib/config/ntp/iosxe';
 import { parseIosxeNtpPeers } from '../../src/lib/config/ntp/status';
@@ -128,8 +129,11 @@ function parseNativeCapture(text: string): unknown {
   );
   const native = rootName === 'native' ? value : { [rootName]: value };
   const interfaceConfigs = parseInterfaceConfigs(getMember(native, 'interface'));
+  // A capture does not record its release, which only decides between nodes that are both present.
+  const release = { major: 17, minor: 15, patch: 1 };
   return {
     outline: formatConfigOutline(native),
+    interfaces: parseIosxeInterfaces(getMember(native, 'interface'), release),
     switchports: parseSwitchportConfigs(interfaceConfigs),
     portChannels: parsePortChannels(null, interfaceConfigs, []),
     acl: parseIosxeAclConfig(native),
@@ -157,8 +161,7 @@ function parseNativeCapture(text: string): unknown {
       ipv4: getMember(native, 'ip', 'route'),
       ipv6: getMember(native, 'ipv6', 'route'),
     }).routes,
-    // A capture does not record its release, which only decides between nodes that are both present.
-    routeMaps: parseIosxeRouteMaps(getMember(native, 'route-map'), { major: 17, minor: 15, patch: 1 }),
+    routeMaps: parseIosxeRouteMaps(getMember(native, 'route-map'), release),
     gatewayGroups: parseIosxeFhrpConfig(getMember(native, 'interface'), getMember(native, 'fhrp')).groups,
     configuredImage: parseConfiguredImage(getMember(native, 'boot', 'system')),
   };

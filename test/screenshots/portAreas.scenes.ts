@@ -15,6 +15,7 @@ test('the form of an access port', async ({ app }) => {
   await app.captureScreen('interface-form-access');
   await app.fillField('MTU', '20000');
   await app.pressButton('Preview change');
+  await app.page.getByText(/Enter a whole number/).scrollIntoViewIfNeeded();
   await app.captureScreen('interface-form-link');
   await app.pressButton('Copy from another port');
   await app.captureScreen('interface-form-copy');
@@ -26,6 +27,8 @@ test('the form of a trunk member', async ({ app }) => {
   await app.pressButton(/^Eth1\/48\b/);
   await app.chooseOption('Remove');
   await app.fillField('VLANs to remove', '120, 130');
+  await app.captureScreen('interface-form-member');
+  await app.page.getByText('Removed', { exact: true }).scrollIntoViewIfNeeded();
   await app.captureScreen('interface-form-trunk');
   await app.pressButton('Preview change');
   await app.expectText(/will stop carrying/);

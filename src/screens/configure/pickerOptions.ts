@@ -4,6 +4,7 @@ import { useOverview } from '../../hooks/useOverview';
 import { useVlans } from '../../hooks/useVlans';
 import { useVrfs } from '../../hooks/useVrfs';
 import { abbreviateInterfaceName, type InterfaceKind } from '../../lib/model/interfaceName';
+import type { Vlan } from '../../lib/model/layer2';
 
 /** Values are long interface names. */
 export function useInterfaceOptions(...kinds: InterfaceKind[]): Option<string>[] {
@@ -17,10 +18,18 @@ export function useInterfaceOptions(...kinds: InterfaceKind[]): Option<string>[]
     }));
 }
 
+/** A Catalyst lists FDDI and Token Ring defaults as 1002 to 1005, which carry no Ethernet traffic. */
+function isEthernetVlan({ name }: Vlan): boolean {
+  return !/^(fddi|fddinet|token-ring|trnet|trcrf|trbrf)-default$/.test(name ?? '');
+}
+
 export function useVlanOptions(): Option<number>[] {
   const vlans = useVlans().data;
   return useMemo(
-    () => (vlans ?? []).map(({ id, name }) => ({ value: id, label: `${id} ${name ?? ''}`.trim() })),
+    () =>
+      (vlans ?? [])
+        .filter(isEthernetVlan)
+        .map(({ id, name }) => ({ value: id, label: `${id} ${name ?? ''}`.trim() })),
     [vlans],
   );
 }

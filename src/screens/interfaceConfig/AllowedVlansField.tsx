@@ -10,7 +10,12 @@ import { IconButton } from '../../components/IconButton';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import type { Option } from '../../components/option';
 import { RowGroup } from '../../components/RowGroup';
-import { applyTrunkEdit, subtractVlans, TRUNK_ACTIONS } from '../../lib/config/interface/allowedVlans';
+import {
+  addVlans,
+  applyTrunkEdit,
+  subtractVlans,
+  TRUNK_ACTIONS,
+} from '../../lib/config/interface/allowedVlans';
 import { getCommonValue, MIXED } from '../../lib/config/interface/formValues';
 import { ALL_VLANS, formatVlanList, parseVlanList } from '../../lib/model/vlanList';
 import type { InterfaceFormState } from './useInterfaceForm';
@@ -26,12 +31,14 @@ export function AllowedVlansField({ state: { form, mode, ports }, vlanOptions }:
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { action, vlans } = useWatch({ control: form.control, name: 'allowedVlans' });
   const enteredIds = parseVlanList(vlans) ?? [];
-  const editList = (vlanList: string) =>
-    applyTrunkEdit(vlanList, { action, vlans: formatVlanList(enteredIds) || null });
+  const trunkEdit = { action, vlans: formatVlanList(enteredIds) };
+  const editList = (vlanList: string) => applyTrunkEdit(vlanList, trunkEdit);
   const trunks =
     mode === MIXED ? ports.filter((port) => port.mode !== 'access' && port.mode !== 'routed') : ports;
   const currentLists = [...new Set(trunks.map(({ allowedVlans }) => allowedVlans))];
-  const lostIds = currentLists.flatMap((vlanList) => subtractVlans(vlanList, editList(vlanList)));
+  const lostVlans = currentLists
+    .map((vlanList) => subtractVlans(vlanList, editList(vlanList)))
+    .reduce(addVlans, '');
 
   function describeLists(vlanLists: string[]): string {
     const vlanList = getCommonValue(vlanLists);
@@ -88,10 +95,10 @@ export function AllowedVlansField({ state: { form, mode, ports }, vlanOptions }:
             isMono
           />
         )}
-        {lostIds.length > 0 && trunks.some((port) => port.mode === 'trunk') && (
+        {lostVlans !== '' && trunks.some((port) => port.mode === 'trunk') && (
           <KeyValueRow
             label={t('portAreas.interface.form.lostVlans')}
-            value={describeLists([formatVlanList(lostIds)])}
+            value={describeLists([lostVlans])}
             tone="danger"
             isMono
           />

@@ -2,6 +2,7 @@ import { getAreaSupport, planAreaChange, readAreaConfig } from '../../config/are
 import type { Impact } from '../../config/impact';
 import { interfaceArea } from '../../config/interface/area';
 import { listOwnFields } from '../../config/interface/editableFields';
+import { formatInterface } from '../../config/interface/formatInterface';
 import { assessInterruption } from '../../config/interface/impactRules';
 import type { InterfaceSettings } from '../../config/interface/schema';
 import { setObject } from '../../config/objectChanges';
@@ -11,6 +12,7 @@ import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { ChangeContext, ChangeDefinition } from '../ChangeDefinition';
 import { ChangeRefusedError } from '../ChangeRefusedError';
 import type { RequestOfType } from '../ChangeRequest';
+import { diffConfigLines } from '../config/diffConfigLines';
 import { createInterfaceRequest } from '../createInterfaceRequest';
 import type { PathAssessment } from '../managementPath/assessManagementPath';
 
@@ -67,7 +69,10 @@ export function createRestartAction<Field extends 'adminState' | 'poeMode'>(
       if (settings[field] === offValue)
         throw new ChangeRefusedError(t(`portAreas.actions.${type}.alreadyOff`, { name }));
 
-      const offConfig = setObject(config, 'interfaces', interfaceName, { ...settings, [field]: offValue });
+      const offSettings = { ...settings, [field]: offValue };
+      const offConfig = setObject(config, 'interfaces', interfaceName, offSettings);
+      const onLines = formatInterface(config.context, interfaceName, settings);
+      const offLines = formatInterface(config.context, interfaceName, offSettings);
       return {
         area: 'interface',
         title: t(`portAreas.actions.${type}.title`, { name }),
@@ -78,6 +83,7 @@ export function createRestartAction<Field extends 'adminState' | 'poeMode'>(
           ...(await planAreaChange(interfaceArea, driver, config, offConfig)),
           ...(await planAreaChange(interfaceArea, driver, offConfig, config)),
         ],
+        diffLines: [...diffConfigLines(onLines, offLines), ...diffConfigLines(offLines, onLines)],
         evidence: settings[field],
         assessImpact: (liveState, managementPath) => [
           ...assessInterruption([interfaceName], [interfaceName], liveState),

@@ -132,6 +132,13 @@ describe('impact', () => {
     expect(impacts.map(({ title }) => title)).not.toContain('Po1 will go down');
   });
 
+  it('names trunks that lose the same VLANs together', async () => {
+    const { impacts } = await prepareEdit('dc1-leaf-01', ['Ethernet1/1', 'Ethernet1/2'], {
+      allowedVlans: { action: 'none' },
+    });
+    expect(impacts).toMatchObject([{ title: 'Eth1/1 and Eth1/2 will stop carrying VLANs 10, 20' }]);
+  });
+
   it('does not take a phone for an uplink', async () => {
     expect((await prepareEdit('hq-floor2', ['GigabitEthernet1/0/1'], { accessVlanId: 20 })).impacts).toEqual(
       [],

@@ -1,6 +1,7 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import { getNetworkPrefix } from '../../model/ipAddress';
+import { parseVlanList } from '../../model/vlanList';
 import type { ConfigArea } from '../ConfigArea';
 import type { Impact } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
@@ -36,7 +37,7 @@ function isDestructiveChange(change: InterfaceChange, config: InterfaceConfig): 
   return (
     change.isStopped ||
     change.losesAddress ||
-    change.lostVlanIds.length > 0 ||
+    change.lostVlans !== '' ||
     changesAnyField(change, ['mode', 'vrfName']) ||
     changesVpcField(change, config, VPC_TYPE_1_FIELDS)
   );
@@ -84,8 +85,8 @@ export const interfaceArea: ConfigArea<InterfaceConfig> = {
       scope: {
         interfaceNames: changes.filter(({ isInterrupted }) => isInterrupted).map(({ name }) => name),
         trunkVlans: changes
-          .filter(({ lostVlanIds }) => lostVlanIds.length > 0)
-          .map(({ name, lostVlanIds }) => ({ interfaceName: name, vlanIds: lostVlanIds })),
+          .filter(({ lostVlans }) => lostVlans !== '')
+          .map(({ name, lostVlans }) => ({ interfaceName: name, vlanIds: parseVlanList(lostVlans) ?? [] })),
         routes: changes.flatMap(({ after: { vrfName }, addedAddresses }) =>
           addedAddresses.map((address) => ({ vrfName, prefix: getNetworkPrefix(address) })),
         ),
@@ -98,14 +99,14 @@ export const interfaceArea: ConfigArea<InterfaceConfig> = {
   assessImpact(currentConfig, desiredConfig, liveState) {
     const changes = listInterfaceChanges(currentConfig, desiredConfig);
     const affectedNames = changes
-      .filter(({ isInterrupted, lostVlanIds }) => isInterrupted || lostVlanIds.length > 0)
+      .filter(({ isInterrupted, lostVlans }) => isInterrupted || lostVlans !== '')
       .map(({ name }) => name);
     const stoppedNames = changes.filter(({ isStopped }) => isStopped).map(({ name }) => name);
     const needsPeerChange = changes.some((change) =>
       changesVpcField(change, currentConfig, VPC_MATCHED_FIELDS),
     );
     return [
-      ...changes.flatMap(({ name, lostVlanIds }) => assessLostVlans(name, lostVlanIds, liveState)),
+      ...assessLostVlans(changes, liveState),
       ...assessInterruption(affectedNames, stoppedNames, liveState),
       ...assessDiscardedSettings(changes, currentConfig),
       ...(needsPeerChange ? [createVpcPeerImpact()] : []),

@@ -1,7 +1,7 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { Neighbour } from '../../model/layer2';
-import { formatVlanList } from '../../model/vlanList';
+import { isVlanInList, parseVlanList } from '../../model/vlanList';
 import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
 
@@ -95,10 +95,7 @@ export function assessLastMembers(stoppedNames: string[], { portChannels }: Live
   });
 }
 
-export function assessActiveInterfaces(
-  stoppedNames: string[],
-  { interfaces, macEntries }: LiveState,
-): Impact[] {
+function assessActiveInterfaces(stoppedNames: string[], { interfaces, macEntries }: LiveState): Impact[] {
   const upNames = stoppedNames.filter((name) =>
     interfaces?.some((port) => port.name === name && port.status === 'up'),
   );
@@ -118,30 +115,34 @@ export function assessActiveInterfaces(
   ];
 }
 
+/** Trunks that lose the same VLANs share one impact. A dynamic port that has negotiated no trunk loses none. */
 export function assessLostVlans(
-  interfaceName: string,
-  vlanIds: number[],
-  { macEntries }: LiveState,
+  ports: { name: string; lostVlans: string }[],
+  { switchports, macEntries }: LiveState,
 ): Impact[] {
-  if (vlanIds.length === 0) return [];
-  const lostIds = new Set<number | null>(vlanIds);
-  const macCount = macEntries?.filter(
-    (entry) => entry.interfaceName === interfaceName && lostIds.has(entry.vlanId),
-  ).length;
-  const count = vlanIds.length;
-  return [
-    {
+  const accessNames = new Set(
+    switchports?.filter(({ mode }) => mode === 'access').map(({ interfaceName }) => interfaceName),
+  );
+  const trunks = ports.filter(({ name, lostVlans }) => lostVlans !== '' && !accessNames.has(name));
+  return [...new Set(trunks.map(({ lostVlans }) => lostVlans))].map((vlans) => {
+    const names = trunks.filter(({ lostVlans }) => lostVlans === vlans).map(({ name }) => name);
+    const macCount = macEntries?.filter(
+      ({ interfaceName, vlanId }) =>
+        names.includes(interfaceName ?? '') && vlanId !== null && isVlanInList(vlanId, vlans),
+    ).length;
+    const count = parseVlanList(vlans)?.length ?? 0;
+    return {
       severity: 'warning',
       title: t('portAreas.impact.lostVlans', {
         count,
-        name: abbreviateInterfaceName(interfaceName),
-        vlans: formatVlanList(vlanIds),
+        names: formatInterfaceNames(names),
+        vlans: vlans.replaceAll(',', ', '),
       }),
       detail: macCount
         ? t('portAreas.impact.macCount', { count: macCount })
         : t('portAreas.impact.lostVlansDetail', { count }),
-    },
-  ];
+    };
+  });
 }
 
 /** `affectedNames` are all interfaces whose traffic may be interrupted, and include `stoppedNames`. */

@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { formatVlanList } from '../../model/vlanList';
 import { listObjectChanges } from '../objectChanges';
 import { subtractVlans } from './allowedVlans';
 import {
@@ -60,16 +61,19 @@ export function listInterfaceChanges(currentConfig: InterfaceConfig, desiredConf
       losesAddress,
       isInterrupted:
         isStopped || losesAddress || (!isCreated && changesAnyField({ fields }, INTERRUPTING_FIELDS)),
-      lostVlanIds: listLostVlanIds(before, after),
+      lostVlans: getLostVlans(before, after),
       addedAddresses: listAddresses(after).filter((prefix) => !keptAddresses.includes(prefix)),
     };
   });
 }
 
-function listLostVlanIds(before: InterfaceSettings, after: InterfaceSettings): number[] {
-  if (before.mode === 'access' || before.mode === 'routed') return [];
-  if (before.mode === 'trunk' && after.mode === 'routed') return subtractVlans(before.allowedVlans, '');
+function getLostVlans(before: InterfaceSettings, after: InterfaceSettings): string {
+  if (before.mode === 'access' || before.mode === 'routed') return '';
+  if (before.mode === 'trunk' && after.mode === 'routed') return before.allowedVlans;
   if (before.mode === 'trunk' && after.mode === 'access')
-    return subtractVlans(before.allowedVlans, `${after.accessVlanId},${after.voiceVlanId ?? ''}`);
+    return subtractVlans(
+      before.allowedVlans,
+      formatVlanList([after.accessVlanId, after.voiceVlanId ?? after.accessVlanId]),
+    );
   return subtractVlans(before.allowedVlans, after.allowedVlans);
 }

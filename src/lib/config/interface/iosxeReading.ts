@@ -31,8 +31,18 @@ const REDUNDANT_NODES = [
   ...['auto', 'static', 'never'].map((name) => `${POWER_INLINE}/${name}`),
 ];
 
+function isPlainIpv6Address(row: ReplyObject): boolean {
+  return !row['eui-64'] && !row.anycast;
+}
+
+/** Includes a modelled node that holds a value which the form cannot represent. */
 function listUnmodelledLines(entry: ReplyObject, mode: PortMode): string[] {
-  const modelledNodes = Object.values(NODES).filter((path) => mode !== 'other' || path !== NODES.mode);
+  const ipv6Rows = readRows(getLeaf(entry, NODES.ipv6Addresses), 'prefix-list');
+  const shownNodes = [
+    mode === 'other' && NODES.mode,
+    !ipv6Rows.every(isPlainIpv6Address) && NODES.ipv6Addresses,
+  ];
+  const modelledNodes = Object.values(NODES).filter((path) => !shownNodes.includes(path));
   return formatUnmodelledLeaves(entry, [...modelledNodes, ...REDUNDANT_NODES]);
 }
 
@@ -66,9 +76,9 @@ function parseIpv4Addresses(rows: unknown): string[] {
 
 /** Maps each canonical prefix to its list key, which the switch spells in upper case. */
 function parseIpv6Keys(rows: unknown): Record<string, string> {
-  const keys = readRows(rows, 'prefix-list').flatMap((row) =>
-    row['eui-64'] || row.anycast ? [] : (readString(row.prefix) ?? []),
-  );
+  const keys = readRows(rows, 'prefix-list')
+    .filter(isPlainIpv6Address)
+    .flatMap(({ prefix }) => readString(prefix) ?? []);
   return Object.fromEntries(keys.map((key) => [parseIpPrefix(key) ?? key, key]));
 }
 

@@ -1,7 +1,7 @@
 import type { CliCommand } from '../../drivers/operation';
 import { getInterfaceKind } from '../../model/interfaceName';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
-import { ALL_VLANS, formatVlanList } from '../../model/vlanList';
+import { ALL_VLANS } from '../../model/vlanList';
 import type { NxosPlanner } from '../ConfigArea';
 import { planFeatures, planLines, planMode } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
@@ -38,9 +38,7 @@ function planAllowedVlans(before: string, after: string): CliCommand[] {
   if (after === ALL_VLANS) return [`${keywords} all`];
   if (after === '') return [`${keywords} none`];
   const lists = { add: subtractVlans(after, before), remove: subtractVlans(before, after) };
-  return Object.entries(lists).flatMap(([action, vlanIds]) =>
-    vlanIds.length > 0 ? `${keywords} ${action} ${formatVlanList(vlanIds)}` : [],
-  );
+  return Object.entries(lists).flatMap(([action, vlans]) => (vlans ? `${keywords} ${action} ${vlans}` : []));
 }
 
 /** VLANs precede the mode, so that the port never forwards in a VLAN that was not chosen. */

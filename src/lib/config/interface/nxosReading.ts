@@ -3,13 +3,12 @@ import type { NxosConfigReader } from '../../drivers/nxos/NxosConfigReader';
 import { parseInterfaces } from '../../drivers/nxos/parsers/parseInterfaces';
 import { parseSwitchports } from '../../drivers/nxos/parsers/parseSwitchports';
 import { redactConfigText } from '../../drivers/redactConfigText';
-import { readNumber } from '../../drivers/replyValues';
+import { createShapeError, readNumber } from '../../drivers/replyValues';
 import type { Switchport } from '../../model/interfaces';
 import { parseIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
-import { ALL_VLANS, formatVlanList } from '../../model/vlanList';
+import { ALL_VLANS, formatVlanList, parseVlanList } from '../../model/vlanList';
 import { indentLines, parseEnabledFeatures } from '../nxosPlanning';
-import { expandVlans } from './allowedVlans';
 import {
   BPDU_GUARD_STATES,
   type ConfiguredInterface,
@@ -50,15 +49,21 @@ function parseAddresses(nodes: ConfigNode[], pattern: RegExp): Record<string, st
   );
 }
 
+function normaliseVlanList(vlanList: string): string {
+  if (vlanList === ALL_VLANS) return ALL_VLANS;
+  const vlanIds = parseVlanList(vlanList);
+  if (!vlanIds) throw createShapeError('trunk_vlans', 'VLAN IDs and ranges');
+  return formatVlanList(vlanIds);
+}
+
 function parseSwitching(nodes: ConfigNode[], switchport: Switchport): Partial<InterfaceSettings> {
   const hasOtherMode = matchNodes(nodes, /^switchport mode (?!access$|trunk$)/).length > 0;
-  const allowedVlans = switchport.allowedVlans ?? ALL_VLANS;
   return {
     mode: hasOtherMode ? 'other' : switchport.mode,
     accessVlanId: switchport.accessVlanId ?? 1,
     voiceVlanId: readNumber(findValue(nodes, 'switchport voice vlan')),
     nativeVlanId: switchport.nativeVlanId ?? 1,
-    allowedVlans: allowedVlans === ALL_VLANS ? ALL_VLANS : formatVlanList(expandVlans(allowedVlans)),
+    allowedVlans: normaliseVlanList(switchport.allowedVlans ?? ALL_VLANS),
   };
 }
 

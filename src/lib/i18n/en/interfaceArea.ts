@@ -32,7 +32,7 @@ export const interfaceArea = {
     bulkDetail: 'Only what you change is applied. Each interface keeps the rest.',
     member_one: '{{names}} is in {{channelNames}}',
     member_other: '{{names}} are in {{channelNames}}',
-    memberDetail: 'VLANs and the other settings that members share are changed on the port-channel.',
+    memberDetail: 'Changes to VLANs and other shared settings apply to the whole channel.',
     copy: 'Copy from another port',
     copyDetail: 'Everything except description, state and addresses',
     copied: 'Copied from {{name}}',
