@@ -56,7 +56,7 @@ const hsrpGroup = {
   hsrpVersion: 2,
 } as const;
 
-export const hsrpScenario: AreaScenario<FhrpConfig> = {
+const hsrpScenario: AreaScenario<FhrpConfig> = {
   name: 'an HSRP group',
   area: fhrpArea,
   prepareSwitch: addGatewayInterface,

@@ -5,31 +5,24 @@ import { bfdArea } from '../../lib/config/bfd/area';
 import { createBfdTimersFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
 import type { BfdConfig } from '../../lib/config/bfd/schema';
 import { setObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { type LoadedFormProps, ObjectFormLoader } from '../configure/ObjectForm';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
 
 export function BfdGlobalFormScreen() {
   const { t } = useTranslation();
-  const title = t('routingAreas.bfd.globalTimers');
-  return (
-    <AreaFormLoader area={bfdArea} title={title}>
-      {(config) => <GlobalForm title={title} config={config} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={bfdArea} title={t('routingAreas.bfd.globalTimers')} Form={GlobalForm} />;
 }
 
-function GlobalForm({ title, config }: ObjectFormProps<BfdConfig>) {
+function GlobalForm(props: LoadedFormProps<BfdConfig>) {
+  const { config } = props;
   const form = useForm({
     resolver: zodResolver(createBfdTimersFormSchema(config)),
     defaultValues: getTimerFieldValues(config.global.timers),
   });
   return (
     <ChangeForm
-      area={bfdArea}
-      title={title}
-      config={config}
+      {...props}
       form={form}
       buildDesiredConfig={(timers) => setObject(config, 'global', 'timers', timers)}
     >

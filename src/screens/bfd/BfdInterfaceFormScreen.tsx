@@ -7,9 +7,7 @@ import { createBfdInterfaceFormSchema, getTimerFieldValues } from '../../lib/con
 import type { BfdConfig } from '../../lib/config/bfd/schema';
 import { removeObject, setObject } from '../../lib/config/objectChanges';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 import type { RouteProps } from '../navigation/routeParams';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
@@ -20,14 +18,11 @@ export function BfdInterfaceFormScreen({ route }: RouteProps<'BfdInterfaceForm'>
   const title = interfaceName
     ? t('routingAreas.bfd.subjects.interface', { interfaceNames: abbreviateInterfaceName(interfaceName) })
     : t('routingAreas.bfd.form.newInterfaceTitle');
-  return (
-    <AreaFormLoader area={bfdArea} title={title}>
-      {(config) => <InterfaceForm title={title} config={config} objectKey={interfaceName} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={bfdArea} title={title} objectKey={interfaceName} Form={InterfaceForm} />;
 }
 
-function InterfaceForm({ title, config, objectKey: editedName }: ObjectFormProps<BfdConfig>) {
+function InterfaceForm(props: LoadedFormProps<BfdConfig>) {
+  const { config, objectKey: editedName } = props;
   const { t } = useTranslation();
   const currentSettings = editedName ? config.interfaces[editedName] : undefined;
   const form = useForm({
@@ -44,20 +39,14 @@ function InterfaceForm({ title, config, objectKey: editedName }: ObjectFormProps
   const untimedNames = Object.keys(config.context.interfaceVrfs).filter((name) => !config.interfaces[name]);
 
   return (
-    <ChangeForm
-      area={bfdArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={({ interfaceName, settings }) =>
         setObject(config, 'interfaces', interfaceName, settings)
       }
-      deletion={
-        editedName !== undefined && {
-          label: t('routingAreas.bfd.form.deleteInterface'),
-          buildDesiredConfig: () => removeObject(config, 'interfaces', editedName),
-        }
-      }
+      section="interfaces"
+      deleteLabel={t('routingAreas.bfd.form.deleteInterface')}
     >
       {!editedName && (
         <RoutedInterfaceField control={control} name="interfaceName" interfaceNames={untimedNames} />
@@ -72,6 +61,6 @@ function InterfaceForm({ title, config, objectKey: editedName }: ObjectFormProps
         />
       )}
       {!templateName && <BfdTimerFields control={control} names={TIMER_FIELD_NAMES} />}
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -14,23 +14,18 @@ import {
 import { setObject } from '../../lib/config/objectChanges';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { AreaSection } from '../configure/AreaSection';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { type LoadedFormProps, ObjectFormLoader } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 
 export function BfdNextHopFormScreen() {
   const { t } = useTranslation();
-  const title = t('routingAreas.bfd.addNextHop');
-  return (
-    <AreaFormLoader area={bfdArea} title={title}>
-      {(config) => <NextHopForm title={title} config={config} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={bfdArea} title={t('routingAreas.bfd.addNextHop')} Form={NextHopForm} />;
 }
 
-function NextHopForm({ title, config }: ObjectFormProps<BfdConfig>) {
+function NextHopForm(props: LoadedFormProps<BfdConfig>) {
+  const { config } = props;
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createBfdNextHopFormSchema(config)),
@@ -38,9 +33,7 @@ function NextHopForm({ title, config }: ObjectFormProps<BfdConfig>) {
   });
   return (
     <ChangeForm
-      area={bfdArea}
-      title={title}
-      config={config}
+      {...props}
       form={form}
       buildDesiredConfig={(nextHop) => setObject(config, 'nextHops', getNextHopKey(nextHop), nextHop)}
     >

@@ -6,9 +6,7 @@ import { bfdArea } from '../../lib/config/bfd/area';
 import { createBfdTemplateFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
 import type { BfdConfig } from '../../lib/config/bfd/schema';
 import { removeObject, setObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
 
@@ -18,14 +16,11 @@ export function BfdTemplateFormScreen({ route }: RouteProps<'BfdTemplateForm'>) 
   const title = name
     ? t('routingAreas.bfd.templateName', { name })
     : t('routingAreas.bfd.form.newTemplateTitle');
-  return (
-    <AreaFormLoader area={bfdArea} title={title}>
-      {(config) => <TemplateForm title={title} config={config} objectKey={name} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={bfdArea} title={title} objectKey={name} Form={TemplateForm} />;
 }
 
-function TemplateForm({ title, config, objectKey: editedName }: ObjectFormProps<BfdConfig>) {
+function TemplateForm(props: LoadedFormProps<BfdConfig>) {
+  const { config, objectKey: editedName } = props;
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createBfdTemplateFormSchema(config, editedName)),
@@ -35,18 +30,12 @@ function TemplateForm({ title, config, objectKey: editedName }: ObjectFormProps<
     },
   });
   return (
-    <ChangeForm
-      area={bfdArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={({ name, ...timers }) => setObject(config, 'templates', name, timers)}
-      deletion={
-        editedName !== undefined && {
-          label: t('routingAreas.bfd.form.deleteTemplate'),
-          buildDesiredConfig: () => removeObject(config, 'templates', editedName),
-        }
-      }
+      section="templates"
+      deleteLabel={t('routingAreas.bfd.form.deleteTemplate')}
     >
       {!editedName && (
         <TextField
@@ -59,6 +48,6 @@ function TemplateForm({ title, config, objectKey: editedName }: ObjectFormProps<
         />
       )}
       <BfdTimerFields control={form.control} names={TIMER_FIELD_NAMES} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

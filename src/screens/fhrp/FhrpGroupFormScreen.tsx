@@ -18,9 +18,7 @@ import {
 import { removeObject } from '../../lib/config/objectChanges';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { getNetworkPrefix } from '../../lib/model/ipAddress';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -31,11 +29,7 @@ export function FhrpGroupFormScreen({ route }: RouteProps<'FhrpGroupForm'>) {
   const { t } = useTranslation();
   const { groupKey } = route.params;
   const title = groupKey ? t('routingAreas.fhrp.title') : t('routingAreas.fhrp.form.newTitle');
-  return (
-    <AreaFormLoader area={fhrpArea} title={title}>
-      {(config) => <GroupForm title={title} config={config} objectKey={groupKey} />}
-    </AreaFormLoader>
-  );
+  return <ObjectFormLoader area={fhrpArea} title={title} objectKey={groupKey} Form={GroupForm} />;
 }
 
 function useGroupForm(config: FhrpConfig, groupKey: string | undefined) {
@@ -70,7 +64,8 @@ function useGroupForm(config: FhrpConfig, groupKey: string | undefined) {
   return { form, group, protocol, interfaceName };
 }
 
-function GroupForm({ title, config, objectKey: groupKey }: ObjectFormProps<FhrpConfig>) {
+function GroupForm(props: LoadedFormProps<FhrpConfig>) {
+  const { title, config, objectKey: groupKey } = props;
   const { t } = useTranslation();
   const { form, group, protocol, interfaceName } = useGroupForm(config, groupKey);
   const { control } = form;
@@ -80,8 +75,8 @@ function GroupForm({ title, config, objectKey: groupKey }: ObjectFormProps<FhrpC
   const subnets = interfaceAddresses[interfaceName]?.map(getNetworkPrefix).join(', ');
 
   return (
-    <ChangeForm
-      area={fhrpArea}
+    <ObjectForm
+      {...props}
       title={
         group
           ? t('routingAreas.fhrp.objectName', {
@@ -90,15 +85,10 @@ function GroupForm({ title, config, objectKey: groupKey }: ObjectFormProps<FhrpC
             })
           : title
       }
-      config={config}
       form={form}
       buildDesiredConfig={(values) => setFhrpGroup(config, values)}
-      deletion={
-        groupKey !== undefined && {
-          label: t('routingAreas.fhrp.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'groups', groupKey),
-        }
-      }
+      section="groups"
+      deleteLabel={t('routingAreas.fhrp.form.delete')}
     >
       {!group && (
         <>
@@ -184,6 +174,6 @@ function GroupForm({ title, config, objectKey: groupKey }: ObjectFormProps<FhrpC
         />
       )}
       <UnmodelledConfig lines={group?.unmodelledLines ?? []} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -17,9 +17,7 @@ import {
   type StaticRouteConfig,
 } from '../../lib/config/staticroute/schema';
 import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
+import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import { useVrfOptions } from '../configure/pickerOptions';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
@@ -30,13 +28,12 @@ export function StaticRouteFormScreen({ route }: RouteProps<'StaticRouteForm'>) 
   const { routeKey } = route.params;
   const title = t(`routingAreas.staticRoute.form.${routeKey ? 'editTitle' : 'newTitle'}`);
   return (
-    <AreaFormLoader area={staticRouteArea} title={title}>
-      {(config) => <StaticRouteForm title={title} config={config} objectKey={routeKey} />}
-    </AreaFormLoader>
+    <ObjectFormLoader area={staticRouteArea} title={title} objectKey={routeKey} Form={StaticRouteForm} />
   );
 }
 
-function StaticRouteForm({ title, config, objectKey: routeKey }: ObjectFormProps<StaticRouteConfig>) {
+function StaticRouteForm(props: LoadedFormProps<StaticRouteConfig>) {
+  const { config, objectKey: routeKey } = props;
   const { t } = useTranslation();
   const route = routeKey ? config.routes[routeKey] : undefined;
   const form = useForm({
@@ -59,18 +56,12 @@ function StaticRouteForm({ title, config, objectKey: routeKey }: ObjectFormProps
   const pathProps = { control, isDisabled: unmodelledLines.length > 0 };
 
   return (
-    <ChangeForm
-      area={staticRouteArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...props}
       form={form}
       buildDesiredConfig={(values) => setStaticRoute(config, values, routeKey)}
-      deletion={
-        routeKey !== undefined && {
-          label: t('routingAreas.staticRoute.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'routes', routeKey),
-        }
-      }
+      section="routes"
+      deleteLabel={t('routingAreas.staticRoute.form.delete')}
     >
       <TextField
         {...pathProps}
@@ -123,6 +114,6 @@ function StaticRouteForm({ title, config, objectKey: routeKey }: ObjectFormProps
       />
       {pathProps.isDisabled && <Footnote icon={Lock} text={t('routingAreas.staticRoute.form.fixedPath')} />}
       <UnmodelledConfig lines={unmodelledLines} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

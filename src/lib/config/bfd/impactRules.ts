@@ -1,4 +1,4 @@
-import { t } from '../../i18n/i18n';
+import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { formatInterfaceNames } from '../impactText';
 import type { BfdChanges } from './listBfdChanges';
@@ -17,26 +17,19 @@ export function listRetimedInterfaceNames({ interfaces, context }: BfdConfig, ch
 export function assessTimers(interfaceNames: string[]): Impact[] {
   if (interfaceNames.length === 0) return [];
   return [
-    {
-      severity: 'warning',
-      title: t('routingAreas.bfd.impact.timers', { interfaceNames: formatInterfaceNames(interfaceNames) }),
-      detail: t('routingAreas.bfd.impact.timersDetail'),
-    },
+    createImpact('warning', 'routingAreas.bfd.impact.timers', {
+      interfaceNames: formatInterfaceNames(interfaceNames),
+    }),
   ];
 }
 
 export function assessAddedNextHop(config: BfdConfig, nextHop: BfdNextHop): Impact {
   const prefixes = listMonitoredRoutes(config, nextHop).map(({ prefix }) => prefix);
   if (prefixes.length === 0) {
-    return {
-      severity: 'warning',
-      title: t('routingAreas.bfd.impact.noRoute'),
-      detail: t('routingAreas.bfd.impact.noRouteDetail'),
-    };
+    return createImpact('warning', 'routingAreas.bfd.impact.noRoute');
   }
-  return {
-    severity: 'danger',
-    title: t('routingAreas.bfd.impact.peer', { address: nextHop.nextHop }),
-    detail: t('routingAreas.bfd.impact.peerDetail', { prefixes: prefixes.join(', ') }),
-  };
+  return createImpact('danger', 'routingAreas.bfd.impact.peer', {
+    address: nextHop.nextHop,
+    prefixes: prefixes.join(', '),
+  });
 }

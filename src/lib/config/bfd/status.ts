@@ -5,6 +5,7 @@ import { readRows, type ReplyObject } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
+import { createProblem } from '../findings';
 import { getLeaf } from '../iosxeLeaves';
 import { readFeatureBodies } from '../readFeatureBodies';
 
@@ -70,9 +71,9 @@ export async function readBfdSessions(driver: SwitchDriver): Promise<BfdSession[
 export function listBfdProblems(sessions: BfdSession[]): AreaProblem[] {
   return sessions
     .filter(({ state }) => state === 'down')
-    .map(({ neighbourAddress }) => ({
-      severity: 'critical',
-      title: t('routingAreas.bfd.problems.down', { address: neighbourAddress ?? t('common.unknown') }),
-      evidence: t('routingAreas.bfd.problems.downEvidence'),
-    }));
+    .map(({ neighbourAddress }) =>
+      createProblem('critical', 'routingAreas.bfd.problems.down', {
+        address: neighbourAddress ?? t('common.unknown'),
+      }),
+    );
 }

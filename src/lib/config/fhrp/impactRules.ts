@@ -1,5 +1,6 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName, getInterfaceKind } from '../../model/interfaceName';
+import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import type { FhrpConfig, FhrpGroup } from './schema';
@@ -26,32 +27,24 @@ export function listRestartedInterfaceNames(
 }
 
 export function assessVersionChange(interfaceName: string): Impact {
-  return {
-    severity: 'danger',
-    title: t('routingAreas.fhrp.impact.version', { interfaceName: abbreviateInterfaceName(interfaceName) }),
-    detail: t('routingAreas.fhrp.impact.versionDetail'),
-  };
+  return createImpact('danger', 'routingAreas.fhrp.impact.version', {
+    interfaceName: abbreviateInterfaceName(interfaceName),
+  });
 }
 
 export function assessStoppedGateway(change: ObjectChange<FhrpGroup>): Impact[] {
   if (!stopsGateway(change)) return [];
   return [
-    {
-      severity: 'danger',
-      title: t('routingAreas.fhrp.impact.stopped', { address: change.before?.virtualAddress ?? '' }),
-      detail: t('routingAreas.fhrp.impact.stoppedDetail'),
-    },
+    createImpact('danger', 'routingAreas.fhrp.impact.stopped', {
+      address: change.before?.virtualAddress ?? '',
+    }),
   ];
 }
 
 /** Priorities are meant to differ between the peers, and every other setting to match. */
 export function assessPeer(change: ObjectChange<FhrpGroup>, { vpcStatus }: LiveState): Impact {
   if (affectsElection(change)) {
-    return {
-      severity: 'warning',
-      title: t('routingAreas.fhrp.impact.election'),
-      detail: t('routingAreas.fhrp.impact.electionDetail'),
-    };
+    return createImpact('warning', 'routingAreas.fhrp.impact.election');
   }
   const interfaceName = (change.after ?? change.before)?.interfaceName ?? '';
   return {

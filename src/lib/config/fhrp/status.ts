@@ -8,11 +8,11 @@ import { DATA_PATH } from '../../drivers/iosxe/paths';
 import { readBodyTable } from '../../drivers/nxos/nxosValues';
 import { getMember, readNumber, readRows, readString, type ReplyObject } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
-import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName, expandInterfaceName } from '../../model/interfaceName';
 import type { AddressFamily } from '../../model/layer3';
 import type { Platform } from '../../model/platform';
 import type { AreaProblem } from '../ConfigArea';
+import { createProblem } from '../findings';
 import { readFeatureBodies } from '../readFeatureBodies';
 import { type FhrpProtocol, formatGroupName, type GroupIdentity } from './schema';
 
@@ -133,10 +133,6 @@ export function listFhrpProblems(statuses: FhrpGroupStatus[]): AreaProblem[] {
         groupName: formatGroupName(status),
         interfaceName: abbreviateInterfaceName(status.interfaceName),
       };
-      return {
-        severity: 'warning',
-        title: t(`routingAreas.fhrp.problems.${problem}`, names),
-        evidence: t(`routingAreas.fhrp.problems.${problem}Evidence`),
-      };
+      return createProblem('warning', `routingAreas.fhrp.problems.${problem}`, names);
     });
 }

@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
+import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
 import type { StaticRoute } from '../staticroute/schema';
@@ -48,13 +49,7 @@ function assessTracks(config: IpSlaConfig, changes: OperationChange[]): Impact[]
 
 function assessResponder({ before, after }: OperationChange): Impact[] {
   if (before || !after?.probe.usesResponder) return [];
-  return [
-    {
-      severity: 'info',
-      title: t('routingAreas.ipSla.impact.responder', { target: after.probe.target }),
-      detail: t('routingAreas.ipSla.impact.responderDetail'),
-    },
-  ];
+  return [createImpact('info', 'routingAreas.ipSla.impact.responder', { target: after.probe.target })];
 }
 
 export const ipSlaArea: ConfigArea<IpSlaConfig> = {

@@ -1,4 +1,5 @@
 import { t } from '../../i18n/i18n';
+import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { listPolicyEntries } from '../routingPolicy/policyEntries';
 import { matchesEveryRoute, type RouteMap, type RouteMapEntry } from './schema';
@@ -23,11 +24,5 @@ export function assessUnreachableEntry(routeMap: RouteMap): Impact[] {
 
 export function assessImplicitDeny({ entries }: RouteMap): Impact[] {
   if (Object.values(entries).some(({ action }) => action === 'permit')) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('routingAreas.routeMap.impact.deniesAll'),
-      detail: t('routingAreas.routeMap.impact.deniesAllDetail'),
-    },
-  ];
+  return [createImpact('warning', 'routingAreas.routeMap.impact.deniesAll')];
 }

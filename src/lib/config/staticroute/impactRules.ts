@@ -1,5 +1,5 @@
-import { t } from '../../i18n/i18n';
 import { isAddressInPrefix, splitIpPrefix } from '../../model/ipAddress';
+import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
 import { DISCARD_INTERFACE_NAME, isSameDestination, type StaticRoute } from './schema';
 
@@ -7,23 +7,17 @@ export function assessRemovedRoute(route: StaticRoute, remainingRoutes: StaticRo
   if (remainingRoutes.some((other) => isSameDestination(other, route))) return [];
   const { prefix, vrfName } = route;
   return [
-    {
-      severity: splitIpPrefix(prefix).length === 0 ? 'danger' : 'warning',
-      title: t('routingAreas.staticRoute.impact.lastRoute', { prefix }),
-      detail: t('routingAreas.staticRoute.impact.lastRouteDetail', { vrfName }),
-    },
+    createImpact(
+      splitIpPrefix(prefix).length === 0 ? 'danger' : 'warning',
+      'routingAreas.staticRoute.impact.lastRoute',
+      { prefix, vrfName },
+    ),
   ];
 }
 
 export function assessDiscardRoute({ prefix, interfaceName }: StaticRoute): Impact[] {
   if (interfaceName !== DISCARD_INTERFACE_NAME) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('routingAreas.staticRoute.impact.discard', { prefix }),
-      detail: t('routingAreas.staticRoute.impact.discardDetail'),
-    },
-  ];
+  return [createImpact('warning', 'routingAreas.staticRoute.impact.discard', { prefix })];
 }
 
 export function assessLoadSharing(route: StaticRoute, desiredRoutes: StaticRoute[]): Impact[] {
@@ -32,11 +26,7 @@ export function assessLoadSharing(route: StaticRoute, desiredRoutes: StaticRoute
   ).length;
   if (count < 2) return [];
   return [
-    {
-      severity: 'warning',
-      title: t('routingAreas.staticRoute.impact.loadSharing', { count }),
-      detail: t('routingAreas.staticRoute.impact.loadSharingDetail', { prefix: route.prefix }),
-    },
+    createImpact('warning', 'routingAreas.staticRoute.impact.loadSharing', { count, prefix: route.prefix }),
   ];
 }
 
@@ -50,11 +40,5 @@ export function assessNextHop(
     .flatMap(({ ipv4Addresses, ipv6Addresses }) => [...ipv4Addresses, ...ipv6Addresses])
     .some((subnet) => isAddressInPrefix(nextHop, subnet));
   if (isConnected) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('routingAreas.staticRoute.impact.remoteNextHop', { nextHop }),
-      detail: t('routingAreas.staticRoute.impact.remoteNextHopDetail', { vrfName }),
-    },
-  ];
+  return [createImpact('warning', 'routingAreas.staticRoute.impact.remoteNextHop', { nextHop, vrfName })];
 }
