@@ -5,7 +5,7 @@ import { SelectField } from '../../components/form/SelectField';
 import { bfdArea } from '../../lib/config/bfd/area';
 import { createBfdInterfaceFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
 import type { BfdConfig } from '../../lib/config/bfd/schema';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';

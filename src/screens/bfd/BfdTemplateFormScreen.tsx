@@ -5,7 +5,7 @@ import { TextField } from '../../components/form/TextField';
 import { bfdArea } from '../../lib/config/bfd/area';
 import { createBfdTemplateFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
 import type { BfdConfig } from '../../lib/config/bfd/schema';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';

@@ -15,7 +15,6 @@ import {
   formatGroupName,
   setFhrpGroup,
 } from '../../lib/config/fhrp/schema';
-import { removeObject } from '../../lib/config/objectChanges';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { getNetworkPrefix } from '../../lib/model/ipAddress';
 import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';

@@ -7,7 +7,6 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useIpInterfaces } from '../../hooks/useIpInterfaces';
-import { removeObject } from '../../lib/config/objectChanges';
 import { staticRouteArea } from '../../lib/config/staticroute/area';
 import {
   createStaticRouteFormSchema,
