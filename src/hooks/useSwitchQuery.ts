@@ -7,6 +7,8 @@ import { useSwitchSession } from './useSwitchSession';
 export interface SwitchQueryOptions {
   /** When false, the resource is read when its view opens and on pull-to-refresh only. Defaults to true. */
   isPolled?: boolean;
+  /** For a costly read that is not polled: returning from another screen repeats it only after an invalidation. */
+  isReadOncePerMount?: boolean;
   isEnabled?: boolean;
 }
 
@@ -19,7 +21,7 @@ export function getSwitchQueryKey(profileId: string, resourceKey: QueryKey = [])
 export function useSwitchQuery<Data>(
   resourceKey: QueryKey,
   readResource: (driver: SwitchDriver) => Promise<Data>,
-  { isPolled = true, isEnabled = true }: SwitchQueryOptions = {},
+  { isPolled = true, isReadOncePerMount = false, isEnabled = true }: SwitchQueryOptions = {},
 ): UseQueryResult<Data> {
   const { connection, isSuspended } = useSwitchSession();
   const isFocused = useIsFocused();
@@ -35,5 +37,6 @@ export function useSwitchQuery<Data>(
     staleTime: isPolled ? pollIntervalMs : 0,
     refetchInterval: isPolled && pollIntervalMs,
     refetchOnWindowFocus: isPolled,
+    ...(isReadOncePerMount && { staleTime: Infinity, gcTime: 0 }),
   });
 }

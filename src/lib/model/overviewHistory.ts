@@ -66,3 +66,9 @@ export function appendOverview(
   const resourceSamples = [...(previous?.resourceSamples ?? []), resourceSample].slice(-MAX_HISTORY_LENGTH);
   return { ...overview, interfaceHistories, resourceSamples };
 }
+
+/** Whole minutes from the first minute on, because polls drift by a few seconds. */
+export function computeSpanSeconds(samples: readonly { capturedAt: number }[]): number {
+  const spanSeconds = ((samples.at(-1)?.capturedAt ?? 0) - (samples[0]?.capturedAt ?? 0)) / 1000;
+  return spanSeconds < 60 ? spanSeconds : Math.round(spanSeconds / 60) * 60;
+}

@@ -65,14 +65,16 @@ export function listPortNeighbours(
   });
 }
 
-const INTERFACE_MENTION_PATTERN = /\b[a-z][a-z-]*\d+(?:[/.:]\d+)*/gi;
+/** Requires two letters, so that `L2` and `v3` are not read as Loopback2 and Vlan3. */
+const INTERFACE_MENTION_PATTERN = /\b[a-z][a-z-]+\d+(?:[/.:]\d+)*/gi;
+
+/** The words of `message` that may name an interface, each in its short form. */
+export function listInterfaceMentions(message: string): string[] {
+  return [...new Set(message.match(INTERFACE_MENTION_PATTERN)?.map(abbreviateInterfaceName))];
+}
 
 /** Matches the long and the short name, and never Eth1/10 for Eth1/1. */
 export function listPortLogEntries(entries: readonly LogEntry[], interfaceName: string): LogEntry[] {
   const shortName = abbreviateInterfaceName(interfaceName);
-  return entries.filter(({ message }) =>
-    message
-      .match(INTERFACE_MENTION_PATTERN)
-      ?.some((mention) => abbreviateInterfaceName(mention) === shortName),
-  );
+  return entries.filter(({ message }) => listInterfaceMentions(message).includes(shortName));
 }

@@ -7,17 +7,12 @@ import { Text } from '../../../components/Text';
 import { formatBitRate } from '../../../lib/format/numbers';
 import { formatDuration } from '../../../lib/format/time';
 import type { InterfaceActivity } from '../../../lib/model/interfaceActivity';
+import { computeSpanSeconds } from '../../../lib/model/overviewHistory';
 
 const DIRECTIONS = [
   { direction: 'in', rateName: 'inBitsPerSecond', tone: 'accent' },
   { direction: 'out', rateName: 'outBitsPerSecond', tone: 'success' },
 ] as const;
-
-/** Whole minutes from the first minute on, because polls drift by a few seconds. */
-function computeSpanSeconds(activities: readonly InterfaceActivity[]): number {
-  const spanSeconds = ((activities.at(-1)?.capturedAt ?? 0) - (activities[0]?.capturedAt ?? 0)) / 1000;
-  return spanSeconds < 60 ? spanSeconds : Math.round(spanSeconds / 60) * 60;
-}
 
 export function TrafficCard({ activities }: { activities: readonly InterfaceActivity[] }) {
   const { t } = useTranslation();
