@@ -39,6 +39,7 @@ export function createBrowserServices() {
     shareService,
     keyValueStorage: createBrowserStorage('mmkv/'),
     deviceAuthenticator: new FakeDeviceAuthenticator(),
+    deviceName: 'Browser',
     createUuid: randomUUID,
   };
 }

@@ -1,11 +1,13 @@
 import { Platform } from 'react-native';
 import type { AppServices } from '../src/lib/services/AppServices';
 import { createPhoneServices } from '../src/lib/services/createPhoneServices';
+import { createHttpSyncApi } from '../src/lib/sync/createHttpSyncApi';
 import type { SwitchEndpoint, SwitchTransport } from '../src/lib/transport/SwitchTransport';
 import { AdjustableClock } from './AdjustableClock';
 import { createBrowserServices } from './createBrowserServices';
 import { FakeEntitlementStore } from './FakeEntitlementStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { getSyncServerUrl } from './getSyncServerUrl';
 import { createSimulatedNetwork } from './simulator/createSimulatedNetwork';
 import type { SimulatedNetwork } from './simulator/SimulatedSwitch';
 
@@ -41,6 +43,7 @@ export function createDevEnvironment() {
       : network.transport,
     entitlementStore: new FakeEntitlementStore(clock, deviceServices.keyValueStorage),
     networkMonitor: new FakeNetworkMonitor(),
+    syncApi: createHttpSyncApi(getSyncServerUrl()),
   } satisfies AppServices;
   phoneServices?.networkMonitor.addLinkListener((isLinkUp) => services.networkMonitor.setLinkState(isLinkUp));
   return { network, services };

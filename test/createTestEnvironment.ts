@@ -15,6 +15,7 @@ import { FakeClock } from './fakes/FakeClock';
 import { FakeKeyValueStorage } from './fakes/FakeKeyValueStorage';
 import { FakeSecureStore } from './fakes/FakeSecureStore';
 import { FakeShareService } from './fakes/FakeShareService';
+import { FakeSyncApi } from './fakes/FakeSyncApi';
 
 /** One simulated switch per platform, for `describe.each`. */
 export const PLATFORM_SWITCHES = [
@@ -42,6 +43,8 @@ export function createTestEnvironment({ definitions, isSubscriber = true }: Test
     networkMonitor: new FakeNetworkMonitor(),
     deviceAuthenticator: new FakeDeviceAuthenticator(),
     shareService: new FakeShareService(),
+    syncApi: new FakeSyncApi({ getCurrentTimeMs: () => clock.getCurrentTime() }),
+    deviceName: 'Test phone',
     clock,
     createUuid: (): string => randomUUID(),
   } satisfies AppServices;

@@ -6,8 +6,10 @@ import type { Entitlement } from '../lib/entitlement/EntitlementStore';
 import { setLinkState } from '../lib/store/connectionSlice';
 import { cacheEntitlement } from '../lib/store/entitlementSlice';
 
-/** Feeds link state, foreground changes and the store's entitlement into the app. */
-export function useAppLifecycle({ services, store, persistor }: AppRuntime): void {
+/** Feeds link state, foreground changes and the store's entitlement into the app, and starts sync. */
+export function useAppLifecycle({ services, store, persistor, syncEngine }: AppRuntime): void {
+  useEffect(() => syncEngine.startAutomaticSync(), [syncEngine]);
+
   useEffect(() => {
     const storeEntitlement = (entitlement: Entitlement) => void store.dispatch(cacheEntitlement(entitlement));
 
@@ -23,13 +25,17 @@ export function useAppLifecycle({ services, store, persistor }: AppRuntime): voi
     );
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') refreshEntitlement();
-      else void persistor.flush();
+      if (appState === 'active') {
+        refreshEntitlement();
+        void syncEngine.syncProfiles();
+      } else {
+        void persistor.flush();
+      }
     });
     return () => {
       removeEntitlementListener();
       removeLinkListener();
       appStateSubscription.remove();
     };
-  }, [services, store, persistor]);
+  }, [services, store, persistor, syncEngine]);
 }

@@ -3,6 +3,7 @@ import { createChangeStore } from './changes/history/createChangeStore';
 import { createCredentialStore } from './profiles/createCredentialStore';
 import type { AppServices } from './services/AppServices';
 import { createAppStore } from './store/createAppStore';
+import { createSyncEngine } from './sync/createSyncEngine';
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;
 
@@ -11,5 +12,14 @@ export function createAppRuntime(services: AppServices) {
   const { store, persistor } = createAppStore(services.keyValueStorage);
   const credentialStore = createCredentialStore(services.secureStore, services.keyValueStorage);
   const changeStore = createChangeStore(services.keyValueStorage, store);
-  return { services, store, persistor, credentialStore, changeStore, writeLock: createWriteLock() };
+  const syncEngine = createSyncEngine({ services, store, credentialStore });
+  return {
+    services,
+    store,
+    persistor,
+    credentialStore,
+    changeStore,
+    syncEngine,
+    writeLock: createWriteLock(),
+  };
 }

@@ -1,13 +1,20 @@
 import { z } from 'zod';
 
-export const switchProfileSchema = z.object({
-  id: z.string().min(1),
-  name: z.string().min(1),
+const trustModeSchema = z.enum(['strict', 'tofu', 'lab']);
+
+/** An address and the API that answers there. */
+const apiEndpointSchema = z.object({
   host: z.string().min(1),
   port: z.int().min(1).max(65_535),
   apiType: z.enum(['nxapi', 'restconf', 'auto']),
   platform: z.enum(['nxos', 'iosxe', 'unknown']),
-  trustMode: z.enum(['strict', 'tofu', 'lab']),
+});
+
+export const switchProfileSchema = z.object({
+  id: z.string().min(1),
+  name: z.string().min(1),
+  ...apiEndpointSchema.shape,
+  trustMode: trustModeSchema,
   site: z.string(),
   vrfNote: z.string(),
   pinnedFingerprint: z.string().nullable(),
@@ -16,6 +23,10 @@ export const switchProfileSchema = z.object({
   credentialRef: z.string().nullable(),
   lastConnectedAt: z.iso.datetime().nullable(),
   syncEnabled: z.boolean(),
+  /** A synced host or port that awaits confirmation on this device. */
+  pendingEndpoint: apiEndpointSchema.nullable(),
+  /** A synced, weaker trust mode that awaits confirmation on this device. */
+  pendingTrustMode: trustModeSchema.nullable(),
   updatedAt: z.iso.datetime(),
   /** A tombstone, kept so that sync can deliver the deletion. */
   deleted: z.boolean(),

@@ -1,4 +1,5 @@
-import { isSameEndpoint } from './endpoint';
+import isEqual from 'fast-deep-equal';
+import { DEFAULT_PORT, isSameEndpoint } from './endpoint';
 import type { ApiType, ProfileFields, SwitchProfile } from './SwitchProfile';
 
 const PLATFORM_BY_API_TYPE: Record<ApiType, SwitchProfile['platform']> = {
@@ -8,17 +9,34 @@ const PLATFORM_BY_API_TYPE: Record<ApiType, SwitchProfile['platform']> = {
 };
 
 /** A pin and a credential are bound to host and port. */
-const UNBOUND_FIELDS = {
+export const UNBOUND_FIELDS = {
   pinnedFingerprint: null,
   pinnedAt: null,
   credentialRef: null,
   lastConnectedAt: null,
+  pendingEndpoint: null,
 };
+
+/** The state that a device keeps to itself, before it has any. */
+export const INITIAL_DEVICE_FIELDS = { ...UNBOUND_FIELDS, pendingTrustMode: null };
+
+/** A tombstone is never pruned, so it holds placeholders instead of the deleted switch's details. */
+const TOMBSTONE_FIELDS = {
+  name: 'deleted',
+  host: 'deleted.invalid',
+  port: DEFAULT_PORT,
+  apiType: 'auto',
+  platform: 'unknown',
+  trustMode: 'strict',
+  site: '',
+  vrfNote: '',
+  deleted: true,
+} as const;
 
 export function createProfile(id: string, fields: ProfileFields, currentTime: number): SwitchProfile {
   return {
     ...fields,
-    ...UNBOUND_FIELDS,
+    ...INITIAL_DEVICE_FIELDS,
     id,
     platform: PLATFORM_BY_API_TYPE[fields.apiType],
     updatedAt: new Date(currentTime).toISOString(),
@@ -31,6 +49,9 @@ export function editProfile(
   fields: ProfileFields,
   currentTime: number,
 ): SwitchProfile {
+  // Saving only a new password must not outrank an edit made on another device.
+  if (isEqual({ ...profile, ...fields }, profile)) return { ...profile };
+
   const isSameSwitch = isSameEndpoint(profile, fields);
   const isPlatformKept = isSameSwitch && profile.apiType === fields.apiType;
   return {
@@ -38,12 +59,13 @@ export function editProfile(
     ...fields,
     ...(isSameSwitch ? {} : UNBOUND_FIELDS),
     platform: isPlatformKept ? profile.platform : PLATFORM_BY_API_TYPE[fields.apiType],
+    pendingTrustMode: fields.trustMode === profile.trustMode ? profile.pendingTrustMode : null,
     updatedAt: getNextUpdatedAt(profile, currentTime),
   };
 }
 
-export function createTombstone(profile: SwitchProfile, currentTime: number): SwitchProfile {
-  return { ...profile, ...UNBOUND_FIELDS, deleted: true, updatedAt: getNextUpdatedAt(profile, currentTime) };
+export function createTombstone({ id, syncEnabled }: SwitchProfile, updatedAt: string): SwitchProfile {
+  return { ...TOMBSTONE_FIELDS, ...INITIAL_DEVICE_FIELDS, id, syncEnabled, updatedAt };
 }
 
 /** At least 1 ms after the version that it replaces, so that an edit wins even when this phone's clock is behind. */

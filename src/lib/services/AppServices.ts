@@ -1,4 +1,5 @@
 import type { EntitlementStore } from '../entitlement/EntitlementStore';
+import type { SyncApi } from '../sync/SyncApi';
 import type { SwitchTransport } from '../transport/SwitchTransport';
 
 export interface SecureStore {
@@ -52,6 +53,10 @@ export interface AppServices {
   networkMonitor: NetworkMonitor;
   deviceAuthenticator: DeviceAuthenticator;
   shareService: ShareService;
+  /** Null in a build without a sync server. */
+  syncApi: SyncApi | null;
+  /** Shown in the device list of linked devices. */
+  deviceName: string;
   clock: Clock;
   createUuid(): string;
 }

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import {
@@ -12,11 +13,14 @@ import { Share } from 'react-native';
 import { createMMKV } from 'react-native-mmkv';
 import { loadSwitchTransportModule } from '../../../modules/switch-transport';
 import { createPlatformEntitlementStore } from '../entitlement/createPlatformEntitlementStore';
+import { t } from '../i18n/i18n';
+import { createProductionSyncApi } from '../sync/createProductionSyncApi';
 import { createNativeSwitchTransport } from '../transport/createNativeSwitchTransport';
 import type { AppServices, NetworkMonitor, SecureStore, ShareService } from './AppServices';
 import { phoneDeviceAuthenticator } from './phoneDeviceAuthenticator';
 import { systemClock } from './systemClock';
 
+const MAX_DEVICE_NAME_LENGTH = 64;
 const SECURE_STORE_OPTIONS = { keychainAccessible: ExpoSecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 const secureStore: SecureStore = {
@@ -55,6 +59,8 @@ export function createPhoneServices(): AppServices {
     networkMonitor,
     deviceAuthenticator: phoneDeviceAuthenticator,
     shareService,
+    syncApi: createProductionSyncApi(Constants.expoConfig?.extra?.syncServerUrl),
+    deviceName: Constants.deviceName?.trim().slice(0, MAX_DEVICE_NAME_LENGTH) || t('sync.devices.unnamed'),
     clock: systemClock,
     createUuid: randomUUID,
   };

@@ -14,6 +14,8 @@ import {
 import { profilesSlice } from './profilesSlice';
 import { settingsSlice } from './settingsSlice';
 import { setStorageNotice, storageNoticeSlice } from './storageNoticeSlice';
+import { syncRunSlice } from './syncRunSlice';
+import { syncSlice } from './syncSlice';
 
 const rootReducer = combineSlices(
   profilesSlice,
@@ -23,6 +25,8 @@ const rootReducer = combineSlices(
   healthSlice,
   loginRefusalsSlice,
   storageNoticeSlice,
+  syncSlice,
+  syncRunSlice,
 );
 
 export type AppState = ReturnType<typeof rootReducer>;

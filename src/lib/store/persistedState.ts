@@ -10,6 +10,7 @@ import {
 } from '../storage/versionedDocument';
 import { entitlementSchema } from './entitlementSlice';
 import { defaultSettings, settingsSchema } from './settingsSlice';
+import { initialSyncState, syncStateSchema } from './syncSlice';
 
 export const STATE_KEY = 'state';
 
@@ -45,6 +46,7 @@ function createStateSchema(onInvalidValue: () => void) {
     profiles: createRecordsSchema(switchProfileSchema),
     settings: addFallback(storedSettingsSchema, defaultSettings),
     entitlement: addFallback(entitlementSchema, null),
+    sync: addFallback(syncStateSchema, initialSyncState),
   });
 }
 

@@ -1,5 +1,6 @@
 import type { CredentialStore } from '../profiles/createCredentialStore';
-import { createProfile, createTombstone, editProfile } from '../profiles/profileEdits';
+import { applyPendingChange, discardPendingChange, isLoginRemovedOnAccept } from '../profiles/pendingChange';
+import { createProfile, createTombstone, editProfile, getNextUpdatedAt } from '../profiles/profileEdits';
 import type { ProfileFields, SwitchProfile } from '../profiles/SwitchProfile';
 import type { AppServices } from '../services/AppServices';
 import type { Credential } from '../transport/credential';
@@ -60,5 +61,21 @@ export async function deleteProfile(
   profile: SwitchProfile,
 ): Promise<void> {
   await credentialStore.deleteCredential(profile);
-  store.dispatch(storeProfiles([createTombstone(profile, services.clock.getCurrentTime())]));
+  // Sync may have delivered a later version while the confirmation was open.
+  const latestProfile = store.getState().profiles[profile.id] ?? profile;
+  const updatedAt = getNextUpdatedAt(latestProfile, services.clock.getCurrentTime());
+  store.dispatch(storeProfiles([createTombstone(latestProfile, updatedAt)]));
+}
+
+/** `profile` is the version that the user reviewed, so a change that arrives later needs its own confirmation. */
+export async function acceptPendingChange(
+  { store, credentialStore }: StoreContext,
+  profile: SwitchProfile,
+): Promise<void> {
+  if (isLoginRemovedOnAccept(profile)) await credentialStore.deleteCredential(profile);
+  store.dispatch(storeProfiles([applyPendingChange(profile)]));
+}
+
+export function rejectPendingChange({ services, store }: StoreContext, profile: SwitchProfile): void {
+  store.dispatch(storeProfiles([discardPendingChange(profile, services.clock.getCurrentTime())]));
 }

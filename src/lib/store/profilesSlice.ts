@@ -15,13 +15,17 @@ function findUnmovedProfile(state: ProfilesState, identity: ProfileIdentity): Sw
   return profile && !profile.deleted && isSameEndpoint(profile, identity) ? profile : undefined;
 }
 
+function upsertProfiles(state: ProfilesState, { payload: profiles }: PayloadAction<SwitchProfile[]>): void {
+  for (const profile of profiles) state[profile.id] = profile;
+}
+
 export const profilesSlice = createSlice({
   name: 'profiles',
   initialState: {} as ProfilesState,
   reducers: {
-    storeProfiles(state, { payload: profiles }: PayloadAction<SwitchProfile[]>) {
-      for (const profile of profiles) state[profile.id] = profile;
-    },
+    storeProfiles: upsertProfiles,
+    /** Unlike a user's edit, this does not clear a login refusal, so sync never causes another failed login. */
+    storeSyncedProfiles: upsertProfiles,
     pinFingerprint(
       state,
       { payload }: PayloadAction<{ profile: ProfileIdentity; fingerprint: string; time: number }>,
@@ -62,5 +66,6 @@ export const profilesSlice = createSlice({
   },
 });
 
-export const { storeProfiles, pinFingerprint, setCredentialRef, recordConnection } = profilesSlice.actions;
+export const { storeProfiles, storeSyncedProfiles, pinFingerprint, setCredentialRef, recordConnection } =
+  profilesSlice.actions;
 export const { selectProfiles, selectProfile } = profilesSlice.selectors;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { switchProfileSchema } from '../profiles/SwitchProfile';
+import { linkedDeviceSchema } from '../store/syncSlice';
 import type { LinkCode, LinkedDevice, ProfilePage, ServerErrorCode, SyncedProfile } from './SyncApi';
 
 export const profileReplySchema: z.ZodType<SyncedProfile> = switchProfileSchema
@@ -29,16 +30,7 @@ export const linkCodeReplySchema: z.ZodType<LinkCode> = z.object({
 });
 
 export const deviceListReplySchema: z.ZodType<LinkedDevice[]> = z
-  .object({
-    devices: z.array(
-      z.object({
-        id: z.guid(),
-        name: z.string().nullable(),
-        linkedAt: z.iso.datetime(),
-        isCurrent: z.boolean(),
-      }),
-    ),
-  })
+  .object({ devices: z.array(linkedDeviceSchema) })
   .transform(({ devices }) => devices);
 
 /** Rejects a captive portal's 200 page, which would otherwise pass for a completed erase. */
