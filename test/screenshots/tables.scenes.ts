@@ -68,11 +68,18 @@ for (const { viewName, sceneName, rowName } of SIMPLE_TABLES) {
   });
 }
 
-test('Spanning Tree instances', async ({ app }) => {
-  await app.openSwitch('lab-9300');
+test('Spanning Tree instances with a blocked port', async ({ app, page }) => {
+  await page.evaluate(() => {
+    const { interfaces } = trunklineDev.network.getSwitch('hq-floor2').definition;
+    const link = interfaces.find(({ name }) => name === 'GigabitEthernet1/0/3')?.link;
+    if (link) link.isStpBlocked = true;
+  });
+  await app.openSwitch('hq-floor2');
   await app.pressButton('STP');
   await app.captureScreen('stp-instances');
-  await app.pressButton(/^VLAN 10 /);
+  await app.fillField('VLAN, port or root bridge', 'gi1/0/3');
+  await app.captureScreen('stp-port');
+  await app.pressButton(/Blocking$/);
   await app.captureScreen('stp-sheet');
 });
 

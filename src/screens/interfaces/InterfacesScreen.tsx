@@ -10,6 +10,7 @@ import { Footnote } from '../../components/Footnote';
 import { SelectSheet } from '../../components/form/SelectSheet';
 import { IconButton } from '../../components/IconButton';
 import { NoResults } from '../../components/NoResults';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { useOverview } from '../../hooks/useOverview';
 import { useSwitchports } from '../../hooks/useSwitchports';
 import {
@@ -24,6 +25,7 @@ import {
   isInterfaceInVlan,
   sortInterfaceRows,
 } from '../../lib/ports/interfaceRows';
+import { listInterfaceColumns } from '../../lib/ports/listInterfaceColumns';
 import { ResourceListScreen } from '../shared/ResourceListScreen';
 import { PortSheet } from './detail/PortSheet';
 import { InterfaceListRow } from './InterfaceListRow';
@@ -31,6 +33,7 @@ import { usePortSelection } from './usePortSelection';
 
 export function InterfacesScreen() {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   const query = useOverview();
   const overview = query.data;
   const switchportQuery = useSwitchports();
@@ -86,7 +89,8 @@ export function InterfacesScreen() {
       getSearchFields={getInterfaceSearchFields}
       isInVlan={isInterfaceInVlan}
       renderRow={renderRow}
-      searchPlaceholder={t('interfaces.searchPlaceholder')}
+      csvExport={{ tableName: 'interfaces', listColumns: listInterfaceColumns }}
+      searchPlaceholder={t(isNarrowLayout ? 'common.search' : 'interfaces.searchPlaceholder')}
       searchAccessory={
         <IconButton
           icon={ArrowDownWideNarrow}

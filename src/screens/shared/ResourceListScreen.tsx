@@ -37,8 +37,8 @@ export interface ResourceListScreenProps<Row> {
   /** An IconButton beside the search field. */
   searchAccessory?: ReactNode;
   emptyState: ReactNode;
-  /** Replaces the list and the query's own states. */
-  replacement?: ReactNode;
+  /** Replaces the standard error state while there are no rows. */
+  errorState?: ReactNode;
   actions?: ReactNode;
   /** Replaces the back button with a close button. */
   onClose?: () => void;
@@ -66,7 +66,7 @@ export function ResourceListScreen<Row>({
   rowCountText,
   searchAccessory,
   emptyState,
-  replacement,
+  errorState,
   filters,
   listHeader,
   children,
@@ -118,22 +118,23 @@ export function ResourceListScreen<Row>({
         </>
       }
     >
-      {replacement || (
-        <QueryContent query={screenProps.query}>
-          {() => (
-            <CardList
-              // A new search starts at its first match.
-              key={`${listKey} ${searchText}`}
-              items={listedRows}
-              getKey={getKey}
-              renderItem={renderRow}
-              header={renderHeader()}
-              emptyState={rows?.length ? <NoResults query={searchText} /> : emptyState}
-              onRefresh={refreshSwitch}
-            />
-          )}
-        </QueryContent>
-      )}
+      <CardList
+        // A new search starts at its first match.
+        key={`${listKey} ${searchText}`}
+        items={listedRows}
+        getKey={getKey}
+        renderItem={renderRow}
+        header={rows && renderHeader()}
+        // Inside the list, an error scrolls at large text sizes and can be pulled to refresh.
+        emptyState={
+          errorState || (
+            <QueryContent query={screenProps.query}>
+              {() => (rows?.length ? <NoResults query={searchText} /> : emptyState)}
+            </QueryContent>
+          )
+        }
+        onRefresh={refreshSwitch}
+      />
       {children}
     </SwitchScreen>
   );

@@ -20,6 +20,7 @@ export const tables = {
     interfaces: 'Interfaces',
     protocol: 'Protocol',
   },
+  interfaces: { reason: 'Reason', speed: 'Speed (Mbps)', traffic: 'Traffic (bps)', errors: 'Errors' },
   mac: {
     title: 'MAC addresses',
     searchPlaceholder: 'MAC, port or VLAN',
@@ -125,7 +126,7 @@ export const tables = {
     topologyChanges: 'Topology changes',
     lastChange: 'Last topology change',
     secondsSinceChange: 'Seconds since last change',
-    changed: 'Changed {{age}}',
+    changed: 'Last change: {{age}}',
   },
   neighbours: {
     title: 'Neighbours',
@@ -151,7 +152,7 @@ export const tables = {
     add: 'Add as a switch',
     risk: {
       title: 'LLDP has not been read',
-      detail: 'On IOS-XE 26.1.1, reading LLDP has been reported to reload a switch. CDP is not affected.',
+      detail: 'On IOS-XE 26.1.1, reading LLDP has been reported to reload a switch. Use the CDP tab instead.',
       read: 'Read LLDP anyway',
       confirmTitle: 'Read LLDP on {{switchName}}?',
       confirmMessage: 'The switch may reload, which cuts off everything connected to it. LLDP is read once.',

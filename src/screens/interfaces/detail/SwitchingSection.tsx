@@ -9,25 +9,8 @@ import { ALL_VLANS } from '../../../lib/model/vlanList';
 import { formatStpInstances } from '../../../lib/ports/diagnosePort';
 import type { StpStateGroup } from '../../../lib/ports/portRelations';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { MEMBER_TONES, STP_TONES } from '../../shared/portTones';
 import { isUnread, UnreadRow } from '../UnreadRow';
-
-const MEMBER_TONES = {
-  bundled: 'success',
-  down: 'danger',
-  suspended: 'warning',
-  individual: 'warning',
-  standby: 'muted',
-  unknown: 'muted',
-} as const;
-
-const STP_TONES = {
-  forwarding: 'success',
-  blocking: 'warning',
-  learning: 'accent',
-  listening: 'accent',
-  broken: 'danger',
-  disabled: 'muted',
-} as const;
 
 export function SwitchingSection({ detail }: { detail: PortDetail }) {
   const { t } = useTranslation('translation', { keyPrefix: 'portDetail.switching' });

@@ -109,7 +109,7 @@ export function NeighboursScreen({ route }: RouteProps<'Neighbours'>) {
           />
         )
       }
-      replacement={protocol === 'lldp' && renderLldpGuard()}
+      errorState={protocol === 'lldp' && renderLldpGuard()}
       emptyState={
         <EmptyState
           icon={Network}
