@@ -16,6 +16,7 @@ import { fleet } from './en/fleet';
 import { frontPanel } from './en/frontPanel';
 import { hardware } from './en/hardware';
 import { interfaces } from './en/interfaces';
+import { inventory } from './en/inventory';
 import { layer2Areas } from './en/layer2Areas';
 import { managementAreas } from './en/managementAreas';
 import { paywall } from './en/paywall';
@@ -50,6 +51,7 @@ export const englishResources = {
   frontPanel,
   hardware,
   interfaces,
+  inventory,
   layer2Areas,
   managementAreas,
   paywall,

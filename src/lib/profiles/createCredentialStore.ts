@@ -12,10 +12,15 @@ export interface CredentialStore {
   /** Returns the profile's credentialRef. */
   saveCredential(profile: CredentialOwner, credential: Credential): Promise<string>;
   deleteCredential(profile: CredentialOwner): Promise<void>;
+  /** Gives a credentialRef to each profile without one, and records the new refs for `releaseReservedRefs`. */
+  reserveCredentialRefs(profiles: readonly SwitchProfile[]): Promise<SwitchProfile[]>;
+  /** Deletes what an interrupted bulk write left behind: reserved items that no saved profile refers to. */
+  releaseReservedRefs(savedProfiles: readonly CredentialOwner[]): Promise<void>;
 }
 
 const CREDENTIAL_COUNT_KEY = 'credentialCount';
 const INSTALL_MARKER_KEY = 'isInstalled';
+const RESERVED_REFS_KEY = 'reservedCredentialRefs';
 
 const storedCredentialSchema = z.object({
   username: z.string(),
@@ -23,6 +28,10 @@ const storedCredentialSchema = z.object({
   host: z.string(),
   port: z.number(),
 });
+
+function formatRef(index: number): string {
+  return `credential.${index}`;
+}
 
 /**
  * iOS keeps keychain items after the app is deleted, and expo-secure-store cannot list them.
@@ -44,16 +53,39 @@ export function createCredentialStore(secureStore: SecureStore, storage: KeyValu
   async function deleteOrphanedCredentials(): Promise<void> {
     if (storage.getString(INSTALL_MARKER_KEY)) return;
     const credentialCount = await readCredentialCount();
-    for (let index = 0; index < credentialCount; index++) await secureStore.deleteItem(`credential.${index}`);
+    for (let index = 0; index < credentialCount; index++) await secureStore.deleteItem(formatRef(index));
     storage.set(INSTALL_MARKER_KEY, 'true');
   }
 
-  async function allocateCredentialRef(): Promise<string> {
+  /** Returns the first of `indexCount` consecutive indexes. */
+  async function allocateIndexes(indexCount: number): Promise<number> {
     // If the deletion at launch failed, a later launch would otherwise delete this credential too.
     await deleteOrphanedCredentials();
     const credentialCount = await readCredentialCount();
-    await secureStore.setItem(CREDENTIAL_COUNT_KEY, String(credentialCount + 1));
-    return `credential.${credentialCount}`;
+    await secureStore.setItem(CREDENTIAL_COUNT_KEY, String(credentialCount + indexCount));
+    return credentialCount;
+  }
+
+  function readReservedRefs(): string[] {
+    return storage.getString(RESERVED_REFS_KEY)?.split(',') ?? [];
+  }
+
+  async function reserveCredentialRefs(profiles: readonly SwitchProfile[]): Promise<SwitchProfile[]> {
+    const missingCount = profiles.filter(({ credentialRef }) => credentialRef === null).length;
+    if (missingCount === 0) return [...profiles];
+    const firstIndex = await allocateIndexes(missingCount);
+    const newRefs = Array.from({ length: missingCount }, (_, offset) => formatRef(firstIndex + offset));
+    storage.set(RESERVED_REFS_KEY, [...readReservedRefs(), ...newRefs].join(','));
+    return profiles.map((profile) => ({
+      ...profile,
+      credentialRef: profile.credentialRef ?? newRefs.pop() ?? null,
+    }));
+  }
+
+  async function releaseReservedRefs(savedProfiles: readonly CredentialOwner[]): Promise<void> {
+    const usedRefs = new Set(savedProfiles.map(({ credentialRef }) => credentialRef));
+    for (const ref of readReservedRefs()) if (!usedRefs.has(ref)) await secureStore.deleteItem(ref);
+    storage.remove(RESERVED_REFS_KEY);
   }
 
   void enqueueTask(deleteOrphanedCredentials);
@@ -66,12 +98,14 @@ export function createCredentialStore(secureStore: SecureStore, storage: KeyValu
       return isSameEndpoint(endpoint, profile) ? { username, password } : null;
     },
     async saveCredential({ host, port, credentialRef }, { username, password }) {
-      const key = credentialRef ?? (await enqueueTask(allocateCredentialRef));
+      const key = credentialRef ?? formatRef(await enqueueTask(() => allocateIndexes(1)));
       await secureStore.setItem(key, JSON.stringify({ username, password, host, port }));
       return key;
     },
     async deleteCredential({ credentialRef }) {
       if (credentialRef) await secureStore.deleteItem(credentialRef);
     },
+    reserveCredentialRefs: (profiles) => enqueueTask(() => reserveCredentialRefs(profiles)),
+    releaseReservedRefs: (savedProfiles) => enqueueTask(() => releaseReservedRefs(savedProfiles)),
   };
 }

@@ -30,7 +30,10 @@ export const credentialFormSchema = z.object({
   password: passwordSchema.min(1, t('validation.passwordRequired')),
 });
 
-const profileFieldsSchema = z.object({
+/** An empty username keeps the saved one. */
+export const passwordUpdateFormSchema = credentialFormSchema.extend({ username: usernameSchema });
+
+export const profileFieldsSchema = z.object({
   name: createLimitedTextSchema(MAX_NAME_LENGTH).min(1, t('validation.nameRequired')),
   host: createParsedSchema(parseEndpoint, t('validation.host')),
   port: createIntegerSchema(1, 65_535),
