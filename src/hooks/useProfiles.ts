@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { SwitchProfile } from '../lib/profiles/SwitchProfile';
 import {
+  acceptPendingChange,
   deleteProfile,
   type ProfileEdit,
   replaceCredential,
@@ -23,6 +24,11 @@ export function useSaveProfile() {
 export function useDeleteProfile() {
   const runtime = useRuntime();
   return useMutation({ mutationFn: (profile: SwitchProfile) => deleteProfile(runtime, profile) });
+}
+
+export function useAcceptPendingChange() {
+  const runtime = useRuntime();
+  return useMutation({ mutationFn: (profile: SwitchProfile) => acceptPendingChange(runtime, profile) });
 }
 
 export function useReplaceCredential(profile: SwitchProfile) {

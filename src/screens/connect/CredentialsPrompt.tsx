@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -43,6 +44,14 @@ export function CredentialsPrompt({
         title={wasRefused ? t('errors.unauthorized.title') : t('errors.missingCredential.title')}
         detail={wasRefused ? t('connect.credentials.refusedDetail') : t('errors.missingCredential.detail')}
       />
+      {profile.trustMode === 'lab' && (
+        <Callout
+          tone="warning"
+          icon={ShieldOff}
+          title={t('sync.profile.labTitle')}
+          detail={t('sync.profile.labDetail')}
+        />
+      )}
       <TextField
         control={control}
         name="username"

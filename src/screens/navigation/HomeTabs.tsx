@@ -7,12 +7,14 @@ import { createTabBarIcon, useTabBarOptions } from '../../components/tabBar';
 import { FindScreen } from '../find/FindScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 import { SwitchListScreen } from '../switches/SwitchListScreen';
+import { useLinkUrls } from '../sync/useLinkUrls';
 import type { HomeTabParams } from './routeParams';
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 
 export function HomeTabs() {
   const { t } = useTranslation();
+  useLinkUrls();
   return (
     <Tabs.Navigator screenOptions={useTabBarOptions()}>
       <Tabs.Screen

@@ -4,6 +4,10 @@ import { PaywallScreen } from '../paywall/PaywallScreen';
 import { LicencesScreen } from '../settings/LicencesScreen';
 import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { ProfileEditorScreen } from '../switches/ProfileEditorScreen';
+import { JoinGroupScreen } from '../sync/JoinGroupScreen';
+import { LinkDeviceScreen } from '../sync/LinkDeviceScreen';
+import { PendingChangeScreen } from '../sync/PendingChangeScreen';
+import { SyncScreen } from '../sync/SyncScreen';
 import { AppStack } from './AppStack';
 import { HomeTabs } from './HomeTabs';
 import type { ScreenComponents } from './routeParams';
@@ -19,6 +23,10 @@ const screens: ScreenComponents = {
   Paywall: PaywallScreen,
   Privacy: PrivacyScreen,
   Licences: LicencesScreen,
+  Sync: SyncScreen,
+  LinkDevice: LinkDeviceScreen,
+  JoinGroup: JoinGroupScreen,
+  PendingChange: PendingChangeScreen,
 };
 
 export function RootNavigator() {

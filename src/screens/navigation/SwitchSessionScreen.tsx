@@ -3,11 +3,17 @@ import { useRecordSessionHealth } from '../../hooks/useRecordSessionHealth';
 import { useSwitchConnector } from '../../hooks/useSwitchConnector';
 import { SwitchSessionContext } from '../../hooks/useSwitchSession';
 import { ConnectScreen } from '../connect/ConnectScreen';
+import { SyncSessionGate } from '../sync/SyncSessionGate';
 import type { RouteProps } from './routeParams';
 import { SwitchNavigator } from './SwitchNavigator';
 
 export function SwitchSessionScreen({ route }: RouteProps<'Switch'>) {
-  return <SwitchSession key={route.params.profileId} profileId={route.params.profileId} />;
+  const { profileId } = route.params;
+  return (
+    <SyncSessionGate key={profileId} profileId={profileId}>
+      <SwitchSession profileId={profileId} />
+    </SyncSessionGate>
+  );
 }
 
 /** A prompt during a session covers the switch's screens instead of replacing them, so that typed text is kept. */

@@ -72,6 +72,11 @@ export type RootRouteParams = {
   Paywall: undefined;
   Privacy: undefined;
   Licences: undefined;
+  Sync: undefined;
+  LinkDevice: undefined;
+  /** `code` is empty unless a link URL supplied it. */
+  JoinGroup: { code: string };
+  PendingChange: { profileId: string };
 };
 
 /** One list serves every screen, because a route that the inner stack lacks is passed to the root stack. */

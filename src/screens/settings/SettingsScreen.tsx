@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { AppLockSettings } from '../appLock/AppLockSettings';
 import { ModePill } from '../shared/ModePill';
+import { SyncSettings } from '../sync/SyncSettings';
 import { AboutSettings } from './AboutSettings';
 import { ConnectionSettings } from './ConnectionSettings';
 import { SubscriptionSettings } from './SubscriptionSettings';
@@ -11,6 +12,7 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')} hasLargeTitle isInsideTabBar leading={<ModePill />}>
       <SubscriptionSettings />
+      <SyncSettings />
       <ConnectionSettings />
       <AppLockSettings />
       <AboutSettings />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useDeleteProfile } from '../../hooks/useProfiles';
 import type { SwitchProfile } from '../../lib/profiles/SwitchProfile';
 
@@ -13,6 +14,7 @@ export function DeleteProfileSheet({
 }) {
   const { t } = useTranslation();
   const deletion = useDeleteProfile();
+  const hasLinkedDevices = useAppSelector((state) => state.sync.devices.length > 1);
   return (
     <ConfirmSheet
       isOpen={profile !== undefined}
@@ -24,6 +26,9 @@ export function DeleteProfileSheet({
       onConfirm={() => profile && deletion.mutate(profile, { onSuccess: onClose })}
       onClose={onClose}
     >
+      {hasLinkedDevices && profile?.syncEnabled && (
+        <Callout tone="warning" title={t('sync.profile.deleteEverywhere')} />
+      )}
       {deletion.isError && <Callout tone="danger" title={t('switches.deleteFailed')} />}
     </ConfirmSheet>
   );

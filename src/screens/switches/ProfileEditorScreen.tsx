@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
@@ -12,6 +12,7 @@ import { createProfileFormSchema, type ProfileFormValues } from '../../lib/profi
 import type { ProfileFields, TrustMode } from '../../lib/profiles/SwitchProfile';
 import type { RouteProps } from '../navigation/routeParams';
 import { DiscardGuard } from '../shared/DiscardGuard';
+import { UnverifiedTlsBanner } from '../shared/SwitchBanners';
 import { ProfileFormFields } from './ProfileFormFields';
 
 /** A saved login is never shown, so its fields start empty. */
@@ -39,6 +40,7 @@ export function ProfileEditorScreen({ navigation, route }: RouteProps<'ProfileEd
     resolver: zodResolver(createProfileFormSchema(savedProfile)),
     defaultValues: createFormValues(savedProfile ?? route.params.suggestedFields ?? {}, defaultTrustMode),
   });
+  const trustMode = useWatch({ control: form.control, name: 'trustMode' });
   const submitForm = form.handleSubmit((values) => saveProfile({ savedProfile, ...values }));
 
   // In an effect, so that DiscardGuard has been released first.
@@ -50,6 +52,7 @@ export function ProfileEditorScreen({ navigation, route }: RouteProps<'ProfileEd
     <Screen
       title={savedProfile ? t('switches.editor.editTitle') : t('switches.editor.newTitle')}
       subtitle={savedProfile?.name}
+      banners={trustMode === 'lab' && <UnverifiedTlsBanner />}
       onBack={() => navigation.goBack()}
       footer={
         <>

@@ -8,6 +8,7 @@ import { TextField } from '../../components/form/TextField';
 import { parseEndpoint } from '../../lib/profiles/endpoint';
 import type { ProfileFormValues } from '../../lib/profiles/profileFormSchema';
 import { createTrustModeOption } from '../shared/trustModes';
+import { ProfileSyncField } from '../sync/ProfileSyncField';
 
 const API_TYPES = ['auto', 'nxapi', 'restconf'] as const;
 const TRUST_MODES = ['tofu', 'strict', 'lab'] as const;
@@ -94,6 +95,7 @@ export function ProfileFormFields<Output>({ form, hasSavedLogin }: ProfileFormFi
         label={t('switches.editor.vrfNote')}
         hint={t('switches.editor.vrfNoteHint')}
       />
+      <ProfileSyncField control={control} />
     </>
   );
 }

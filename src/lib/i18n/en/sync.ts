@@ -85,6 +85,7 @@ export const sync = {
   link: {
     title: 'Link another device',
     rowDetail: 'Show a code to scan or type',
+    rowDetailWhileOff: 'Turn on Cloud sync first',
     qrLabel: 'QR code for linking',
     expiresIn: 'Expires in {{time}}',
     scan: 'Scan it with the other phone’s camera',
@@ -109,8 +110,11 @@ export const sync = {
     code: 'Link code',
     codePlaceholder: 'XXXX-XXXX-XXXX',
     codeHint: 'On the other device: Settings, Devices and data, Link another device.',
+    compareHint: 'Check that your other device shows this code.',
     codeFormat: 'Enter all 12 letters and digits of the code.',
-    switchCount: 'Switches shared from this phone',
+    switchCount: 'Switches to share',
+    deviceCount: 'Linked devices that also join',
+    footnote: 'Names, addresses, sites, notes and connection settings are shared. Logins and pins stay here.',
     submit: 'Link and sync',
     joined: 'This phone is linked',
   },
@@ -133,7 +137,6 @@ export const sync = {
       'Its certificate is not checked, so anyone on the path could read this password. To verify it, edit the switch’s trust mode first.',
   },
   pending: {
-    pill: 'Review change',
     title: 'Review change',
     heading: 'Changed on another device',
     detail: 'This phone keeps its own settings until you decide. Accept only a change that you expected.',
