@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { KeyValueStorage, SecureStore, ShareService } from '../src/lib/services/AppServices';
+import { browserFilePicker } from './browserFilePicker';
 import { FakeDeviceAuthenticator } from './FakeDeviceAuthenticator';
 
 function createBrowserStorage(keyPrefix: string): KeyValueStorage {
@@ -37,6 +38,7 @@ export function createBrowserServices() {
   return {
     secureStore,
     shareService,
+    filePicker: browserFilePicker,
     keyValueStorage: createBrowserStorage('mmkv/'),
     deviceAuthenticator: new FakeDeviceAuthenticator(),
     deviceName: 'Browser',

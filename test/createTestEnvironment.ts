@@ -12,6 +12,7 @@ import type { AppServices } from '../src/lib/services/AppServices';
 import { cacheEntitlement } from '../src/lib/store/entitlementSlice';
 import type { Credential } from '../src/lib/transport/credential';
 import { FakeClock } from './fakes/FakeClock';
+import { FakeFilePicker } from './fakes/FakeFilePicker';
 import { FakeKeyValueStorage } from './fakes/FakeKeyValueStorage';
 import { FakeSecureStore } from './fakes/FakeSecureStore';
 import { FakeShareService } from './fakes/FakeShareService';
@@ -43,6 +44,7 @@ export function createTestEnvironment({ definitions, isSubscriber = true }: Test
     networkMonitor: new FakeNetworkMonitor(),
     deviceAuthenticator: new FakeDeviceAuthenticator(),
     shareService: new FakeShareService(),
+    filePicker: new FakeFilePicker(),
     syncApi: new FakeSyncApi({ getCurrentTimeMs: () => clock.getCurrentTime() }),
     deviceName: 'Test phone',
     clock,

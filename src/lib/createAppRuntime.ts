@@ -11,6 +11,7 @@ export type AppRuntime = ReturnType<typeof createAppRuntime>;
 export function createAppRuntime(services: AppServices) {
   const { store, persistor } = createAppStore(services.keyValueStorage);
   const credentialStore = createCredentialStore(services.secureStore, services.keyValueStorage);
+  void credentialStore.releaseReservedRefs(Object.values(store.getState().profiles));
   const changeStore = createChangeStore(services.keyValueStorage, store);
   const syncEngine = createSyncEngine({ services, store, credentialStore });
   return {

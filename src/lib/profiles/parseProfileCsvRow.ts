@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { unescapeFormula } from '../format/formatCsv';
 import { t } from '../i18n/i18n';
 import { createParsedSchema } from '../validation/fieldSchemas';
@@ -6,7 +5,7 @@ import { DEFAULT_PORT, formatEndpoint } from './endpoint';
 import { type ColumnIndexes, normalizeKeyword } from './profileCsvColumns';
 import { MAX_NAME_LENGTH, profileFieldsSchema } from './profileFormSchema';
 import type { CsvRecord } from './readCsvTable';
-import type { ApiType, ProfileFields, SwitchProfile, TrustMode } from './SwitchProfile';
+import type { ProfileFields, SwitchProfile, TrustMode } from './SwitchProfile';
 
 type ProfilePlatform = SwitchProfile['platform'];
 
@@ -46,14 +45,8 @@ const MISSING_VALUE_PATTERN = /^(?:#?n\/a|nan?|none|null|tbd|[-–—?]+)$/i;
 const PLATFORM_PATTERNS: [RegExp, ProfilePlatform][] = [
   [/nxos|nexus|^(cisco)?n[3579]k/, 'nxos'],
   [/iosxe|^(cisco)?(xe|(catalyst|cat|c)9(\d{3}|k))/, 'iosxe'],
-  [/^(cisco)*(ios)*\d*$|catalyst|^(unknown|auto)$/, 'unknown'],
+  [/^(cisco)?(ios)*(\d|$)|catalyst|^(unknown|auto)$/, 'unknown'],
 ];
-
-const API_TYPE_BY_PLATFORM: Record<ProfilePlatform, ApiType> = {
-  nxos: 'nxapi',
-  iosxe: 'restconf',
-  unknown: 'auto',
-};
 
 function createKeywordSchema<const Value>(valuesByKeyword: Record<string, Value>, message: string) {
   const values = new Map(Object.entries(valuesByKeyword));
@@ -65,7 +58,7 @@ const rowSchema = profileFieldsSchema.pick({ host: true, port: true, site: true,
   apiType: createKeywordSchema(
     { auto: 'auto', autodetect: 'auto', nxapi: 'nxapi', restconf: 'restconf' },
     t('inventory.rowErrors.apiType'),
-  ).optional(),
+  ).default('auto'),
   trustMode: createKeywordSchema(
     {
       default: 'default',
@@ -148,7 +141,7 @@ function parseValues(values: ReturnType<typeof readValues>): RowOutcome {
     port: data.host.port ?? data.port,
     site: data.site,
     platform,
-    apiType: data.apiType ?? API_TYPE_BY_PLATFORM[platform],
+    apiType: data.apiType,
     trustMode: data.trustMode === 'lab' ? 'default' : data.trustMode,
     vrfNote: data.vrfNote,
     syncEnabled: data.syncEnabled,

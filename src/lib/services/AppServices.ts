@@ -35,6 +35,14 @@ export interface ShareService {
   shareCsvFile(fileName: string, content: string): Promise<void>;
 }
 
+export type PickedFile =
+  { status: 'picked'; fileName: string; text: string } | { status: 'cancelled' } | { status: 'tooLarge' };
+
+export interface FilePicker {
+  /** A file over `maxByteCount` is not read. Rejects when the file cannot be read as text. */
+  pickTextFile(maxByteCount: number): Promise<PickedFile>;
+}
+
 export type AuthenticationResult = 'authenticated' | 'refused' | 'noDeviceLock';
 
 export interface DeviceAuthenticator {
@@ -53,6 +61,7 @@ export interface AppServices {
   networkMonitor: NetworkMonitor;
   deviceAuthenticator: DeviceAuthenticator;
   shareService: ShareService;
+  filePicker: FilePicker;
   /** Null in a build without a sync server. */
   syncApi: SyncApi | null;
   /** Shown in the device list of linked devices. */

@@ -18,6 +18,7 @@ import { createProductionSyncApi } from '../sync/createProductionSyncApi';
 import { createNativeSwitchTransport } from '../transport/createNativeSwitchTransport';
 import type { AppServices, NetworkMonitor, SecureStore, ShareService } from './AppServices';
 import { phoneDeviceAuthenticator } from './phoneDeviceAuthenticator';
+import { phoneFilePicker } from './phoneFilePicker';
 import { systemClock } from './systemClock';
 
 const MAX_DEVICE_NAME_LENGTH = 64;
@@ -59,6 +60,7 @@ export function createPhoneServices(): AppServices {
     networkMonitor,
     deviceAuthenticator: phoneDeviceAuthenticator,
     shareService,
+    filePicker: phoneFilePicker,
     syncApi: createProductionSyncApi(Constants.expoConfig?.extra?.syncServerUrl),
     deviceName: Constants.deviceName?.trim().slice(0, MAX_DEVICE_NAME_LENGTH) || t('sync.devices.unnamed'),
     clock: systemClock,
