@@ -1,14 +1,7 @@
 import { parseInterfaceConfigs } from '../../drivers/iosxe/parsers/parseInterfaceConfigs';
 import { getSwitchportNode, parseSwitchportConfigs } from '../../drivers/iosxe/parsers/parseSwitchports';
 import type { IosxeRelease } from '../../drivers/iosxe/release';
-import {
-  getMember,
-  isReplyObject,
-  readNumber,
-  readRows,
-  readString,
-  type ReplyObject,
-} from '../../drivers/replyValues';
+import { getMember, readNumber, readRows, readString, type ReplyObject } from '../../drivers/replyValues';
 import { parseIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { ALL_VLANS } from '../../model/vlanList';

@@ -45,6 +45,16 @@ it('adds a VLAN to two NX-OS trunks and keeps their descriptions', async () => {
   ).toHaveLength(2);
 });
 
+it('copies a trunk to an access port', async () => {
+  const device = await openArea('dc1-leaf-01', /SVIs and loopbacks/);
+  await pressButton(/^Eth1\/3\b/);
+  await pressButton('Copy from another port');
+  await chooseOption(/^Eth1\/1\b/);
+  await applyForm('Eth1/3');
+
+  expect(device.getRunningConfig()).toMatch(/description db-01\n.*mode trunk\n.*\n.*allowed vlan 10,20\n/);
+});
+
 it('creates an SVI on IOS-XE', async () => {
   const device = await openArea('hq-floor2', /SVIs and loopbacks/);
   await pressButton('Add interface');
