@@ -34,10 +34,15 @@ export function useReconnectPolling(): void {
   useOverview({ isEnabled: useConnectionStatus() === 'disconnected' });
 }
 
-export function useSavedState(): SavedState {
+/** `data` is undefined until the first read succeeds. */
+export function useSavedStateRead(): { data: SavedState | undefined; error: unknown } {
   const overviewSavedState = useOverview().data?.savedState;
   const query = useSwitchQuery(SAVED_STATE_KEY, (driver) => driver.getSavedState(), {
     isEnabled: overviewSavedState === null,
   });
-  return overviewSavedState ?? query.data ?? 'unknown';
+  return { data: overviewSavedState ?? query.data, error: query.error };
+}
+
+export function useSavedState(): SavedState {
+  return useSavedStateRead().data ?? 'unknown';
 }

@@ -27,7 +27,7 @@ export interface PortVerdict {
 }
 
 /** `VLAN 10,20-22`, or `MST0, MST1`. */
-export function formatStpInstances({ instances }: StpStateGroup): string {
+export function formatStpInstances({ instances }: Pick<StpStateGroup, 'instances'>): string {
   const vlanIds = instances.flatMap(({ vlanId }) => vlanId ?? []);
   return vlanIds.length === instances.length
     ? t('interfaces.vlan', { vlanId: formatVlanList(vlanIds) })

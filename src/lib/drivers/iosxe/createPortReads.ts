@@ -1,5 +1,6 @@
 import type { SwitchReads } from '../SwitchDriver';
 import type { DriverContext } from './DriverContext';
+import type { IosxeConfigReader } from './IosxeConfigReader';
 import { parseInterfaceConfigs } from './parsers/parseInterfaceConfigs';
 import { parseInterfaces } from './parsers/parseInterfaces';
 import { parseIpInterfaces } from './parsers/parseIpInterfaces';
@@ -16,6 +17,7 @@ export function createPortReads({ client, system }: DriverContext) {
 
   return {
     getTransceivers: async () => parseTransceivers(await client.readNode(paths.TRANSCEIVERS_PATH)),
+    getPortChannels: () => readPortChannels({ getRelease: system.getRelease, readNode: client.readNode }),
     getPoePorts: async () =>
       parsePoePorts(await client.readNode(paths.getPoePath(await system.getRelease()))),
 
@@ -40,15 +42,15 @@ export function createPortReads({ client, system }: DriverContext) {
       ]);
       return parseIpInterfaces(rows, interfaceConfigs);
     },
-
-    async getPortChannels() {
-      const hasLacpModule = isReleaseAtLeast(await system.getRelease(), 17, 7);
-      const [lacpData, interfaceConfigs, linkStates] = await Promise.all([
-        hasLacpModule ? client.readNode(paths.LACP_PATH) : null,
-        readInterfaceConfigs(),
-        client.readNode(paths.LINK_STATES_PATH),
-      ]);
-      return parsePortChannels(lacpData, interfaceConfigs, parseInterfaces(linkStates, null));
-    },
   } satisfies Partial<SwitchReads>;
+}
+
+export async function readPortChannels({ getRelease, readNode }: IosxeConfigReader) {
+  const hasLacpModule = isReleaseAtLeast(await getRelease(), 17, 7);
+  const [lacpData, interfaceConfigs, linkStates] = await Promise.all([
+    hasLacpModule ? readNode(paths.LACP_PATH) : null,
+    readNode(paths.INTERFACE_CONFIG_PATH).then(parseInterfaceConfigs),
+    readNode(paths.LINK_STATES_PATH),
+  ]);
+  return parsePortChannels(lacpData, interfaceConfigs, parseInterfaces(linkStates, null));
 }

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../../../components/Button';
+import { Footnote } from '../../../components/Footnote';
+import { KeyValueRow } from '../../../components/KeyValueRow';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import {
+  type CheckResult,
+  filterChecks,
+  groupSkippedChecks,
+  joinCheckTitles,
+} from '../../../lib/diagnostics/CheckResult';
+import { CHECK_APPEARANCES } from '../checkAppearances';
+import { IconBadge } from '../IconBadge';
+
+export function SkippedChecks({ checks, action }: { checks: readonly CheckResult[]; action: Action }) {
+  const { t } = useTranslation();
+  const groups = groupSkippedChecks(checks);
+  if (groups.length === 0) return null;
+  return (
+    <Section title={t('diagnostics.skipped')} action={action}>
+      <RowGroup>
+        {groups.map(({ skipReason, titles }) => (
+          <ListRow
+            key={skipReason}
+            leading={<IconBadge {...CHECK_APPEARANCES.skipped} />}
+            title={titles}
+            subtitle={skipReason}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function PassedChecks({ checks }: { checks: readonly CheckResult[] }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const passedChecks = filterChecks(checks, 'passed');
+  if (passedChecks.length === 0) return null;
+  const countText = t('diagnostics.passedCount', { count: passedChecks.length });
+  return (
+    <Section title={t('diagnostics.passed')}>
+      <RowGroup>
+        <ListRow
+          leading={<IconBadge {...CHECK_APPEARANCES.passed} />}
+          title={countText}
+          subtitle={joinCheckTitles(passedChecks)}
+          numberOfLines={2}
+          hasChevron
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      <Sheet isOpen={isSheetOpen} title={countText} onClose={() => setIsSheetOpen(false)}>
+        <RowGroup>
+          {passedChecks.map(({ title, summary }) => (
+            <KeyValueRow key={title} label={title} value={summary} />
+          ))}
+        </RowGroup>
+        <Footnote text={t('diagnostics.passedFootnote')} />
+      </Sheet>
+    </Section>
+  );
+}
