@@ -11,9 +11,8 @@ import {
   isStaticallyPinned,
   setExtender,
 } from '../../lib/config/fex/schema';
-import { removeObject } from '../../lib/config/objectChanges';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useInterfaceOptions } from '../configure/pickerOptions';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -55,18 +54,15 @@ function FexForm({ title, config, fexId }: { title: string; config: FexConfig; f
   }
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={fexArea}
       title={title}
       config={config}
       form={form}
       buildDesiredConfig={(values) => setExtender(config, values)}
-      deletion={
-        extender && {
-          label: t('fabricAreas.fex.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'extenders', String(fexId)),
-        }
-      }
+      section="extenders"
+      objectKey={String(fexId)}
+      deleteLabel={t('fabricAreas.fex.form.delete')}
     >
       {!extender && (
         <TextField
@@ -99,6 +95,6 @@ function FexForm({ title, config, fexId }: { title: string; config: FexConfig; f
         />
       )}
       <UnmodelledConfig lines={config.context.unmodelledLines[String(fexId)] ?? []} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -17,6 +17,7 @@ import { setObject } from '../../lib/config/objectChanges';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { MISSING_VALUE } from '../../lib/format/numbers';
 import { hasErrorKind } from '../../lib/model/switchError';
+import type { Tone } from '../../theme/theme';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
 import { usePreviewChange } from '../configure/usePreviewChange';
@@ -70,6 +71,12 @@ function ExtenderSection({ statuses, config }: { statuses: ExtenderStatus[]; con
   );
 }
 
+function getStateTone(status: ExtenderStatus | undefined): Tone {
+  if (!status) return 'muted';
+  if (status.isOnline) return 'success';
+  return status.state === 'Offline' ? 'danger' : 'warning';
+}
+
 interface ExtenderRowProps {
   fexId: number | null;
   status?: ExtenderStatus;
@@ -90,10 +97,7 @@ function ExtenderRow({ fexId, status, extender }: ExtenderRowProps) {
       onPress={() => openEditor('FexForm', { fexId: fexId ?? undefined })}
     >
       <HStack gap="sm" canWrap>
-        <Pill
-          label={status?.state ?? t('fabricAreas.fex.notConnected')}
-          tone={status?.isOnline ? 'success' : 'warning'}
-        />
+        <Pill label={status?.state ?? t('fabricAreas.fex.notConnected')} tone={getStateTone(status)} />
         {extender && (
           <Text variant="footnote" tone="muted">
             {formatInterfaceNames(extender.portNames) || t('fabricAreas.fex.noFabricPorts')}

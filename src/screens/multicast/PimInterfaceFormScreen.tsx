@@ -11,10 +11,9 @@ import {
   type MulticastConfig,
   setPimInterface,
 } from '../../lib/config/multicast/schema';
-import { removeObject } from '../../lib/config/objectChanges';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useNamedInterfaceOptions } from '../configure/useNamedInterfaceOptions';
 import type { RouteProps } from '../navigation/routeParams';
 
@@ -50,18 +49,15 @@ function PimInterfaceForm({ title, config, interfaceName }: PimInterfaceFormProp
   });
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={multicastArea}
       title={title}
       config={config}
       form={form}
       buildDesiredConfig={(values) => setPimInterface(config, values)}
-      deletion={
-        pimInterface && {
-          label: t('fabricAreas.multicast.form.deleteInterface'),
-          buildDesiredConfig: () => removeObject(config, 'interfaces', interfaceName),
-        }
-      }
+      section="interfaces"
+      objectKey={interfaceName}
+      deleteLabel={t('fabricAreas.multicast.form.deleteInterface')}
     >
       {!pimInterface && (
         <SelectField
@@ -91,6 +87,6 @@ function PimInterfaceForm({ title, config, interfaceName }: PimInterfaceFormProp
         placeholder={String(DEFAULT_DR_PRIORITY)}
         keyboard="number"
       />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -9,10 +9,9 @@ import {
   type MulticastConfig,
   setRendezvousPoint,
 } from '../../lib/config/multicast/schema';
-import { removeObject } from '../../lib/config/objectChanges';
 import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useVrfOptions } from '../configure/pickerOptions';
 import type { RouteProps } from '../navigation/routeParams';
 import { GroupsField } from './GroupsField';
@@ -50,18 +49,15 @@ function PointForm({
   });
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={multicastArea}
       title={title}
       config={config}
       form={form}
       buildDesiredConfig={(values) => setRendezvousPoint(config, values, pointKey)}
-      deletion={
-        point && {
-          label: t('fabricAreas.multicast.form.deletePoint'),
-          buildDesiredConfig: () => removeObject(config, 'rendezvousPoints', pointKey),
-        }
-      }
+      section="rendezvousPoints"
+      objectKey={pointKey}
+      deleteLabel={t('fabricAreas.multicast.form.deletePoint')}
     >
       <TextField
         control={form.control}
@@ -83,6 +79,6 @@ function PointForm({
         options={vrfOptions}
         isMono
       />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

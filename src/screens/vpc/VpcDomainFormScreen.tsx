@@ -5,7 +5,6 @@ import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { RowGroup } from '../../components/RowGroup';
-import { removeObject } from '../../lib/config/objectChanges';
 import { vpcArea } from '../../lib/config/vpc/area';
 import {
   DEFAULT_KEEPALIVE_VRF,
@@ -15,7 +14,7 @@ import {
   type VpcConfig,
 } from '../../lib/config/vpc/schema';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useVrfOptions } from '../configure/pickerOptions';
 import { useFreeChannelOptions } from './useFreeChannelOptions';
 
@@ -49,18 +48,15 @@ function DomainForm({ config }: { config: VpcConfig }) {
   const { control } = form;
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={vpcArea}
       title={domainId ? t('fabricAreas.vpc.domainName', { domainId }) : t('fabricAreas.vpc.form.newDomain')}
       config={config}
       form={form}
       buildDesiredConfig={(values) => setDomain(config, values)}
-      deletion={
-        domainId !== undefined && {
-          label: t('fabricAreas.vpc.form.deleteDomain'),
-          buildDesiredConfig: () => removeObject(config, 'domains', domainId),
-        }
-      }
+      section="domains"
+      objectKey={domainId}
+      deleteLabel={t('fabricAreas.vpc.form.deleteDomain')}
     >
       {!domain && (
         <TextField
@@ -124,6 +120,6 @@ function DomainForm({ config }: { config: VpcConfig }) {
           hint={t('fabricAreas.vpc.form.autoRecoveryHint')}
         />
       </RowGroup>
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { vpcArea } from '../../lib/config/vpc/area';
 import { createMemberFormSchema, type VpcConfig } from '../../lib/config/vpc/schema';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { useFreeChannelOptions } from './useFreeChannelOptions';
@@ -37,7 +37,7 @@ function MemberForm({ title, config, vpcId }: { title: string; config: VpcConfig
   });
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={vpcArea}
       title={title}
       config={config}
@@ -45,12 +45,9 @@ function MemberForm({ title, config, vpcId }: { title: string; config: VpcConfig
       buildDesiredConfig={(values) =>
         setObject(config, 'members', String(values.vpcId), { interfaceName: values.interfaceName })
       }
-      deletion={
-        member && {
-          label: t('fabricAreas.vpc.form.deleteMember'),
-          buildDesiredConfig: () => removeObject(config, 'members', String(vpcId)),
-        }
-      }
+      section="members"
+      objectKey={String(vpcId)}
+      deleteLabel={t('fabricAreas.vpc.form.deleteMember')}
     >
       {channelOptions.length === 0 && (
         <Callout
@@ -81,6 +78,6 @@ function MemberForm({ title, config, vpcId }: { title: string; config: VpcConfig
           keyboard="number"
         />
       )}
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -3,12 +3,12 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { TextField } from '../../components/form/TextField';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { vxlanArea } from '../../lib/config/vxlan/area';
 import { createLayer2FormSchema, getEvpnFormValues } from '../../lib/config/vxlan/formSchemas';
 import { AUTO_VALUE, NO_EVPN_SETTINGS, NVE_NAME, type VxlanConfig } from '../../lib/config/vxlan/schema';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { EvpnFields } from './EvpnFields';
 import { MappingFields } from './MappingFields';
@@ -53,7 +53,7 @@ function Layer2VniForm({ title, config, vni }: { title: string; config: VxlanCon
   const replicationType = useWatch({ control, name: 'replication.type' });
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={vxlanArea}
       title={title}
       config={config}
@@ -61,12 +61,9 @@ function Layer2VniForm({ title, config, vni }: { title: string; config: VxlanCon
       buildDesiredConfig={({ vni: enteredVni, ...settings }) =>
         setObject(config, 'layer2Vnis', String(enteredVni), settings)
       }
-      deletion={
-        layer2Vni && {
-          label: t('fabricAreas.vxlan.form.deleteVni'),
-          buildDesiredConfig: () => removeObject(config, 'layer2Vnis', String(vni)),
-        }
-      }
+      section="layer2Vnis"
+      objectKey={String(vni)}
+      deleteLabel={t('fabricAreas.vxlan.form.deleteVni')}
     >
       <FormProvider {...form}>
         <MappingFields config={config} mapping={layer2Vni} />
@@ -101,6 +98,6 @@ function Layer2VniForm({ title, config, vni }: { title: string; config: VxlanCon
           <EvpnFields hint={t(`fabricAreas.vxlan.form.${hasAutoValue ? 'autoHint' : 'derivedHint'}`)} />
         )}
       </FormProvider>
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -31,16 +31,15 @@ export function MappingFields({ config, mapping, excludedVlanIds = [], vlanHint 
   const isMapped = Boolean(mapping?.vlanId);
   return (
     <>
-      {!mapping && (
-        <TextField
-          control={control}
-          name="vni"
-          label={t('fabricAreas.vxlan.form.vni')}
-          hint={t('fabricAreas.vxlan.form.vniHint', { minVni, maxVni })}
-          keyboard="number"
-          autoFocus
-        />
-      )}
+      <TextField
+        control={control}
+        name="vni"
+        label={t('fabricAreas.vxlan.form.vni')}
+        hint={mapping ? undefined : t('fabricAreas.vxlan.form.vniHint', { minVni, maxVni })}
+        keyboard="number"
+        autoFocus={!mapping}
+        isDisabled={Boolean(mapping)}
+      />
       <SelectField
         control={control}
         name="vlanId"

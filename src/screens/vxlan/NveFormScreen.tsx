@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Footnote } from '../../components/Footnote';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { RowGroup } from '../../components/RowGroup';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { vxlanArea } from '../../lib/config/vxlan/area';
 import { nveFormSchema } from '../../lib/config/vxlan/formSchemas';
 import { NVE_NAME, type VxlanConfig } from '../../lib/config/vxlan/schema';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useInterfaceOptions } from '../configure/pickerOptions';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 
@@ -38,18 +39,15 @@ function NveForm({ title, config }: { title: string; config: VxlanConfig }) {
   });
 
   return (
-    <ChangeForm
+    <ObjectForm
       area={vxlanArea}
       title={title}
       config={config}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'endpoints', NVE_NAME, values)}
-      deletion={
-        nve && {
-          label: t('fabricAreas.vxlan.form.deleteNve'),
-          buildDesiredConfig: () => removeObject(config, 'endpoints', NVE_NAME),
-        }
-      }
+      section="endpoints"
+      objectKey={NVE_NAME}
+      deleteLabel={t('fabricAreas.vxlan.form.deleteNve')}
     >
       <SelectField
         control={form.control}
@@ -66,15 +64,17 @@ function NveForm({ title, config }: { title: string; config: VxlanConfig }) {
           label={t('common.enabled')}
           hint={t('fabricAreas.vxlan.form.enabledHint')}
         />
-        <SwitchField
-          control={form.control}
-          name="usesEvpn"
-          label={t('fabricAreas.vxlan.evpn')}
-          hint={t(`fabricAreas.vxlan.form.${canUseEvpn ? 'evpnHint' : 'evpnUnavailable'}`)}
-          isDisabled={!canUseEvpn}
-        />
+        {canUseEvpn && (
+          <SwitchField
+            control={form.control}
+            name="usesEvpn"
+            label={t('fabricAreas.vxlan.evpn')}
+            hint={t('fabricAreas.vxlan.form.evpnHint')}
+          />
+        )}
       </RowGroup>
+      {!canUseEvpn && <Footnote text={t('fabricAreas.vxlan.form.evpnUnavailable')} />}
       <UnmodelledConfig lines={config.context.unmodelledLines} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

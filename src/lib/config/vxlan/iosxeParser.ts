@@ -58,7 +58,8 @@ function parseReplication(member: ReplyObject | undefined): Replication | null {
   if (group) return { type: 'multicast', group };
   const peerAddresses = sortNaturally(readStrings(getMember(member, 'ir-peer-config', 'peer-addr')));
   if (peerAddresses.length > 0) return { type: 'static', peerAddresses };
-  return { type: getMember(member, 'ir-cp-config', 'ingress-replication') ? 'bgp' : 'inherited' };
+  // 16.12 has the leaf without its container.
+  return { type: getMember(member['ir-cp-config'] ?? member, 'ingress-replication') ? 'bgp' : 'inherited' };
 }
 
 /** A member is replaced as a whole, which would drop these options. */

@@ -42,7 +42,7 @@ export const vxlan = {
     sourceRequired: 'Choose a loopback.',
     enabledHint: 'While it is off, no VNI carries traffic.',
     evpnHint: 'Learns hosts from BGP instead of by flooding.',
-    evpnUnavailable: 'Available once BGP EVPN runs on this switch.',
+    evpnUnavailable: 'BGP EVPN is not set up on this switch, so hosts are learnt by flooding.',
     deleteNve: 'Delete NVE interface',
     newLayer2: 'New layer 2 VNI',
     layer3Title: 'VNI of VRF {{vrfName}}',
