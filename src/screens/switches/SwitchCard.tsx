@@ -19,6 +19,7 @@ import { findHealthCheck } from '../../lib/store/healthSlice';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { PORT_TONES } from '../shared/portTones';
 import { TRUST_MODE_ICONS } from '../shared/trustModes';
+import { PendingChangePill } from '../sync/PendingChangePill';
 import { SwitchStatusPill } from './SwitchStatusPill';
 import { useProfileActions } from './useProfileActions';
 
@@ -51,6 +52,7 @@ export function SwitchCard({ profile, onLongPress, onDelete }: SwitchCardProps) 
           <Text variant="headline" style={styles.name}>
             {profile.name}
           </Text>
+          <PendingChangePill profile={profile} />
           {listSwitchStatuses(profile, check).map((status) => (
             <SwitchStatusPill key={status.type} status={status} />
           ))}
