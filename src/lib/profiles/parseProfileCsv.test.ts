@@ -33,6 +33,8 @@ describe('file layout', () => {
     ['a title that is also a heading', `IP address\n${SAMPLE}`],
     ['header aliases', SAMPLE.replace(/.*/, 'HOSTNAME,mgmt_ip,Site name,OS')],
     ['quoted cells after a space', SAMPLE.replace(/,([^,\n]+)/g, ', "$1"')],
+    ['a code fence', ['```csv', SAMPLE, '```'].join('\n')],
+    ['full-width letters', SAMPLE.replace('NX-OS', 'ＮＸ－ＯＳ')],
     ['a repeated header', SAMPLE.replace('floor-2', 'Name,Host,Site,Platform\nfloor-2')],
   ])('gives the same switches with %s', (_, text) => {
     expect(parseFields(text)).toEqual(parseFields(SAMPLE));
@@ -66,6 +68,10 @@ describe('addresses', () => {
     ['https://Leaf.example.net:8443/ins', 'leaf.example.net', 8443],
   ])('reads %s', (cell, host, port) => {
     expect(parseFields(`Primary IP\n${cell}`)).toMatchObject([{ host, port }]);
+  });
+
+  it('reads a port written with a decimal point', () => {
+    expect(parseFields('Host,Port\nleaf,8443.0')[0].port).toBe(8443);
   });
 
   it('reads Hostname as both name and address when no other column holds one', () => {

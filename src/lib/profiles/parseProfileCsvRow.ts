@@ -97,14 +97,16 @@ function cleanCell(cell: string): string {
 function readValues(cells: readonly string[], columns: ColumnIndexes) {
   const listCells = (indexes: number[]) => indexes.map((index) => cleanCell(cells[index] ?? ''));
   const readText = (indexes: number[]) => listCells(indexes).find(Boolean);
+  // NFKC turns full-width letters and digits into ASCII. Free text stays as it was written.
   const readValue = (indexes: number[]) =>
-    listCells(indexes).find((cell) => cell && !MISSING_VALUE_PATTERN.test(cell));
+    listCells(indexes).find((cell) => cell && !MISSING_VALUE_PATTERN.test(cell))?.normalize('NFKC');
   return {
     name: readText(columns.name),
     site: readText(columns.site) ?? '',
     vrfNote: readText(columns.vrfNote) ?? '',
     host: readValue(columns.host) ?? '',
-    port: readValue(columns.port) ?? String(DEFAULT_PORT),
+    // pandas writes 443.0 in a column that has empty cells.
+    port: readValue(columns.port)?.replace(/\.00?$/, '') ?? String(DEFAULT_PORT),
     platform: readValue(columns.platform) ?? '',
     manufacturer: readValue(columns.manufacturer),
     apiType: readValue(columns.apiType),

@@ -79,7 +79,7 @@ function findHeader(text: string): (CsvRecord & { delimiter: string }) | null {
   return header;
 }
 
-/** False for an empty row, and for the header repeated where two exports were joined. */
+/** False for an empty row, a rule or code fence, and the header repeated where two exports were joined. */
 function isDataRow(cells: readonly string[], headings: readonly string[]): boolean {
-  return cells.some((cell, index) => cell.trim() !== '' && cell.trim() !== headings[index]?.trim());
+  return cells.some((cell, index) => /[^\s`=-]/.test(cell) && cell.trim() !== headings[index]?.trim());
 }
