@@ -4,7 +4,8 @@ import type { AddressFamily } from './layer3';
 /** Returns the canonical spelling, or null. Octal, hexadecimal and shortened IPv4 forms are ambiguous and refused. */
 export function parseIpAddress(text: string): string | null {
   const address = text.trim();
-  if (ipaddr.IPv4.isValidFourPartDecimal(address)) return address;
+  // ipaddr.js rejects other text by throwing internally, which is slow over thousands of host names.
+  if (/^[\d.]+$/.test(address) && ipaddr.IPv4.isValidFourPartDecimal(address)) return address;
   const isIpv6 = !address.includes('%') && ipaddr.IPv6.isValid(address);
   return isIpv6 ? ipaddr.IPv6.parse(address).toRFC5952String() : null;
 }

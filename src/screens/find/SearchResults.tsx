@@ -50,7 +50,12 @@ export function SearchResults({ search, results, isRunning, onCancel, onRepeat }
         (isRunning || refusal || hasSeveralResults) && (
           <>
             {isRunning && (
-              <FleetProgressCard title={t(`find.stages.${stage}`)} progress={progress} onCancel={onCancel} />
+              <FleetProgressCard
+                title={t(`find.stages.${stage}`)}
+                finishedCount={progress.switchCount - progress.pendingIds.size}
+                switchCount={progress.switchCount}
+                onCancel={onCancel}
+              />
             )}
             {refusal && <LoginRefusalCallout {...refusal} />}
             {hasSeveralResults && <Section title={t('find.resultCount', { count: results.length })} />}

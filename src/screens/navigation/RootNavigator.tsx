@@ -1,5 +1,9 @@
 import { OfflineDetailScreen, OfflineHistoryScreen } from '../changes/OfflineHistoryScreens';
 import { ApiHelpScreen } from '../connect/ApiHelpScreen';
+import { FingerprintReviewScreen } from '../inventory/FingerprintReviewScreen';
+import { ImportPreviewScreen } from '../inventory/ImportPreviewScreen';
+import { ImportScreen } from '../inventory/ImportScreen';
+import { PasswordUpdateScreen } from '../inventory/PasswordUpdateScreen';
 import { PaywallScreen } from '../paywall/PaywallScreen';
 import { LicencesScreen } from '../settings/LicencesScreen';
 import { PrivacyScreen } from '../settings/PrivacyScreen';
@@ -19,6 +23,10 @@ const screens: ScreenComponents = {
   Switch: SwitchSessionScreen,
   ChangeHistory: OfflineHistoryScreen,
   ChangeHistoryDetail: OfflineDetailScreen,
+  Import: ImportScreen,
+  ImportPreview: ImportPreviewScreen,
+  FingerprintReview: FingerprintReviewScreen,
+  PasswordUpdate: PasswordUpdateScreen,
   ApiHelp: ApiHelpScreen,
   Paywall: PaywallScreen,
   Privacy: PrivacyScreen,

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { ChangeRequest } from '../../lib/changes/ChangeRequest';
 import type { ConfigAreaId } from '../../lib/config/ConfigArea';
+import type { ProfileCsv } from '../../lib/profiles/parseProfileCsv';
 import type { ProfileFields } from '../../lib/profiles/SwitchProfile';
 import type { ChangeRouteParams } from '../changes/routes';
 import type { FabricRouteParams } from '../configure/groups/fabricGroup';
@@ -68,6 +69,11 @@ export type RootRouteParams = {
   /** The stored history of a switch, without connecting to it. */
   ChangeHistory: { profileId: string };
   ChangeHistoryDetail: { profileId: string; recordId: string };
+  Import: undefined;
+  ImportPreview: { sourceName: string; csv: ProfileCsv };
+  FingerprintReview: undefined;
+  /** `profileIds` start out selected. */
+  PasswordUpdate: { profileIds: string[] } | undefined;
   ApiHelp: undefined;
   Paywall: undefined;
   Privacy: undefined;

@@ -5,24 +5,19 @@ import { UsageBar } from '../../components/charts/UsageBar';
 import { HStack, VStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextLink } from '../../components/TextLink';
-import type { FleetProgress } from '../../lib/fleet/runFleetOperation';
 import { formatCount } from '../../lib/format/numbers';
 import { useTheme } from '../../theme/theme';
 
 interface FleetProgressCardProps {
   title: string;
-  progress: FleetProgress;
+  finishedCount: number;
+  switchCount: number;
   onCancel: () => void;
 }
 
-export function FleetProgressCard({
-  title,
-  progress: { switchCount, pendingIds },
-  onCancel,
-}: FleetProgressCardProps) {
+export function FleetProgressCard({ title, finishedCount, switchCount, onCancel }: FleetProgressCardProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const finishedCount = switchCount - pendingIds.size;
 
   return (
     <Card>

@@ -1,3 +1,4 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCallback, useState } from 'react';
@@ -19,6 +20,7 @@ import type { SwitchListItem } from '../../lib/fleet/groupProfilesBySite';
 import { formatEndpoint } from '../../lib/profiles/endpoint';
 import type { SwitchProfile } from '../../lib/profiles/SwitchProfile';
 import { selectProfiles } from '../../lib/store/profilesSlice';
+import { InventoryMenuButton } from '../inventory/InventoryMenuButton';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { FleetProgressCard } from '../shared/FleetProgressCard';
 import { LoginRefusalCallout, useLoginRefusal } from '../shared/LoginRefusalCallout';
@@ -58,6 +60,12 @@ function EmptySwitchList() {
         detail={t('switches.emptyDetail')}
         action={addAction}
       >
+        <Button
+          variant="secondary"
+          icon={FileDown}
+          label={t('inventory.import.title')}
+          onPress={() => navigation.navigate('Import')}
+        />
         <Button
           variant="plain"
           label={t('connect.apiHelp.link')}
@@ -106,6 +114,7 @@ function SwitchList({ profiles }: { profiles: readonly SwitchProfile[] }) {
             isDisabled={isRunning}
             onPress={() => void startCheck()}
           />
+          <InventoryMenuButton />
           <IconButton {...addAction} />
         </>
       }
@@ -131,7 +140,12 @@ function SwitchList({ profiles }: { profiles: readonly SwitchProfile[] }) {
       footer={
         isRunning &&
         progress && (
-          <FleetProgressCard title={t('fleet.checking')} progress={progress} onCancel={cancelCheck} />
+          <FleetProgressCard
+            title={t('fleet.checking')}
+            finishedCount={progress.switchCount - progress.pendingIds.size}
+            switchCount={progress.switchCount}
+            onCancel={cancelCheck}
+          />
         )
       }
     >
