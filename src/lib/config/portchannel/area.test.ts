@@ -97,6 +97,15 @@ it.each([
   );
 });
 
+it('refuses a member that has its own ACL', async () => {
+  const pendingPlan = prepareConfigChange(
+    await createTestConnection('hq-floor2'),
+    portChannelArea,
+    (config) => setMembers(config, '2', { 'GigabitEthernet1/0/14': 'active' }),
+  );
+  await expect(pendingPlan).rejects.toThrow('Gi1/0/14 has its own access list');
+});
+
 describe('impact', () => {
   it.each([
     [

@@ -27,6 +27,8 @@ function findMemberRefusal(
     return t('portAreas.channel.refusal.otherChannel', { name });
   if (listAddresses(settings).length > 0 || settings.vrfName !== DEFAULT_VRF_NAME)
     return t('portAreas.channel.refusal.addressed', { name });
+  if (desiredConfig.context.filteredNames.includes(member.name))
+    return t('portAreas.channel.refusal.filtered', { name });
   return member.canTakeMode ? null : t('portAreas.channel.refusal.otherMode', { name });
 }
 

@@ -20,12 +20,14 @@ export interface PortChannelConfig {
     /** Physical ports and port-channels, by long name. */
     ports: Record<string, InterfaceSettings>;
     vpcNames: string[];
+    /** Ports with an ACL of their own, which a switch either refuses as members or strips of that ACL. */
+    filteredNames: string[];
   };
 }
 
 export function createPortChannelConfig(
   interfaces: ConfiguredInterface[],
-  platformContext: Omit<PortChannelConfig['context'], 'ports' | 'vpcNames'>,
+  platformContext: Omit<PortChannelConfig['context'], 'ports' | 'vpcNames' | 'filteredNames'>,
 ): PortChannelConfig {
   const channels: PortChannelConfig['channels'] = {};
   const ports: Record<string, InterfaceSettings> = {};
@@ -38,7 +40,10 @@ export function createPortChannelConfig(
     if (channel) addChannel(channel.name).members[name] = channel.mode;
   }
   const vpcNames = interfaces.filter(({ isVpc }) => isVpc).map(({ name }) => name);
-  return { channels, context: { ...platformContext, ports, vpcNames } };
+  const filteredNames = interfaces
+    .filter(({ unmodelledLines }) => unmodelledLines.some((line) => /access-group|traffic-filter/.test(line)))
+    .map(({ name }) => name);
+  return { channels, context: { ...platformContext, ports, vpcNames, filteredNames } };
 }
 
 /** More than one only in a desired configuration that must be refused. */

@@ -59,6 +59,7 @@ export const portAreas = {
       'A port that leaves a channel keeps its VLANs. Change the other end too, or shut the port down, to avoid a loop.',
     refusal: {
       otherChannel: '{{name}} is in another port-channel. Remove it there first.',
+      filtered: '{{name}} has its own access list. Unbind it first, and bind it to the channel instead.',
       addressed: '{{name}} has an IP address or a VRF. Remove them before it joins a channel.',
       otherMode:
         '{{name}} and the channel are in different modes, and one is a private VLAN, tunnel or FEX mode. Match them first.',
