@@ -5,12 +5,15 @@ export function createNaturalSortKey(text: string): string {
   return text.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(DIGIT_COUNT, '0'));
 }
 
-/** Returns a sorted copy. Keys are computed once per item; Intl.Collator is far slower on Hermes. */
+/**
+ * Returns a stably sorted copy. Each key carries its item's index, so that the engine sorts plain strings:
+ * without a JIT a comparator is slower, and Intl.Collator far slower.
+ */
 export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
   return items
-    .map((item) => ({ item, key: getKey(item) }))
-    .sort((left, right) => (left.key < right.key ? -1 : left.key > right.key ? 1 : 0))
-    .map(({ item }) => item);
+    .map((item, index) => `${getKey(item)}\0${String(index).padStart(DIGIT_COUNT, '0')}`)
+    .sort()
+    .map((indexedKey) => items[Number(indexedKey.slice(-DIGIT_COUNT))]!);
 }
 
 export function sortNaturally<Item>(

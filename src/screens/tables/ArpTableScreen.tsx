@@ -17,7 +17,7 @@ import { useAppNavigation } from '../navigation/useAppNavigation';
 import { EditInterfaceButton, isEditableInterface } from './editButtons';
 import { formatVrfLabel } from './formatVrfLabel';
 import { InterfaceLabel } from './InterfaceLabel';
-import { InterfaceLinkRow, VrfLinkRow } from './linkRows';
+import { FindLinkRow, InterfaceLinkRow, VrfLinkRow } from './linkRows';
 import { type RowSheetProps, type TableRowProps, TableScreen } from './TableScreen';
 import { useAddressFamily } from './useAddressFamily';
 
@@ -128,6 +128,7 @@ function ArpDetails({
         {ageSeconds !== null && (
           <KeyValueRow label={t('tables.arp.age')} value={formatDuration(ageSeconds)} />
         )}
+        {macAddress !== null && <FindLinkRow address={macAddress} />}
       </RowGroup>
     </>
   );

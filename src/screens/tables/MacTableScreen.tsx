@@ -9,7 +9,7 @@ import type { MacEntry } from '../../lib/model/layer2';
 import { macTable } from '../../lib/tables/macTable';
 import type { RouteProps } from '../navigation/routeParams';
 import { EditInterfaceButton, isEditableInterface } from './editButtons';
-import { InterfaceLinkRow, VlanLinkRow } from './linkRows';
+import { FindLinkRow, InterfaceLinkRow, VlanLinkRow } from './linkRows';
 import { MacRow } from './MacRow';
 import { type RowSheetProps, type TableRowProps, TableScreen } from './TableScreen';
 
@@ -34,6 +34,7 @@ export function MacTableScreen({ route, navigation }: RouteProps<'MacTable'>) {
             label={t('tables.mac.findInArp')}
             onPress={() => navigation.push('ArpTable', { searchText: macAddress })}
           />
+          <FindLinkRow address={macAddress} />
         </RowGroup>
       ),
     };

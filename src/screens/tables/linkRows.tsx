@@ -43,3 +43,14 @@ export function VrfLinkRow({ vrfName }: { vrfName: string }) {
     />
   );
 }
+
+export function FindLinkRow({ address }: { address: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <KeyValueRow
+      label={t('tables.findOnAllSwitches')}
+      onPress={() => navigation.popTo('Home', { screen: 'Find', params: { query: address } })}
+    />
+  );
+}

@@ -130,6 +130,16 @@ describe('a large MAC table', () => {
   });
 });
 
+describe('the sheet of a MAC entry', () => {
+  it('passes its address to Find', async () => {
+    await renderSwitch('dc1-leaf-01');
+    await pressButton('MAC');
+    await pressButton('0000.5e00.5310');
+    await pressButton('Find on all switches');
+    expect(await screen.findByDisplayValue('0000.5e00.5310')).toBeOnTheScreen();
+  });
+});
+
 describe('routes', () => {
   it('names the longest prefix that matches a typed address', async () => {
     await renderSwitch('dc1-leaf-01');

@@ -4,6 +4,7 @@ export const tables = {
   matchCount: '{{matchCount}} of {{rowCountText}}',
   editInterface: 'Edit {{interfaceName}}',
   editStaticRoutes: 'Edit static routes',
+  findOnAllSwitches: 'Find on all switches',
   addressFamily: 'Address family',
   vrfName: 'VRF {{vrfName}}',
   andMore: '{{text}} +{{count}}',
