@@ -13,7 +13,7 @@ export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => 
   return items
     .map((item, index) => `${getKey(item)}\0${String(index).padStart(DIGIT_COUNT, '0')}`)
     .sort()
-    .map((indexedKey) => items[Number(indexedKey.slice(-DIGIT_COUNT))]!);
+    .map((indexedKey) => items[Number(indexedKey.slice(-DIGIT_COUNT))] as Item);
 }
 
 export function sortNaturally<Item>(
