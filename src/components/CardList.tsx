@@ -84,7 +84,11 @@ function Cell<Item>({ item, renderItem, variant, isFirst, isLast }: CellProps<It
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       {renderItem(item)}
-      {variant === 'rows' && !isLast && <Divider isInset />}
+      {variant === 'rows' && !isLast && (
+        <View style={styles.divider}>
+          <Divider isInset />
+        </View>
+      )}
     </View>
   );
 }
@@ -100,6 +104,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   footer: { paddingTop: spacing.md },
   card: { paddingBottom: spacing.md },
   row: { backgroundColor: colors.surface, overflow: 'hidden' },
+  // FlashList ignores a height change of 1 pt, so a divider in the layout would vanish when a row is appended.
+  divider: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));

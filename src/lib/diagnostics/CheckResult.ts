@@ -54,11 +54,11 @@ export function filterChecks(checks: readonly CheckResult[], state: CheckState):
 }
 
 /** Includes a check that has findings from the part of it that did run. */
-export function groupSkippedChecks(checks: readonly CheckResult[]): { skipReason: string; titles: string }[] {
-  return [...new Set(checks.flatMap(({ skipReason }) => skipReason ?? []))].map((skipReason) => ({
-    skipReason,
-    titles: joinCheckTitles(checks.filter((check) => check.skipReason === skipReason)),
-  }));
+export function groupSkippedChecks(checks: readonly CheckResult[]) {
+  return [...new Set(checks.flatMap(({ skipReason }) => skipReason ?? []))].map((skipReason) => {
+    const skippedChecks = checks.filter((check) => check.skipReason === skipReason);
+    return { skipReason, titles: joinCheckTitles(skippedChecks), checkCount: skippedChecks.length };
+  });
 }
 
 export function joinCheckTitles(checks: readonly CheckResult[]): string {

@@ -4,14 +4,21 @@ export interface ConfigLine {
   /** The number of leading spaces, which `text` omits. */
   indent: number;
   text: string;
+  parent: ConfigLine | null;
 }
 
 export function parseConfigLines(configText: string): ConfigLine[] {
   const trimmedText = configText.trim();
   if (trimmedText === '') return [];
-  return trimmedText.split('\n').map((line, index) => {
-    const text = line.trimStart();
-    return { lineNumber: index + 1, indent: line.length - text.length, text: text.trimEnd() };
+  let previousLine: ConfigLine | null = null;
+  return trimmedText.split('\n').map((rawText, index) => {
+    const text = rawText.trimStart();
+    const indent = rawText.length - text.length;
+    let parent = previousLine;
+    while (parent && parent.indent >= indent) parent = parent.parent;
+    const line = { lineNumber: index + 1, indent, text: text.trimEnd(), parent };
+    if (text !== '') previousLine = line;
+    return line;
   });
 }
 
@@ -23,36 +30,28 @@ export function searchConfigLines(
   const listedLines: ConfigLine[] = [];
   let matchCount = 0;
   /** The indent of the outermost match that encloses the current line. */
-  let sectionIndent = Infinity;
-  let lastListedNumber = 0;
+  let sectionIndent: number | null = null;
 
   for (const line of lines) {
+    const { text, indent } = line;
     // NX-OS puts blank lines inside sections, so one does not end a section.
-    if (line.text === '') continue;
-    if (line.indent <= sectionIndent) sectionIndent = Infinity;
-    if (pattern.test(line.text)) {
-      matchCount++;
-      if (sectionIndent === Infinity) {
-        listedLines.push(...listParentLines(lines, line, lastListedNumber));
-        sectionIndent = line.indent;
-      }
+    if (text === '') continue;
+    const isMatch = pattern.test(text);
+    if (isMatch) matchCount++;
+    if (sectionIndent !== null && indent > sectionIndent) {
+      listedLines.push(line);
+    } else {
+      sectionIndent = isMatch ? indent : null;
+      if (isMatch) appendWithParents(listedLines, line);
     }
-    if (sectionIndent === Infinity) continue;
-    listedLines.push(line);
-    lastListedNumber = line.lineNumber;
   }
   return { listedLines, matchCount };
 }
 
-/** Outermost first. A parent before `startIndex` also encloses the previous match, so it is already listed. */
-function listParentLines(lines: readonly ConfigLine[], line: ConfigLine, startIndex: number): ConfigLine[] {
-  const parentLines: ConfigLine[] = [];
-  let { indent } = line;
-  for (let index = line.lineNumber - 2; index >= startIndex && indent > 0; index--) {
-    const candidate = lines[index];
-    if (!candidate?.text || candidate.indent >= indent) continue;
-    parentLines.unshift(candidate);
-    indent = candidate.indent;
-  }
-  return parentLines;
+/** A parent above the last listed line encloses that line too, so it is already listed. */
+function appendWithParents(listedLines: ConfigLine[], line: ConfigLine): void {
+  const { parent } = line;
+  if (parent && parent.lineNumber > (listedLines.at(-1)?.lineNumber ?? 0))
+    appendWithParents(listedLines, parent);
+  listedLines.push(line);
 }

@@ -12,8 +12,6 @@ function countRequests({ requestLog }, text) {
   return requestLog.filter(({ path, body }) => `${path} ${body}`.includes(text)).length;
 }
 
-afterEach(() => jest.mocked(configText.parseRunningConfig).mockRestore?.());
-
 describe('Hardware', () => {
   it('keeps the other sections when the process list fails', async () => {
     const { simulatedSwitch } = await renderSwitch('dc1-leaf-01');
@@ -99,7 +97,7 @@ describe('Running configuration', () => {
   });
 
   it('mounts fewer than 100 of 100,000 lines', async () => {
-    jest.spyOn(configText, 'parseRunningConfig').mockReturnValue('vlan 10\n'.repeat(100_000));
+    jest.spyOn(configText, 'parseRunningConfig').mockReturnValueOnce('vlan 10\n'.repeat(100_000));
     await renderSwitch('dc1-leaf-01');
     await pressButton('Running configuration');
     await screen.findByText('100,000 lines');

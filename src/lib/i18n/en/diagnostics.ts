@@ -15,6 +15,7 @@ export const diagnostics = {
   passedCount_one: '1 check passed',
   passedCount_other: '{{count}} checks passed',
   passedFootnote: 'A feature that is off or not configured has no problems.',
+  readAge: 'Optics, port-channels and features were checked {{age}}. Pull down to check them again.',
   runAgain: 'Run again',
   severities: { critical: 'Critical', warning: 'Warning', notice: 'Notice' },
   severityCounts: {

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Action } from '../../../components/Button';
@@ -7,12 +8,14 @@ import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
+import { useAgeSeconds } from '../../../hooks/useAgeSeconds';
 import {
   type CheckResult,
   filterChecks,
   groupSkippedChecks,
   joinCheckTitles,
 } from '../../../lib/diagnostics/CheckResult';
+import { formatAge } from '../../../lib/format/time';
 import { CHECK_APPEARANCES } from '../checkAppearances';
 import { IconBadge } from '../IconBadge';
 
@@ -23,12 +26,12 @@ export function SkippedChecks({ checks, action }: { checks: readonly CheckResult
   return (
     <Section title={t('diagnostics.skipped')} action={action}>
       <RowGroup>
-        {groups.map(({ skipReason, titles }) => (
+        {groups.map(({ skipReason, titles, checkCount }) => (
           <ListRow
             key={skipReason}
             leading={<IconBadge {...CHECK_APPEARANCES.skipped} />}
-            title={titles}
-            subtitle={skipReason}
+            title={checkCount === 1 ? titles : skipReason}
+            subtitle={checkCount === 1 ? skipReason : titles}
           />
         ))}
       </RowGroup>
@@ -41,6 +44,20 @@ export function PassedChecks({ checks }: { checks: readonly CheckResult[] }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const passedChecks = filterChecks(checks, 'passed');
   if (passedChecks.length === 0) return null;
+
+  const details = (
+    <>
+      <RowGroup>
+        {passedChecks.map(({ title, summary }) => (
+          <KeyValueRow key={title} label={title} value={summary} />
+        ))}
+      </RowGroup>
+      <Footnote text={t('diagnostics.passedFootnote')} />
+    </>
+  );
+  if (passedChecks.length === checks.length)
+    return <Section title={t('diagnostics.passed')}>{details}</Section>;
+
   const countText = t('diagnostics.passedCount', { count: passedChecks.length });
   return (
     <Section title={t('diagnostics.passed')}>
@@ -55,13 +72,14 @@ export function PassedChecks({ checks }: { checks: readonly CheckResult[] }) {
         />
       </RowGroup>
       <Sheet isOpen={isSheetOpen} title={countText} onClose={() => setIsSheetOpen(false)}>
-        <RowGroup>
-          {passedChecks.map(({ title, summary }) => (
-            <KeyValueRow key={title} label={title} value={summary} />
-          ))}
-        </RowGroup>
-        <Footnote text={t('diagnostics.passedFootnote')} />
+        {details}
       </Sheet>
     </Section>
   );
+}
+
+/** The header's age is that of the polled checks, so the others state their own. */
+export function ReadAgeFootnote({ readAt }: { readAt: number }) {
+  const { t } = useTranslation();
+  return <Footnote icon={Clock} text={t('diagnostics.readAge', { age: formatAge(useAgeSeconds(readAt)) })} />;
 }

@@ -13,7 +13,7 @@ import { getAreaEntry } from '../../configure/areaGroups';
 import { QueryContent } from '../../shared/QueryContent';
 import { ShareTextButton } from '../../shared/ShareTextButton';
 import { SwitchScreen } from '../../shared/SwitchScreen';
-import { PassedChecks, SkippedChecks } from './CheckSections';
+import { PassedChecks, ReadAgeFootnote, SkippedChecks } from './CheckSections';
 import { DiagnosticsSummary } from './DiagnosticsSummary';
 import { FindingRow } from './FindingRow';
 
@@ -29,7 +29,7 @@ export function DiagnosticsScreen() {
   const overviewQuery = useOverview();
   const overview = overviewQuery.data;
   const savedState = useSavedStateRead();
-  const { data: reads = {}, isFetching } = useDiagnosticReads();
+  const { data: reads = {}, isFetching, dataUpdatedAt } = useDiagnosticReads();
   const results = overview ? runChecks({ platform, overview, savedState, reads, getAreaTitle }) : [];
   // No read starts without a link, so a pending check would never finish.
   const checks = results.map((check) =>
@@ -68,6 +68,7 @@ export function DiagnosticsScreen() {
                   }}
                 />
                 <PassedChecks checks={checks} />
+                {dataUpdatedAt > 0 && !isFetching && <ReadAgeFootnote readAt={dataUpdatedAt} />}
               </>
             }
             onRefresh={refreshSwitch}

@@ -11,6 +11,7 @@ import {
   listFindings,
 } from '../../../lib/diagnostics/CheckResult';
 import { formatHeadline } from '../../../lib/diagnostics/formatReport';
+import { darkColors } from '../../../theme/colors';
 import { useTheme } from '../../../theme/theme';
 import { CHECK_APPEARANCES } from '../checkAppearances';
 import { IconBadge } from '../IconBadge';
@@ -55,16 +56,24 @@ export function DiagnosticsSummary({ checks }: { checks: readonly CheckResult[] 
 
 /** One segment per check, which doubles as the progress bar. */
 function CheckSegments({ checks }: { checks: readonly CheckResult[] }) {
-  const { colors, toneColors } = useTheme();
+  const { colors } = useTheme();
+  // The light theme's status colours are tuned for text, and are hard to tell apart as small fills.
+  const { danger, warning, accent, success, textMuted } = darkColors;
+  const stateColors = {
+    critical: danger,
+    warning,
+    notice: accent,
+    passed: success,
+    skipped: textMuted,
+    pending: colors.border,
+  };
   return (
     <View aria-hidden style={styles.segments}>
-      {SEGMENT_STATES.flatMap((state) => {
-        const backgroundColor =
-          state === 'pending' ? colors.border : toneColors[CHECK_APPEARANCES[state].tone];
-        return filterChecks(checks, state).map(({ title }) => (
-          <View key={title} style={[styles.segment, { backgroundColor }]} />
-        ));
-      })}
+      {SEGMENT_STATES.flatMap((state) =>
+        filterChecks(checks, state).map(({ title }) => (
+          <View key={title} style={[styles.segment, { backgroundColor: stateColors[state] }]} />
+        )),
+      )}
     </View>
   );
 }

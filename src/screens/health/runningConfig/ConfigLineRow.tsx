@@ -1,5 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useCopyText } from '../../../components/useCopyText';
 import type { ConfigLine } from '../../../lib/runningConfig/configLines';
 import { darkColors } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
@@ -23,20 +25,24 @@ export function ConfigLineRow({
   pattern,
 }: ConfigLineRowProps) {
   const styles = useStyles();
+  const copyText = useCopyText();
   // The pattern's capture group puts each match at an odd index.
   const segments = pattern ? text.split(pattern) : [text];
   const isComment = text.startsWith('!');
   return (
-    <View style={[styles.line, pattern !== null && indent === 0 && styles.sectionStart]}>
+    <Touchable
+      feedback="highlight"
+      style={styles.line}
+      onLongPress={text ? () => void copyText(text) : undefined}
+    >
       <Text variant="caption" tone="muted" isMono maxFontSizeMultiplier={1.3} style={styles.lineNumber}>
         {String(lineNumber).padStart(digitCount, NO_BREAK_SPACE)}
       </Text>
       <Text
         variant="footnote"
         tone={isComment ? 'muted' : 'default'}
-        weight={indent === 0 && !isComment ? 'semibold' : 'regular'}
+        weight={indent === 0 && !isComment ? 'medium' : 'regular'}
         isMono
-        selectable
         // Padding instead of spaces keeps the indent on the rest of a wrapped line.
         style={[styles.text, { paddingLeft: Math.min(indent, MAX_INDENT) * INDENT_WIDTH }]}
       >
@@ -50,13 +56,21 @@ export function ConfigLineRow({
           ),
         )}
       </Text>
-    </View>
+      {pattern !== null && indent === 0 && <View style={styles.sectionDivider} />}
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   line: { flexDirection: 'row', gap: 10, paddingRight: spacing.sm },
-  sectionStart: { borderTopWidth: 2, borderTopColor: colors.background },
+  sectionDivider: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: 0,
+    height: 1,
+    backgroundColor: colors.background,
+  },
   lineNumber: {
     flexShrink: 0,
     paddingHorizontal: spacing.sm,
