@@ -14,7 +14,6 @@ async function dumpDatabase(databaseUrl: string): Promise<string> {
   const client = new Client(databaseUrl);
   await client.connect();
   try {
-    await client.query('SET xmlbinary = hex');
     const { rows } = await client.query("SELECT database_to_xml(true, false, '') AS content");
     return rows[0].content;
   } finally {

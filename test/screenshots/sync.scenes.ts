@@ -1,4 +1,3 @@
-import { adminCredential } from '../../dev/testCredentials';
 import type { AppPage } from '../e2e/AppPage';
 import { chooseSwitchAction, openSyncScreen, showLinkCode, submitLinkCode, test } from '../e2e/syncFixtures';
 
@@ -94,8 +93,6 @@ test('a change that awaits confirmation', async ({ openDevice }) => {
   await editingApp.pressButton('Close');
   await chooseSwitchAction(editingApp, 'dc1-leaf-01', 'Edit');
   await editingApp.fillField('Host', '192.0.2.21');
-  await editingApp.fillField('Username', adminCredential.username);
-  await editingApp.fillField('Password', adminCredential.password);
   await editingApp.chooseOption(/Lab override/);
   await editingApp.pressButton('Save');
   await editingApp.expectText('192.0.2.21');

@@ -6,7 +6,7 @@ import type { ProfileFields, SwitchProfile } from '../../src/lib/profiles/Switch
 import { deleteProfile, saveProfile } from '../../src/lib/store/profileCommands';
 import { selectProfiles, storeProfiles } from '../../src/lib/store/profilesSlice';
 import { selectSyncStatus } from '../../src/lib/sync/selectSyncStatus';
-import type { SyncedProfile } from '../../src/lib/sync/SyncApi';
+import type { SyncApi, SyncedProfile } from '../../src/lib/sync/SyncApi';
 import { createTestEnvironment, type TestEnvironmentOptions } from '../createTestEnvironment';
 import { FakeSyncApi } from '../fakes/FakeSyncApi';
 
@@ -24,12 +24,9 @@ const DEFAULT_FIELDS: ProfileFields = {
 export type SyncDevice = ReturnType<typeof createSyncDevice>;
 
 /** A fresh install. It syncs only when a test asks it to. */
-export function createSyncDevice(
-  syncApi: FakeSyncApi,
-  options: TestEnvironmentOptions = { definitions: [] },
-) {
+export function createSyncDevice(syncApi: SyncApi, options: TestEnvironmentOptions = { definitions: [] }) {
   const { network, services, runtime } = createTestEnvironment(options);
-  services.syncApi = syncApi;
+  runtime.services.syncApi = syncApi;
 
   return {
     network,

@@ -48,16 +48,23 @@ export const profileFieldsSchema = z.object({
 
 export type ProfileFormValues = z.input<typeof profileFieldsSchema>;
 
-/** With a saved login, an empty username or password keeps the saved one, unless host or port changed. */
+/**
+ * With a saved login, an empty username or password keeps the saved one, unless host or port changed.
+ * A profile that arrived without a login can be edited without entering one.
+ */
 export function createProfileFormSchema(savedProfile: SwitchProfile | undefined) {
   const hasSavedLogin = Boolean(savedProfile?.credentialRef);
-  const fieldsSchema = hasSavedLogin
+  const fieldsSchema = savedProfile
     ? profileFieldsSchema
     : profileFieldsSchema.extend(credentialFormSchema.shape);
 
   return fieldsSchema.transform(({ username, password, host: endpoint, port, ...otherFields }, context) => {
     const fields = { ...otherFields, host: endpoint.host, port: endpoint.port ?? port };
-    if (savedProfile && password === '' && (username !== '' || !isSameEndpoint(savedProfile, fields))) {
+    const isSavedLoginUnusable = savedProfile && hasSavedLogin && !isSameEndpoint(savedProfile, fields);
+    if (!hasSavedLogin && username === '' && password !== '') {
+      context.addIssue({ code: 'custom', path: ['username'], message: t('validation.usernameRequired') });
+    }
+    if (password === '' && (username !== '' || isSavedLoginUnusable)) {
       const message =
         username === '' ? t('validation.passwordForNewAddress') : t('validation.passwordRequired');
       context.addIssue({ code: 'custom', path: ['password'], message });

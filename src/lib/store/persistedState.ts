@@ -71,6 +71,8 @@ export function loadPersistedState(storage: KeyValueStorage): {
     isIntact = false;
   }
   if (!isIntact) quarantineText(storage, STATE_KEY, storedText);
+  // A full download restores any synced profile that was discarded.
+  if (!isIntact && state.sync) state.sync = { ...state.sync, since: null };
   return { state, isIntact };
 }
 

@@ -7,7 +7,9 @@ import {
   syncInOrder,
 } from '../../../test/sync/syncDevices';
 import { connectToSwitch } from '../connection/connectToSwitch';
+import { createAppRuntime } from '../createAppRuntime';
 import { setConnectionError, setLinkState } from '../store/connectionSlice';
+import { STATE_KEY } from '../store/persistedState';
 import { SyncError } from './SyncApi';
 
 const HOUR_MS = 3_600_000;
@@ -296,4 +298,16 @@ describe('membership', () => {
     await local.syncProfiles();
     expect(await local.listServerRecords()).toMatchObject([{ id: profile.id }]);
   });
+});
+
+it('downloads a profile again when its stored copy is unreadable', async () => {
+  await local.syncProfiles();
+  await local.runtime.persistor.flush();
+  const { keyValueStorage } = local.services;
+  keyValueStorage.set(STATE_KEY, keyValueStorage.getString(STATE_KEY).replace('"port":443', '"port":0'));
+  local.runtime = createAppRuntime(local.services);
+  expect(local.listNames()).toEqual([]);
+
+  await local.syncProfiles();
+  expect(local.listNames()).toEqual([profile.name]);
 });

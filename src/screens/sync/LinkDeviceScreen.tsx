@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -10,9 +10,9 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useCreateLinkCode } from '../../hooks/useSync';
 import type { RouteProps } from '../navigation/routeParams';
+import { describeSyncError } from './describeSyncError';
 import { getDeviceName } from './getDeviceName';
 import { LinkCodeDisplay } from './LinkCodeDisplay';
-import { SyncErrorCallout } from './SyncErrorCallout';
 
 export function LinkDeviceScreen({ navigation }: RouteProps<'LinkDevice'>) {
   const { t } = useTranslation();
@@ -27,7 +27,16 @@ export function LinkDeviceScreen({ navigation }: RouteProps<'LinkDevice'>) {
   }, [isEnabled, createLinkCode, navigation]);
 
   function renderContent(): ReactNode {
-    if (error) return <SyncErrorCallout error={error} />;
+    if (error) {
+      return (
+        <EmptyState
+          icon={CloudOff}
+          tone="danger"
+          {...describeSyncError(error)}
+          action={{ label: t('common.retry'), onPress: () => createLinkCode() }}
+        />
+      );
+    }
     if (!linkCode) return <Skeleton variant="card" />;
 
     const joinedDevice = devices.find(({ id }) => !linkCode.existingDeviceIds.includes(id));
@@ -56,11 +65,7 @@ export function LinkDeviceScreen({ navigation }: RouteProps<'LinkDevice'>) {
   }
 
   return (
-    <Screen
-      title={t('sync.link.title')}
-      onBack={() => navigation.goBack()}
-      footer={error && <Button label={t('common.retry')} onPress={() => createLinkCode()} />}
-    >
+    <Screen title={t('sync.link.title')} onBack={() => navigation.goBack()}>
       {renderContent()}
     </Screen>
   );
