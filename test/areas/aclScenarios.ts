@@ -1,7 +1,7 @@
 import { findAcl, listBindings, removeAcl, setAcl } from '../../src/lib/config/acl/aclObjects';
 import { aclArea } from '../../src/lib/config/acl/area';
 import type { Acl, AclConfig, AclKind } from '../../src/lib/config/acl/schema';
-import { groupByDirection, type InterfacesByDirection } from '../../src/lib/config/direction';
+import { groupByDirection, type InterfacesByDirection } from '../../src/lib/config/shared/direction';
 import type { Platform } from '../../src/lib/model/platform';
 import type { AreaScenario } from './runAreaScenario';
 

@@ -2,8 +2,6 @@ import { bootArea } from '../../src/lib/config/boot/area';
 import type { BootConfig } from '../../src/lib/config/boot/schema';
 import { dhcpSnoopingArea } from '../../src/lib/config/dhcpsnoop/area';
 import { applySnoopingForm, type DhcpSnoopingConfig } from '../../src/lib/config/dhcpsnoop/schema';
-import { createNodeBody } from '../../src/lib/config/iosxePlanning';
-import { setPorts } from '../../src/lib/config/layer2Ports';
 import { removeObject, setObject } from '../../src/lib/config/objectChanges';
 import { privateVlanArea } from '../../src/lib/config/pvlan/area';
 import {
@@ -12,6 +10,8 @@ import {
   type PrivateVlanConfig,
   removePrivateVlan,
 } from '../../src/lib/config/pvlan/schema';
+import { createNodeBody } from '../../src/lib/config/shared/iosxe/planning';
+import { setPorts } from '../../src/lib/config/shared/layer2Ports';
 import { stpArea } from '../../src/lib/config/stp/area';
 import {
   assignPriorities,

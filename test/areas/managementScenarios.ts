@@ -13,7 +13,7 @@ import type { LoggingConfig, LoggingSettings, Severity } from '../../src/lib/con
 import { ntpArea } from '../../src/lib/config/ntp/area';
 import type { NtpConfig } from '../../src/lib/config/ntp/schema';
 import { removeObject, setObject } from '../../src/lib/config/objectChanges';
-import { type RemoteServer, setServer } from '../../src/lib/config/remoteServers';
+import { type RemoteServer, setServer } from '../../src/lib/config/shared/remoteServers';
 import { snmpArea } from '../../src/lib/config/snmp/area';
 import { editCommunity } from '../../src/lib/config/snmp/communities';
 import type { SnmpCommunity, SnmpConfig, SnmpUser, TrapHost } from '../../src/lib/config/snmp/schema';

@@ -5,8 +5,8 @@ import {
   setRendezvousPoint,
   setSsmRange,
 } from '../../src/lib/config/multicast/schema';
-import { planNativeMerge } from '../../src/lib/config/nativeMerge';
 import { removeObject, setObject } from '../../src/lib/config/objectChanges';
+import { planNativeMerge } from '../../src/lib/config/shared/iosxe/planning';
 import { NATIVE_PATH } from '../../src/lib/drivers/iosxe/paths';
 import type { AreaScenario } from './runAreaScenario';
 import { prepareUnderlay } from './vxlanScenarios';

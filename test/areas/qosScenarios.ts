@@ -1,4 +1,3 @@
-import { groupByDirection } from '../../src/lib/config/direction';
 import { removeObject, setObject } from '../../src/lib/config/objectChanges';
 import { qosArea } from '../../src/lib/config/qos/area';
 import {
@@ -12,6 +11,7 @@ import {
   removePolicyMap,
   setPolicyMap,
 } from '../../src/lib/config/qos/schema';
+import { groupByDirection } from '../../src/lib/config/shared/direction';
 import { ACCESS_PORTS } from './aclScenarios';
 import type { AreaScenario } from './runAreaScenario';
 

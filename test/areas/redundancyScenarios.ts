@@ -7,7 +7,6 @@ import {
   getGroupKey,
   setFhrpGroup,
 } from '../../src/lib/config/fhrp/schema';
-import { createNodeBody } from '../../src/lib/config/iosxePlanning';
 import { ipSlaArea } from '../../src/lib/config/ipsla/area';
 import {
   getDefaultSettings,
@@ -16,6 +15,7 @@ import {
   type SlaProbe,
 } from '../../src/lib/config/ipsla/schema';
 import { removeObject, setObject } from '../../src/lib/config/objectChanges';
+import { createNodeBody } from '../../src/lib/config/shared/iosxe/planning';
 import { NATIVE_PATH } from '../../src/lib/drivers/iosxe/paths';
 import type { RestconfWrite } from '../../src/lib/drivers/operation';
 import type { Platform } from '../../src/lib/model/platform';

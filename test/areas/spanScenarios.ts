@@ -1,11 +1,11 @@
 import { removeObject } from '../../src/lib/config/objectChanges';
 import { spanArea } from '../../src/lib/config/span/area';
-import { setRemoteVlanIds, type SpanConfig } from '../../src/lib/config/span/schema';
 import {
   applySessionForm,
   createSessionFormSchema,
   createSessionFormValues,
-} from '../../src/lib/config/span/sessionForm';
+} from '../../src/lib/config/span/formSchema';
+import { setRemoteVlanIds, type SpanConfig } from '../../src/lib/config/span/schema';
 import type { Platform } from '../../src/lib/model/platform';
 import { createNativePut, createVlans, UNUSED_PORTS } from './layer2Scenarios';
 import type { AreaScenario, ScenarioStep } from './runAreaScenario';

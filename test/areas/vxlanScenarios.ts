@@ -1,5 +1,5 @@
-import { planNativeMerge } from '../../src/lib/config/nativeMerge';
 import { removeObject, setObject } from '../../src/lib/config/objectChanges';
+import { planNativeMerge } from '../../src/lib/config/shared/iosxe/planning';
 import { vxlanArea } from '../../src/lib/config/vxlan/area';
 import {
   type EvpnSettings,

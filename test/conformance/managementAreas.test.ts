@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { aaaArea } from '../../src/lib/config/aaa/area';
 import { loggingArea } from '../../src/lib/config/logging/area';
 import { ntpArea } from '../../src/lib/config/ntp/area';
 import { NTP_STATUS_PATH } from '../../src/lib/config/ntp/status';
 import { setObject } from '../../src/lib/config/objectChanges';
-import { setServer } from '../../src/lib/config/remoteServers';
+import { setServer } from '../../src/lib/config/shared/remoteServers';
 import { snmpArea } from '../../src/lib/config/snmp/area';
 import { editCommunity } from '../../src/lib/config/snmp/communities';
-import { aaaArea } from '../../src/lib/config/aaa/area';
 import { parseConfigTree } from '../../src/lib/drivers/nxos/configTree';
 import { applyConfigChange } from '../applyConfigChange';
 import { managementScenarios } from '../areas/managementScenarios';

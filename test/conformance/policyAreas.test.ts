@@ -1,10 +1,10 @@
 import { listAcls } from '../../src/lib/config/acl/aclObjects';
 import { aclArea } from '../../src/lib/config/acl/area';
 import { isEntryEditable } from '../../src/lib/config/acl/entryText';
-import { parseIosxeAclConfig } from '../../src/lib/config/acl/iosxeReader';
-import { parseNxosAclConfig } from '../../src/lib/config/acl/nxosReader';
+import { parseIosxeAclConfig } from '../../src/lib/config/acl/iosxeReading';
+import { parseNxosAclConfig } from '../../src/lib/config/acl/nxosReading';
 import { getHitCountsPath, parseNxosHitCounts } from '../../src/lib/config/acl/status';
-import { parseNxosQosConfig } from '../../src/lib/config/qos/nxosReader';
+import { parseNxosQosConfig } from '../../src/lib/config/qos/nxosReading';
 import { parseConfigTree } from '../../src/lib/drivers/nxos/configTree';
 import { applyConfigChange } from '../applyConfigChange';
 import { aclScenarios, extendedAclScenario, ipv6AclScenario } from '../areas/aclScenarios';

@@ -16,11 +16,11 @@ import { setPrefixListEntry } from '../../src/lib/config/prefixlist/schema';
 import { routeMapArea } from '../../src/lib/config/routemap/area';
 import { parseNxosRouteMaps } from '../../src/lib/config/routemap/nxos';
 import { setRouteMapEntry } from '../../src/lib/config/routemap/schema';
+import { createNodeBody } from '../../src/lib/config/shared/iosxe/planning';
 import { staticRouteArea } from '../../src/lib/config/staticroute/area';
 import { parseNxosStaticRoutes } from '../../src/lib/config/staticroute/nxos';
 import { setStaticRoute } from '../../src/lib/config/staticroute/schema';
 import { parseConfigTree } from '../../src/lib/drivers/nxos/configTree';
-import { createNodeBody } from '../../src/lib/config/iosxePlanning';
 import { applyConfigChange } from '../applyConfigChange';
 import {
   bfdScenarios,

@@ -3,6 +3,7 @@ import { t } from '../i18n/i18n';
 import { parseHost } from '../model/host';
 import { getAddressFamily, parseIpAddress, parseIpPrefix } from '../model/ipAddress';
 import type { AddressFamily } from '../model/layer3';
+import { sortNaturally } from '../model/naturalSort';
 import { isSafeText } from '../model/safeText';
 import { type Secret, SECRET_MASK } from '../model/secret';
 import { formatVlanList, parseVlanList } from '../model/vlanList';
@@ -23,6 +24,17 @@ export function createOptionalSchema<Value>(schema: z.ZodType<Value, string>) {
     .string()
     .transform((text) => (text.trim() === '' ? null : text))
     .pipe(schema.nullable());
+}
+
+/** Items separated by commas or spaces, returned once each in natural order. An empty field gives no items. */
+export function createListSchema(parseItem: (text: string) => string | null, message: string) {
+  return createParsedSchema((text) => {
+    const items = text
+      .split(/[\s,;]+/)
+      .filter(Boolean)
+      .map(parseItem);
+    return items.every((item) => item !== null) ? sortNaturally([...new Set(items)]) : null;
+  }, message);
 }
 
 export function createIntegerSchema(min: number, max: number) {

@@ -14,7 +14,7 @@ import { TextLink } from '../../components/TextLink';
 import type { AclFormValues } from '../../lib/config/acl/aclFormSchema';
 import { getBindingKey } from '../../lib/config/acl/aclObjects';
 import { ACL_KINDS, type AclConfig, getAclFamily } from '../../lib/config/acl/schema';
-import { DIRECTIONS, flattenDirections } from '../../lib/config/direction';
+import { DIRECTIONS, flattenDirections } from '../../lib/config/shared/direction';
 import { DirectionField } from '../configure/DirectionField';
 import { describeAclUsage } from './describeAclUsage';
 

@@ -10,8 +10,8 @@ import { findAcl, isAclInUse, listBindings, removeAcl, setAcl } from '../../lib/
 import { aclArea } from '../../lib/config/acl/area';
 import { type AclDraft, countDraftEdits, createDraft } from '../../lib/config/acl/draft';
 import type { Acl, AclConfig } from '../../lib/config/acl/schema';
-import { groupByDirection } from '../../lib/config/direction';
 import { listObjectChanges } from '../../lib/config/objectChanges';
+import { groupByDirection } from '../../lib/config/shared/direction';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';

@@ -1,6 +1,6 @@
 import { listReferenceLocations } from '../../lib/config/acl/aclObjects';
 import type { AclConfig, AclKind } from '../../lib/config/acl/schema';
-import { describeDirections, type InterfaceDirection } from '../../lib/config/direction';
+import { describeDirections, type InterfaceDirection } from '../../lib/config/shared/direction';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { t } from '../../lib/i18n/i18n';
 

@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BoundFieldProps } from '../../components/form/Field';
 import { MultiSelectField } from '../../components/form/MultiSelectField';
-import type { Direction } from '../../lib/config/direction';
+import type { Direction } from '../../lib/config/shared/direction';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { useInterfaceOptions } from './pickerOptions';

@@ -37,3 +37,15 @@ export function useVlanOptions(): Option<number>[] {
 export function useVrfOptions(): Option<string>[] {
   return (useVrfs().data ?? []).map(({ name }) => ({ value: name, label: name }));
 }
+
+/** Picker options for the interfaces that an area's configuration allows, with their descriptions. */
+export function useNamedInterfaceOptions(interfaceNames: string[]): Option<string>[] {
+  const descriptions = new Map(
+    useOverview().data?.interfaces.data?.map(({ name, description }) => [name, description]),
+  );
+  return interfaceNames.map((name) => ({
+    value: name,
+    label: abbreviateInterfaceName(name),
+    detail: descriptions.get(name),
+  }));
+}

@@ -5,7 +5,7 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { dhcpSnoopingArea } from '../../lib/config/dhcpsnoop/area';
 import { type DhcpSnoopingConfig, snoopingPortFormSchema } from '../../lib/config/dhcpsnoop/schema';
-import { setPorts } from '../../lib/config/layer2Ports';
+import { setPorts } from '../../lib/config/shared/layer2Ports';
 import { ChangeForm } from '../configure/ChangeForm';
 import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';
 import { PortsField } from '../configure/PortsField';

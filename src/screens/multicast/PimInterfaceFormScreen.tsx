@@ -14,7 +14,7 @@ import {
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
-import { useNamedInterfaceOptions } from '../configure/useNamedInterfaceOptions';
+import { useNamedInterfaceOptions } from '../configure/pickerOptions';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function PimInterfaceFormScreen({ route }: RouteProps<'PimInterfaceForm'>) {

@@ -13,7 +13,7 @@ import {
   removePrefixListEntry,
   setPrefixListEntry,
 } from '../../lib/config/prefixlist/schema';
-import { getNextSequence } from '../../lib/config/routingPolicy/policyEntries';
+import { getNextSequence } from '../../lib/config/shared/policyEntries';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';

@@ -5,7 +5,6 @@ import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { SelectField } from '../../components/form/SelectField';
 import { getOptionLabel, type Option } from '../../components/option';
-import { setPorts } from '../../lib/config/layer2Ports';
 import { removeObject } from '../../lib/config/objectChanges';
 import { privateVlanArea } from '../../lib/config/pvlan/area';
 import {
@@ -14,6 +13,7 @@ import {
   PRIVATE_PORT_MODES,
   type PrivateVlanConfig,
 } from '../../lib/config/pvlan/schema';
+import { setPorts } from '../../lib/config/shared/layer2Ports';
 import { ChangeForm } from '../configure/ChangeForm';
 import { useVlanOptions } from '../configure/pickerOptions';
 import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
-import { DIRECTIONS, groupByDirection } from '../../lib/config/direction';
 import { getObject } from '../../lib/config/objectChanges';
 import { qosArea } from '../../lib/config/qos/area';
 import { createClassFormValues, createPolicyMapFormSchema } from '../../lib/config/qos/formSchemas';
@@ -14,6 +13,7 @@ import {
   removePolicyMap,
   setPolicyMap,
 } from '../../lib/config/qos/schema';
+import { DIRECTIONS, groupByDirection } from '../../lib/config/shared/direction';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { DirectionField } from '../configure/DirectionField';

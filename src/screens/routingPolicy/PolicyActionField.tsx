@@ -2,7 +2,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BoundFieldProps } from '../../components/form/Field';
 import { SegmentedField } from '../../components/form/SegmentedField';
-import { POLICY_ACTIONS } from '../../lib/config/routingPolicy/policyEntries';
+import { POLICY_ACTIONS } from '../../lib/config/shared/policyEntries';
 
 export function PolicyActionField<Values extends FieldValues, Output>(
   props: Omit<BoundFieldProps<Values, Output>, 'label'>,

@@ -1,5 +1,5 @@
-import type { PolicyAction, RoutingPolicy } from '../../lib/config/routingPolicy/policyEntries';
-import type { PolicyReference } from '../../lib/config/routingPolicy/policyReferences';
+import type { PolicyAction, RoutingPolicy } from '../../lib/config/shared/policyEntries';
+import type { PolicyReference } from '../../lib/config/shared/policyReferences';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { t } from '../../lib/i18n/i18n';
 import type { ObjectSummary } from '../configure/ObjectRow';

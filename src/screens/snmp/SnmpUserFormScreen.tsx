@@ -7,11 +7,11 @@ import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import type { Option } from '../../components/option';
 import { getObject, setObject } from '../../lib/config/objectChanges';
+import { formatUnmodelledOptions } from '../../lib/config/shared/unmodelledOptions';
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createSnmpUserFormSchema } from '../../lib/config/snmp/formSchemas';
 import { AUTH_ALGORITHMS, type SnmpConfig } from '../../lib/config/snmp/schema';
-import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
-import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
+import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 

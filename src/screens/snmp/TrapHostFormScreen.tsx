@@ -7,7 +7,8 @@ import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { getObject, setObject } from '../../lib/config/objectChanges';
-import { suggestVrfName } from '../../lib/config/remoteServers';
+import { suggestVrfName } from '../../lib/config/shared/remoteServers';
+import { formatUnmodelledOptions } from '../../lib/config/shared/unmodelledOptions';
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createTrapHostFormSchema } from '../../lib/config/snmp/formSchemas';
 import {
@@ -16,8 +17,7 @@ import {
   SNMP_VERSIONS,
   type SnmpConfig,
 } from '../../lib/config/snmp/schema';
-import { formatUnmodelledOptions } from '../../lib/config/unmodelledOptions';
-import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
+import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';

@@ -5,8 +5,8 @@ import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
+import type { SessionFormOutput, SessionFormValues } from '../../lib/config/span/formSchema';
 import { DIRECTIONS } from '../../lib/config/span/schema';
-import type { SessionFormOutput, SessionFormValues } from '../../lib/config/span/sessionForm';
 import { useInterfaceOptions, useVlanOptions, useVrfOptions } from '../configure/pickerOptions';
 
 interface SessionFieldsProps {

@@ -7,12 +7,12 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { removeObject } from '../../lib/config/objectChanges';
 import { spanArea } from '../../lib/config/span/area';
-import type { SpanConfig } from '../../lib/config/span/schema';
 import {
   applySessionForm,
   createSessionFormSchema,
   createSessionFormValues,
-} from '../../lib/config/span/sessionForm';
+} from '../../lib/config/span/formSchema';
+import type { SpanConfig } from '../../lib/config/span/schema';
 import { AreaFormLoader } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { PortsField } from '../configure/PortsField';

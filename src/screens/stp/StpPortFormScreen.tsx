@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { RadioCardField } from '../../components/form/RadioCardField';
 import { TextField } from '../../components/form/TextField';
-import { setPorts } from '../../lib/config/layer2Ports';
+import { setPorts } from '../../lib/config/shared/layer2Ports';
 import { stpArea } from '../../lib/config/stp/area';
 import {
   createStpPortFormSchema,

@@ -1,7 +1,7 @@
 import type { Option } from '../../components/option';
 import { listUsedChannelNames } from '../../lib/config/vpc/area';
 import type { VpcConfig } from '../../lib/config/vpc/schema';
-import { useNamedInterfaceOptions } from '../configure/useNamedInterfaceOptions';
+import { useNamedInterfaceOptions } from '../configure/pickerOptions';
 
 /** The port-channels that are neither the peer link nor in a vPC, and the one being edited. */
 export function useFreeChannelOptions(config: VpcConfig, currentName?: string | null): Option<string>[] {

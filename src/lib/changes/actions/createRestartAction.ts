@@ -2,7 +2,7 @@ import { getAreaSupport, planAreaChange, readAreaConfig } from '../../config/are
 import type { Impact } from '../../config/impact';
 import { interfaceArea } from '../../config/interface/area';
 import { listOwnFields } from '../../config/interface/editableFields';
-import { formatInterface } from '../../config/interface/formatInterface';
+import { formatInterface } from '../../config/interface/formatConfig';
 import { assessInterruption } from '../../config/interface/impactRules';
 import type { InterfaceSettings } from '../../config/interface/schema';
 import { setObject } from '../../config/objectChanges';

@@ -7,7 +7,7 @@ import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { removeObject, setObject } from '../objectChanges';
 import { vlanArea } from '../vlan/area';
 import { aaaArea } from './area';
-import { parseNxosAaaConfig } from './parseNxosConfig';
+import { parseNxosAaaConfig } from './nxosReading';
 
 describe('refusals', () => {
   const config = parseNxosAaaConfig(

@@ -1,10 +1,8 @@
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
 import { listConfigEdits } from '../configEdits';
-import { indentLines } from '../nxosPlanning';
 import { formatChangeTitle } from '../objectChanges';
-import { formatVrfKeyword } from '../remoteServers';
-import { joinKeywords } from '../unmodelledOptions';
+import { formatVrfKeyword, indentLines, joinKeywords } from '../shared/commandText';
 import { assessAaaImpact } from './impactRules';
 import { iosxeAaaPlanner } from './iosxe';
 import { type AaaChanges, listAaaChanges } from './listAaaChanges';

@@ -10,7 +10,7 @@ import {
 } from '../../validation/fieldSchemas';
 import { parseField } from '../../validation/parseField';
 import { getObject } from '../objectChanges';
-import { createNewHostSchema } from '../remoteServers';
+import { createNewHostSchema } from '../shared/remoteServers';
 import {
   AAA_PROTOCOLS,
   type AaaConfig,

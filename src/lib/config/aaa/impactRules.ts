@@ -1,5 +1,5 @@
-import { createImpact } from '../findings';
 import type { Impact } from '../impact';
+import { createImpact } from '../shared/findings';
 import { listAdministratorNames } from './accountRules';
 import { listAaaChanges } from './listAaaChanges';
 import { type AaaConfig, getMethodGroupName, hasLocalFallback } from './schema';

@@ -4,13 +4,12 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { getAddressFamily } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { formatInterfaceChoice } from '../interfaceChoice';
-import { createNodeBody, EMPTY_LEAF, planNode } from '../iosxePlanning';
-import { planNativeMerge } from '../nativeMerge';
 import type { ObjectChange } from '../objectChanges';
+import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
+import { createNodeBody, EMPTY_LEAF, planNativeMerge, planNode } from '../shared/iosxe/planning';
+import { GROUP_LIST_NAMES, parseIosxeAaaConfig } from './iosxeReading';
 import { listAaaChanges } from './listAaaChanges';
 import { listMemberSteps } from './memberSteps';
-import { GROUP_LIST_NAMES, parseIosxeAaaConfig } from './parseIosxeConfig';
 import {
   type AaaConfig,
   type AaaServer,

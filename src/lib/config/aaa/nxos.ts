@@ -1,17 +1,18 @@
 import type { CliCommand } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFeatures, planFlag, planValue } from '../nxosPlanning';
 import type { ObjectChange } from '../objectChanges';
-import { joinKeywords } from '../unmodelledOptions';
+import { indentLines, joinKeywords } from '../shared/commandText';
+import { planFeatures } from '../shared/nxos/features';
+import { planFlag, planValue } from '../shared/nxos/planning';
 import { listAaaChanges } from './listAaaChanges';
 import { listMemberSteps } from './memberSteps';
-import { parseNxosAaaConfig } from './parseNxosConfig';
+import { parseNxosAaaConfig } from './nxosReading';
 import {
   type AaaConfig,
   type AaaServer,
-  getMethodGroupName,
   getChangedSecret,
+  getMethodGroupName,
   LOCAL_METHOD,
   type LocalUser,
   PROTOCOL_KEYWORDS,

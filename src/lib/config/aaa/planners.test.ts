@@ -16,9 +16,9 @@ import {
   createMethodListFormSchema,
   createUserFormSchema,
 } from './formSchemas';
+import { parseIosxeAaaConfig } from './iosxeReading';
 import { listMemberSteps } from './memberSteps';
-import { parseIosxeAaaConfig } from './parseIosxeConfig';
-import { parseNxosAaaConfig } from './parseNxosConfig';
+import { parseNxosAaaConfig } from './nxosReading';
 import { getServerKey } from './schema';
 
 const parseNxos = (...lines) => parseNxosAaaConfig(parseConfigTree(lines.join('\n')));

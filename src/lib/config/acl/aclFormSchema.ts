@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { createWordSchema } from '../../validation/fieldSchemas';
-import { interfacesByDirectionSchema } from '../direction';
+import { interfacesByDirectionSchema } from '../shared/direction';
 import { ACL_KINDS, type AclConfig, type AclKind } from './schema';
 
 const MAX_NAME_LENGTH = 64;

@@ -1,5 +1,5 @@
-import { flattenDirections, type InterfacesByDirection } from '../direction';
 import { getObject, listObjectChanges, type ObjectChange, removeObject, setObject } from '../objectChanges';
+import { flattenDirections, type InterfacesByDirection } from '../shared/direction';
 import { type Acl, type AclBinding, type AclConfig, getAclFamily } from './schema';
 
 function getAclName(entryKey: string): string {

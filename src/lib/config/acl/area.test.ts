@@ -1,13 +1,13 @@
+import { applyConfigChange, prepareConfigChange } from '../../../../test/applyConfigChange';
 import { aclScenarios, buildAcl, EXTENDED_ACL_PATH, setEntries } from '../../../../test/areas/aclScenarios';
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
-import { applyConfigChange, prepareConfigChange } from '../../../../test/applyConfigChange';
 import { createTestConnection } from '../../../../test/createTestEnvironment';
 import { buildLiveState } from '../../../../test/modelBuilders';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { findAcl, removeAcl, setAcl } from './aclObjects';
 import { aclArea } from './area';
-import { parseIosxeAclConfig } from './iosxeReader';
-import { parseNxosAclConfig } from './nxosReader';
+import { parseIosxeAclConfig } from './iosxeReading';
+import { parseNxosAclConfig } from './nxosReading';
 import { listAclProblems, parseNxosHitCounts, readHitCounts } from './status';
 
 const RELEASE = { major: 17, minor: 15, patch: 1 };

@@ -2,11 +2,11 @@ import isEqual from 'fast-deep-equal';
 import { t } from '../../i18n/i18n';
 import { readAreaConfig } from '../areaAccess';
 import type { ConfigArea } from '../ConfigArea';
-import { assessVpcInterfaces } from '../assessVpcInterfaces';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
+import { assessVpcInterfaces } from '../shared/assessVpcInterfaces';
 import { findAcl, isAclInUse, listAclChanges, listBindings, listReferenceLocations } from './aclObjects';
 import { listRuleEntries } from './entryText';
-import { formatAclConfig } from './formatAclConfig';
+import { formatAclConfig } from './formatConfig';
 import {
   assessReferences,
   assessRemovedBindings,

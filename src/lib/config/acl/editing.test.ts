@@ -5,8 +5,8 @@ import { setAcl } from './aclObjects';
 import { aclArea } from './area';
 import { countDraftEdits, createDraft, moveEntry, saveEntry, suggestSequence } from './draft';
 import { createEntryFormSchema, createEntryFormValues } from './entryFormSchema';
-import { parseIosxeAclConfig } from './iosxeReader';
-import { parseNxosAclConfig } from './nxosReader';
+import { parseIosxeAclConfig } from './iosxeReading';
+import { parseNxosAclConfig } from './nxosReading';
 import { createShadowSearch } from './shadowedEntries';
 
 const EMPTY_CONFIGS = { nxos: parseNxosAclConfig([], []), iosxe: parseIosxeAclConfig({}) };

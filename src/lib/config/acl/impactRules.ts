@@ -1,7 +1,7 @@
 import { t } from '../../i18n/i18n';
-import { describeDirections } from '../direction';
 import type { Impact } from '../impact';
 import type { ObjectChange } from '../objectChanges';
+import { describeDirections } from '../shared/direction';
 import { hasRules } from './entryText';
 import type { Acl, AclBinding, AclEntry } from './schema';
 import { createShadowSearch } from './shadowedEntries';

@@ -3,9 +3,9 @@ import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release
 import type { RestconfWrite } from '../../drivers/operation';
 import { requireObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody, EMPTY_LEAF } from '../iosxePlanning';
+import { createNodeBody, EMPTY_LEAF } from '../shared/iosxe/planning';
 import { getRuleLine, listRemarks, parseRule } from './entryText';
-import { ACL_NODES, ENTRY_LIST, parseIosxeAclConfig } from './iosxeReader';
+import { ACL_NODES, ENTRY_LIST, parseIosxeAclConfig } from './iosxeReading';
 import { createRuleNode, encodeUnion } from './iosxeRules';
 import { type AclStep, planAclSteps } from './planSteps';
 import type { AclBinding, AclConfig, AclEntry, AclKind } from './schema';

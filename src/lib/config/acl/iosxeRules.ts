@@ -1,5 +1,5 @@
 import { isReplyObject, readString, type ReplyObject, requireObject } from '../../drivers/replyValues';
-import { EMPTY_LEAF } from '../iosxePlanning';
+import { EMPTY_LEAF } from '../shared/iosxe/planning';
 import { ANY_ADDRESS, removeHostKeyword, splitWildcardMatch } from './addressMatch';
 import type { AclRule } from './entryText';
 import { PORT_OPERATORS } from './portMatch';

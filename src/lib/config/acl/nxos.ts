@@ -1,9 +1,10 @@
 import { parseSwitchports } from '../../drivers/nxos/parsers/parseSwitchports';
 import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFlag, planMode } from '../nxosPlanning';
-import { formatAclHeading, formatAclLines, formatBindingLine, formatEntryLines } from './formatAclConfig';
-import { parseNxosAclConfig, STATISTICS_COMMAND } from './nxosReader';
+import { indentLines } from '../shared/commandText';
+import { planFlag, planMode } from '../shared/nxos/planning';
+import { formatAclHeading, formatAclLines, formatBindingLine, formatEntryLines } from './formatConfig';
+import { parseNxosAclConfig, STATISTICS_COMMAND } from './nxosReading';
 import { type AclStep, planAclSteps } from './planSteps';
 import { type AclConfig, SEQUENCE_STEP } from './schema';
 

@@ -3,8 +3,8 @@ import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { setAcl } from './aclObjects';
 import { aclArea } from './area';
 import { createDraft, deleteEntry, moveEntry, resequenceEntries, saveEntry, suggestSequence } from './draft';
-import { parseIosxeAclConfig } from './iosxeReader';
-import { parseNxosAclConfig } from './nxosReader';
+import { parseIosxeAclConfig } from './iosxeReading';
+import { parseNxosAclConfig } from './nxosReading';
 import { selectEditStrategy } from './planSteps';
 
 const RUN_COUNT = 400;

@@ -1,5 +1,5 @@
 import type { AddressFamily } from '../../model/layer3';
-import type { InterfaceDirection, InterfacesByDirection } from '../direction';
+import type { InterfaceDirection, InterfacesByDirection } from '../shared/direction';
 
 export const ACL_KINDS = ['extended', 'standard', 'ipv6'] as const;
 export type AclKind = (typeof ACL_KINDS)[number];

@@ -4,7 +4,7 @@ import { getMember, readBigInt, readRows } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
-import { describeDirections } from '../direction';
+import { describeDirections } from '../shared/direction';
 import { listBindings } from './aclObjects';
 import { TEMPORARY_ACL_PREFIX } from './planSteps';
 import type { AclConfig } from './schema';

@@ -1,6 +1,6 @@
-import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { formatInterfaceNames } from '../impactText';
+import { createImpact } from '../shared/findings';
 import type { BfdChanges } from './listBfdChanges';
 import { type BfdConfig, type BfdNextHop, listMonitoredRoutes } from './schema';
 

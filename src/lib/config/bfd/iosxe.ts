@@ -3,9 +3,9 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { getAddressFamily } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { nestLeaves, planMerge } from '../iosxeLeaves';
-import { planNode } from '../iosxePlanning';
 import type { ObjectChange } from '../objectChanges';
+import { nestLeaves } from '../shared/iosxe/leaves';
+import { planMerge, planNode } from '../shared/iosxe/planning';
 import {
   HSRP_BINDING_PATH,
   INTERFACE_TEMPLATE_PATH,

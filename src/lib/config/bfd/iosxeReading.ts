@@ -4,13 +4,13 @@ import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import { getMember, readNumber, readRows, readString } from '../../drivers/replyValues';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
-import { getLeaf } from '../iosxeLeaves';
+import { getLeaf } from '../shared/iosxe/leaves';
+import { listIosxeTransitInterfaces } from '../shared/transitInterfaces';
 import {
   parseIosxeStaticRoutes,
   readRouteContainers,
   type RouteContainers,
 } from '../staticroute/iosxeReading';
-import { listIosxeTransitInterfaces } from '../transitInterfaces';
 import { type BfdConfig, type BfdNextHop, type BfdTimers, indexNextHops } from './schema';
 
 export const TEMPLATE_LIST_PATH = 'bfd-template/Cisco-IOS-XE-bfd:single-hop';

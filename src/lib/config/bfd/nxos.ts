@@ -1,8 +1,9 @@
 import type { CliCommand } from '../../drivers/operation';
 import { getAddressFamily } from '../../model/ipAddress';
 import type { NxosPlanner } from '../ConfigArea';
-import { planFeatures, planFlag, planMode } from '../nxosPlanning';
-import { planInVrf } from '../nxosVrfBlocks';
+import { planFeatures } from '../shared/nxos/features';
+import { planFlag, planMode } from '../shared/nxos/planning';
+import { planInVrf } from '../shared/nxos/vrfBlocks';
 import { FAMILY_KEYWORDS } from '../staticroute/schema';
 import { type BfdChanges, listBfdChanges } from './listBfdChanges';
 import { readNxosBfdConfig } from './nxosReading';

@@ -1,10 +1,10 @@
 import { type ConfigNode, hasLine, matchNodes, parseConfigTree } from '../../drivers/nxos/configTree';
 import type { NxosConfigReader } from '../../drivers/nxos/NxosConfigReader';
 import { parseIpAddress } from '../../model/ipAddress';
-import { parseEnabledFeatures } from '../nxosPlanning';
-import { listVrfBlocks } from '../nxosVrfBlocks';
+import { parseEnabledFeatures } from '../shared/nxos/features';
+import { listVrfBlocks } from '../shared/nxos/vrfBlocks';
+import { listNxosTransitInterfaces } from '../shared/transitInterfaces';
 import { parseNxosStaticRoutes } from '../staticroute/nxos';
-import { listNxosTransitInterfaces } from '../transitInterfaces';
 import { type BfdConfig, type BfdNextHop, type BfdTimers, indexNextHops } from './schema';
 
 const NEXUS_9000_TIMERS: BfdTimers = { transmitMs: 50, receiveMs: 50, multiplier: 3 };

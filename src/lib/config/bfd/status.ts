@@ -5,9 +5,9 @@ import { readRows, type ReplyObject } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
-import { getLeaf } from '../iosxeLeaves';
-import { readFeatureBodies } from '../readFeatureBodies';
+import { createProblem } from '../shared/findings';
+import { getLeaf } from '../shared/iosxe/leaves';
+import { readFeatureBodies } from '../shared/nxos/features';
 
 export type BfdState = 'up' | 'down' | 'starting' | 'adminDown';
 

@@ -3,8 +3,8 @@ import { parseFlashPartition } from '../../drivers/iosxe/parsers/parseFlash';
 import { BOOT_CONFIG_PATH, getInstallStatePath, PARTITIONS_PATH } from '../../drivers/iosxe/readPaths';
 import { getMember, readRows, readStrings, requireObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody } from '../iosxePlanning';
-import { formatNativeLines } from '../unmodelledOptions';
+import { createNodeBody } from '../shared/iosxe/planning';
+import { formatNativeLines } from '../shared/unmodelledOptions';
 import { formatImageUrl } from './imageFiles';
 import type { BootConfig } from './schema';
 

@@ -2,7 +2,7 @@ import { parseBootVariables } from '../../drivers/nxos/parsers/parseBootInfo';
 import { FLASH_FILE_SYSTEM } from '../../drivers/nxos/parsers/parseFlashListing';
 import type { BootImageSet } from '../../model/system';
 import type { NxosPlanner } from '../ConfigArea';
-import { planValue } from '../nxosPlanning';
+import { planValue } from '../shared/nxos/planning';
 import { formatImageUrl } from './imageFiles';
 import type { BootConfig } from './schema';
 

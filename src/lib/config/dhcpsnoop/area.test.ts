@@ -7,7 +7,7 @@ import {
   createRelease,
 } from '../../../../test/fakes/fixedConfigReaders';
 import { buildLiveState } from '../../../../test/modelBuilders';
-import { setPorts } from '../layer2Ports';
+import { setPorts } from '../shared/layer2Ports';
 import { dhcpSnoopingArea as area } from './area';
 import { applySnoopingForm, snoopingFormSchema, snoopingPortFormSchema } from './schema';
 import { listSnoopingProblems } from './status';

@@ -3,9 +3,9 @@ import { t } from '../../i18n/i18n';
 import { readAreaConfig } from '../areaAccess';
 import type { ConfigArea } from '../ConfigArea';
 import { createVpcPeerImpact } from '../impactText';
-import { formatPortsName } from '../layer2Ports';
-import { planFlag, planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges } from '../objectChanges';
+import { formatPortsName } from '../shared/layer2Ports';
+import { planFlag, planMode, planValue } from '../shared/nxos/planning';
 import {
   assessOption82,
   assessRateLimits,

@@ -5,10 +5,9 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { getMember, readNumber, readRows, readStrings, requireObject } from '../../drivers/replyValues';
 import { formatVlanList, parseVlanList, subtractVlanIds } from '../../model/vlanList';
 import type { IosxePlanner } from '../ConfigArea';
-import { planEmptyLeaf, planNode } from '../iosxePlanning';
-import { indexPorts, parseIosxePorts } from '../layer2Ports';
-import { planNativeMerge } from '../nativeMerge';
-import { formatNativeLines } from '../unmodelledOptions';
+import { planEmptyLeaf, planNativeMerge, planNode } from '../shared/iosxe/planning';
+import { indexPorts, parseIosxePorts } from '../shared/layer2Ports';
+import { formatNativeLines } from '../shared/unmodelledOptions';
 import { orderOperations } from './orderOperations';
 import type { DhcpSnoopingConfig, SnoopingPort } from './schema';
 

@@ -1,8 +1,9 @@
 import { hasLine, matchNodes } from '../../drivers/nxos/configTree';
 import { formatVlanList, parseVlanList, subtractVlanIds } from '../../model/vlanList';
 import type { NxosPlanner } from '../ConfigArea';
-import { indexPorts, readNxosPorts } from '../layer2Ports';
-import { parseEnabledFeatures, planFeatures, planFlag, planMode } from '../nxosPlanning';
+import { indexPorts, readNxosPorts } from '../shared/layer2Ports';
+import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
+import { planFlag, planMode } from '../shared/nxos/planning';
 import { orderOperations } from './orderOperations';
 import type { DhcpSnoopingConfig } from './schema';
 

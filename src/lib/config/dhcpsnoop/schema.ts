@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { parseVlanList } from '../../model/vlanList';
 import { createIntegerSchema, createOptionalSchema, createParsedSchema } from '../../validation/fieldSchemas';
-import { portNamesSchema } from '../layer2Ports';
+import { portNamesSchema } from '../shared/layer2Ports';
 
 export interface SnoopingSettings {
   isEnabled: boolean;

@@ -1,8 +1,8 @@
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
 import { formatInterfaceNames } from '../impactText';
-import { planMode } from '../nxosPlanning';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
+import { planMode } from '../shared/nxos/planning';
 import { assessExtenderChange } from './impactRules';
 import { formatFabricChannel, nxosFexPlanner } from './nxos';
 import { type Extender, type FexConfig, listPortChanges } from './schema';

@@ -1,8 +1,8 @@
 import type { InterfaceStatus } from '../../model/interfaces';
-import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
 import type { ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import { type Extender, isHostPort, listPortChanges } from './schema';
 
 function filterByStatus(

@@ -4,8 +4,9 @@ import { getMember, readNumber, readString } from '../../drivers/replyValues';
 import { sortNaturally } from '../../model/naturalSort';
 import { SwitchError } from '../../model/switchError';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indentLines } from '../shared/commandText';
+import { planMode, planValue } from '../shared/nxos/planning';
 import { type Extender, type FexConfig, getDefaultDescription, listPortChanges } from './schema';
 
 function parseExtender(runningConfig: ConfigNode[], fexId: string, lines: ConfigNode[]): Extender {

@@ -2,7 +2,7 @@ import { createShapeError, readNumber } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { captureReadResult } from '../../model/readResult';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
+import { createProblem } from '../shared/findings';
 
 export interface ExtenderStatus {
   /** null for an extender that is cabled to a fabric port without an association. */

@@ -1,8 +1,8 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { ConfigArea } from '../ConfigArea';
-import { planMode } from '../nxosPlanning';
 import { formatChangeTitle, listObjectChanges } from '../objectChanges';
+import { planMode } from '../shared/nxos/planning';
 import {
   assessPeer,
   assessStoppedGateway,

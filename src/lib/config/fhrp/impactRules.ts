@@ -1,8 +1,8 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName, getInterfaceKind } from '../../model/interfaceName';
-import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import type { FhrpConfig, FhrpGroup } from './schema';
 
 export function stopsGateway({ before, after }: ObjectChange<FhrpGroup>): boolean {

@@ -2,10 +2,10 @@ import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/p
 import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import type { RestconfWrite } from '../../drivers/operation';
 import type { IosxePlanner } from '../ConfigArea';
-import { formatInterfaceChoice } from '../interfaceChoice';
-import { nestLeaves, pickChangedLeaves, planEntryEdit, planMerge } from '../iosxeLeaves';
-import { planNode } from '../iosxePlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
+import { nestLeaves, pickChangedLeaves } from '../shared/iosxe/leaves';
+import { planEntryEdit, planMerge, planNode } from '../shared/iosxe/planning';
 import { getGroupLeaves, GROUP_LISTS, VRRPV3_FAMILY_PATH } from './iosxeModel';
 import { parseIosxeFhrpConfig } from './iosxeReading';
 import { planWithHsrpVersions } from './planWithHsrpVersions';

@@ -1,5 +1,5 @@
-import type { Leaves } from '../iosxeLeaves';
-import { EMPTY_LEAF } from '../iosxePlanning';
+import type { Leaves } from '../shared/iosxe/leaves';
+import { EMPTY_LEAF } from '../shared/iosxe/planning';
 import { type FhrpGroup, getHsrpTimers } from './schema';
 
 /** Below an interface. */

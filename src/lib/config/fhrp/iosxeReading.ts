@@ -1,7 +1,7 @@
 import { requireNumber } from '../../drivers/iosxe/parsers/leafValues';
 import { readNumber, readRows, readString, type ReplyObject } from '../../drivers/replyValues';
-import { formatUnmodelledLeaves, getLeaf } from '../iosxeLeaves';
-import { listIosxeTransitInterfaces } from '../transitInterfaces';
+import { formatUnmodelledLeaves, getLeaf } from '../shared/iosxe/leaves';
+import { listIosxeTransitInterfaces } from '../shared/transitInterfaces';
 import { GROUP_LISTS, VRRPV3_FAMILY_PATH } from './iosxeModel';
 import {
   createDefaultGroup,

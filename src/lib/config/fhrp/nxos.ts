@@ -1,7 +1,9 @@
 import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFeatures, planFlag, planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indentLines } from '../shared/commandText';
+import { planFeatures } from '../shared/nxos/features';
+import { planFlag, planMode, planValue } from '../shared/nxos/planning';
 import { parseNxosFhrpConfig } from './nxosReading';
 import { planWithHsrpVersions } from './planWithHsrpVersions';
 import { createDefaultGroup, type FhrpConfig, type FhrpGroup, getHsrpTimers } from './schema';

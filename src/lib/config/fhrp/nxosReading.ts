@@ -1,8 +1,8 @@
 import { type ConfigNode, hasLine, matchNodes } from '../../drivers/nxos/configTree';
 import { redactConfigText } from '../../drivers/redactConfigText';
 import { readNumber } from '../../drivers/replyValues';
-import { parseEnabledFeatures } from '../nxosPlanning';
-import { listNxosTransitInterfaces } from '../transitInterfaces';
+import { parseEnabledFeatures } from '../shared/nxos/features';
+import { listNxosTransitInterfaces } from '../shared/transitInterfaces';
 import {
   createDefaultGroup,
   createFhrpConfig,

@@ -12,8 +12,8 @@ import { abbreviateInterfaceName, expandInterfaceName } from '../../model/interf
 import type { AddressFamily } from '../../model/layer3';
 import type { Platform } from '../../model/platform';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
-import { readFeatureBodies } from '../readFeatureBodies';
+import { createProblem } from '../shared/findings';
+import { readFeatureBodies } from '../shared/nxos/features';
 import { type FhrpProtocol, formatGroupName, type GroupIdentity } from './schema';
 
 export type FhrpRole = 'active' | 'standby' | 'listening' | 'down';

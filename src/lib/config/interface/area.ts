@@ -7,7 +7,7 @@ import type { Impact } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import { formatChangeTitle, listObjectChanges } from '../objectChanges';
 import { mergeAllowedVlans } from './allowedVlans';
-import { formatInterface } from './formatInterface';
+import { formatInterface } from './formatConfig';
 import { assessInterruption, assessLostVlans } from './impactRules';
 import { changesAnyField, type InterfaceChange, listInterfaceChanges } from './interfaceChanges';
 import { iosxeInterfacePlanner } from './iosxe';

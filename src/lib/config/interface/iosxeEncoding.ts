@@ -1,9 +1,9 @@
 import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release';
 import { formatSubnetMask, splitIpPrefix } from '../../model/ipAddress';
 import { ALL_VLANS } from '../../model/vlanList';
-import type { Leaves } from '../iosxeLeaves';
-import { EMPTY_LEAF } from '../iosxePlanning';
-import { getPortfastNode, NODES } from './iosxeNodes';
+import type { Leaves } from '../shared/iosxe/leaves';
+import { EMPTY_LEAF } from '../shared/iosxe/planning';
+import { getPortfastNode, NODES } from './iosxeModel';
 import type { InterfaceSettings, PortMode, StpPortType } from './schema';
 
 const MAX_VLANS_LENGTH = 224;

@@ -6,11 +6,11 @@ import type { RestconfWrite } from '../../drivers/operation';
 import type { ReplyObject } from '../../drivers/replyValues';
 import { splitIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
-import { type Leaves, nestLeaves } from '../iosxeLeaves';
-import { createNodeBody, EMPTY_LEAF, planNode } from '../iosxePlanning';
 import type { ObjectChange } from '../objectChanges';
+import { type Leaves, nestLeaves } from '../shared/iosxe/leaves';
+import { createNodeBody, EMPTY_LEAF, planNode } from '../shared/iosxe/planning';
 import { encodeIpv4Address, encodeMergedNodes, encodeReplacedNodes } from './iosxeEncoding';
-import { NODES } from './iosxeNodes';
+import { NODES } from './iosxeModel';
 import {
   changesLayer,
   DEFAULT_SETTINGS,

@@ -5,8 +5,8 @@ import { getMember, readNumber, readRows, readString, type ReplyObject } from '.
 import { parseIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { ALL_VLANS } from '../../model/vlanList';
-import { formatUnmodelledLeaves, getLeaf } from '../iosxeLeaves';
-import { getPortfastNode, NODES } from './iosxeNodes';
+import { formatUnmodelledLeaves, getLeaf } from '../shared/iosxe/leaves';
+import { getPortfastNode, NODES } from './iosxeModel';
 import {
   BPDU_GUARD_STATES,
   type ConfiguredInterface,

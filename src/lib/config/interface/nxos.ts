@@ -3,11 +3,12 @@ import { getInterfaceKind } from '../../model/interfaceName';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { ALL_VLANS } from '../../model/vlanList';
 import type { NxosPlanner } from '../ConfigArea';
-import { planFeatures, planLines, planMode } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { planFeatures } from '../shared/nxos/features';
+import { planLines, planMode } from '../shared/nxos/planning';
 import { subtractVlans } from './allowedVlans';
 import { createInterfaceConfig } from './editableFields';
-import { FIELD_KEYWORDS, type KeywordField } from './formatInterface';
+import { FIELD_KEYWORDS, type KeywordField } from './formatConfig';
 import { readNxosInterfaces } from './nxosReading';
 import {
   changesLayer,

@@ -8,7 +8,8 @@ import type { Switchport } from '../../model/interfaces';
 import { parseIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { ALL_VLANS, formatVlanList, parseVlanList } from '../../model/vlanList';
-import { indentLines, parseEnabledFeatures } from '../nxosPlanning';
+import { indentLines } from '../shared/commandText';
+import { parseEnabledFeatures } from '../shared/nxos/features';
 import {
   BPDU_GUARD_STATES,
   type ConfiguredInterface,

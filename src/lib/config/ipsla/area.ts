@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
-import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import type { StaticRoute } from '../staticroute/schema';
 import { iosxeIpSlaPlanner } from './iosxe';
 import { nxosIpSlaPlanner, planOperation } from './nxos';

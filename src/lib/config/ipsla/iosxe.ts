@@ -1,9 +1,9 @@
 import { encodeKeys, NATIVE_PATH } from '../../drivers/iosxe/paths';
 import type { RestconfWrite } from '../../drivers/operation';
 import type { IosxePlanner } from '../ConfigArea';
-import { nestLeaves, pickChangedLeaves, planEntryEdit } from '../iosxeLeaves';
-import { EMPTY_LEAF, planNode } from '../iosxePlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { nestLeaves, pickChangedLeaves } from '../shared/iosxe/leaves';
+import { EMPTY_LEAF, planEntryEdit, planNode } from '../shared/iosxe/planning';
 import { getSettingLeaves, PROBE_LEAF_NAMES, SLA_CONTAINER } from './iosxeModel';
 import { readIosxeIpSlaConfig } from './iosxeReading';
 import { getDefaultSettings, type IpSlaConfig, type SlaOperation, type SlaSchedule } from './schema';

@@ -1,5 +1,5 @@
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
-import type { Leaves } from '../iosxeLeaves';
+import type { Leaves } from '../shared/iosxe/leaves';
 import type { SlaSettings } from './schema';
 
 /** Below `native`. */

@@ -9,7 +9,7 @@ import {
   type ReplyObject,
   requireObject,
 } from '../../drivers/replyValues';
-import { formatUnmodelledLeaves, getLeaf } from '../iosxeLeaves';
+import { formatUnmodelledLeaves, getLeaf } from '../shared/iosxe/leaves';
 import { parseIosxeStaticRoutes, readRouteContainers } from '../staticroute/iosxeReading';
 import { getSettingLeaves, PROBE_LEAF_NAMES, SLA_CONTAINER } from './iosxeModel';
 import {

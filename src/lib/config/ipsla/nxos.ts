@@ -1,8 +1,10 @@
 import type { CliCommand } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFeatures, planMode } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indentLines } from '../shared/commandText';
+import { planFeatures } from '../shared/nxos/features';
+import { planMode } from '../shared/nxos/planning';
 import { parseNxosIpSlaConfig } from './nxosReading';
 import {
   getDefaultSettings,

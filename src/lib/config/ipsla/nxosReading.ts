@@ -2,7 +2,7 @@ import { type ConfigNode, findValue, matchNodes } from '../../drivers/nxos/confi
 import { redactConfigText } from '../../drivers/redactConfigText';
 import { readNumber } from '../../drivers/replyValues';
 import { parseIpAddress } from '../../model/ipAddress';
-import { parseEnabledFeatures } from '../nxosPlanning';
+import { parseEnabledFeatures } from '../shared/nxos/features';
 import { parseNxosStaticRoutes } from '../staticroute/nxos';
 import {
   createImmediateSchedule,

@@ -5,8 +5,8 @@ import { readNumber, readRows, readString, requireObject } from '../../drivers/r
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
-import { getLeaf } from '../iosxeLeaves';
-import { readFeatureBodies } from '../readFeatureBodies';
+import { getLeaf } from '../shared/iosxe/leaves';
+import { readFeatureBodies } from '../shared/nxos/features';
 
 export type SlaOutcome = 'ok' | 'slow' | 'timeout' | 'failed' | 'notRunning';
 

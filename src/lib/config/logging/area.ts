@@ -1,8 +1,8 @@
 import type { ConfigArea } from '../ConfigArea';
-import { createImpact } from '../findings';
 import type { Impact } from '../impact';
-import { assessLastServer, describeServerChange, formatVrfKeyword } from '../remoteServers';
-import { joinKeywords } from '../unmodelledOptions';
+import { formatVrfKeyword, joinKeywords } from '../shared/commandText';
+import { createImpact } from '../shared/findings';
+import { assessLastServer, describeServerChange } from '../shared/remoteServers';
 import { iosxeLoggingPlanner } from './iosxe';
 import { nxosLoggingPlanner } from './nxos';
 import type { LoggingConfig, LoggingSettings } from './schema';

@@ -13,10 +13,10 @@ import {
 import { getAddressFamily } from '../../model/ipAddress';
 import { type AddressFamily, DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { planNativeLeaf, planNativeMerge } from '../nativeMerge';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { indexServers } from '../remoteServers';
-import { formatNativeLines, keepLeaves } from '../unmodelledOptions';
+import { planNativeLeaf, planNativeMerge } from '../shared/iosxe/planning';
+import { indexServers } from '../shared/remoteServers';
+import { formatNativeLines, keepLeaves } from '../shared/unmodelledOptions';
 import { type LoggingConfig, type LoggingServer, type LoggingSettings, readSeverity } from './schema';
 
 const LOGGING_PATH = `${NATIVE_PATH}/logging`;

@@ -4,10 +4,11 @@ import type { CliCommand } from '../../drivers/operation';
 import { readNumber } from '../../drivers/replyValues';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
-import { planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { indexServers } from '../remoteServers';
-import { joinKeywords, keepKeywords } from '../unmodelledOptions';
+import { joinKeywords } from '../shared/commandText';
+import { planValue } from '../shared/nxos/planning';
+import { indexServers } from '../shared/remoteServers';
+import { keepKeywords } from '../shared/unmodelledOptions';
 import {
   type LoggingConfig,
   type LoggingServer,

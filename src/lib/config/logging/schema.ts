@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { readString } from '../../drivers/replyValues';
 import { createIntegerSchema, createOptionalSchema } from '../../validation/fieldSchemas';
-import { createNewHostSchema, type RemoteServer } from '../remoteServers';
-import type { UnmodelledOptions } from '../unmodelledOptions';
+import { createNewHostSchema, type RemoteServer } from '../shared/remoteServers';
+import type { UnmodelledOptions } from '../shared/unmodelledOptions';
 
 /** Each index is the severity's number. */
 export const SEVERITIES = [

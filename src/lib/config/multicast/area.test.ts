@@ -8,7 +8,7 @@ import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { setObject } from '../objectChanges';
 import { multicastArea } from './area';
-import { parseMulticastNodes } from './iosxeParser';
+import { parseMulticastNodes } from './iosxeReading';
 import { parseMulticastConfig } from './nxos';
 import {
   createRendezvousPointFormSchema,

@@ -1,5 +1,5 @@
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
-import { planMode } from '../nxosPlanning';
+import { planMode } from '../shared/nxos/planning';
 import type { MulticastConfig, RendezvousPoint, SsmRange } from './schema';
 
 type GroupSyntax = MulticastConfig['context']['groupSyntax'];

@@ -1,8 +1,8 @@
 import { getInterfaceKind } from '../../model/interfaceName';
-import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import type { MulticastConfig, PimInterface } from './schema';
 
 export function dropsNeighbours({ before, after }: ObjectChange<PimInterface>): boolean {

@@ -3,11 +3,10 @@ import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import type { RestconfWrite } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { EMPTY_LEAF, planEmptyLeaf, planNode } from '../iosxePlanning';
-import { planNativeMerge } from '../nativeMerge';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { EMPTY_LEAF, planEmptyLeaf, planNativeMerge, planNode } from '../shared/iosxe/planning';
 import { MODE_KEYWORDS } from './formatConfig';
-import { MULTICAST_PREFIX, parseMulticastNodes } from './iosxeParser';
+import { MULTICAST_PREFIX, parseMulticastNodes } from './iosxeReading';
 import {
   listPimVrfNames,
   type MulticastConfig,

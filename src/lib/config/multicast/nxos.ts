@@ -3,9 +3,9 @@ import type { CliCommand } from '../../drivers/operation';
 import { readNumber } from '../../drivers/replyValues';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
-import { planFlag, planMode, planValue } from '../nxosPlanning';
-import { listVrfBlocks, planInVrf } from '../nxosVrfBlocks';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { planFlag, planMode, planValue } from '../shared/nxos/planning';
+import { listVrfBlocks, planInVrf } from '../shared/nxos/vrfBlocks';
 import {
   ALL_GROUPS,
   createPimInterface,

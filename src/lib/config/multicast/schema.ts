@@ -5,11 +5,11 @@ import { sortNaturally } from '../../model/naturalSort';
 import {
   createIntegerSchema,
   createIpAddressSchema,
+  createListSchema,
   createOptionalSchema,
   createParsedSchema,
   createWordSchema,
 } from '../../validation/fieldSchemas';
-import { createListSchema } from '../../validation/createListSchema';
 import { removeObject, setObject } from '../objectChanges';
 
 export const ALL_GROUPS = '224.0.0.0/4';

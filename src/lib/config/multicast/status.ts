@@ -10,8 +10,8 @@ import { getMember, readNumber, readRows, readString, requireObject } from '../.
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { abbreviateInterfaceName, expandInterfaceName } from '../../model/interfaceName';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
-import { readFeatureBodies } from '../readFeatureBodies';
+import { createProblem } from '../shared/findings';
+import { readFeatureBodies } from '../shared/nxos/features';
 
 export const PIM_STATE_PATH = `${DATA_PATH}/Cisco-IOS-XE-pim-oper:pim-oper-data`;
 

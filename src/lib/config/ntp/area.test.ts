@@ -3,7 +3,7 @@ import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText'
 import { createNativePatch, planOnBothPlatforms } from '../../../../test/areas/plannerFixtures';
 import { createTestConnection, PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
-import { setServer } from '../remoteServers';
+import { setServer } from '../shared/remoteServers';
 import { ntpArea } from './area';
 import { parseIosxeNtpConfig } from './iosxe';
 import { parseNxosNtpConfig } from './nxos';

@@ -1,6 +1,6 @@
 import type { ConfigArea } from '../ConfigArea';
-import { assessLastServer, describeServerChange, formatVrfKeyword } from '../remoteServers';
-import { joinKeywords } from '../unmodelledOptions';
+import { formatVrfKeyword, joinKeywords } from '../shared/commandText';
+import { assessLastServer, describeServerChange } from '../shared/remoteServers';
 import { iosxeNtpPlanner } from './iosxe';
 import { nxosNtpPlanner } from './nxos';
 import type { NtpConfig } from './schema';

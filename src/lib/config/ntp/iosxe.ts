@@ -4,12 +4,11 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { readRows, type ReplyObject, requireObject } from '../../drivers/replyValues';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { formatInterfaceChoice, readInterfaceChoice } from '../interfaceChoice';
-import { EMPTY_LEAF, planEmptyLeaf, planNode } from '../iosxePlanning';
-import { planNativeMerge } from '../nativeMerge';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { indexServers } from '../remoteServers';
-import { formatNativeLines, keepLeaves } from '../unmodelledOptions';
+import { formatInterfaceChoice, readInterfaceChoice } from '../shared/iosxe/interfaceChoice';
+import { EMPTY_LEAF, planEmptyLeaf, planNativeMerge, planNode } from '../shared/iosxe/planning';
+import { indexServers } from '../shared/remoteServers';
+import { formatNativeLines, keepLeaves } from '../shared/unmodelledOptions';
 import type { NtpConfig, NtpServer } from './schema';
 
 const NTP_PATH = `${NATIVE_PATH}/ntp`;

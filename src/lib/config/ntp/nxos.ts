@@ -3,9 +3,10 @@ import { readInterfaceName } from '../../drivers/nxos/nxosValues';
 import { redactConfigText } from '../../drivers/redactConfigText';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
-import { planLines } from '../nxosPlanning';
-import { indexServers } from '../remoteServers';
-import { joinKeywords, keepKeywords } from '../unmodelledOptions';
+import { joinKeywords } from '../shared/commandText';
+import { planLines } from '../shared/nxos/planning';
+import { indexServers } from '../shared/remoteServers';
+import { keepKeywords } from '../shared/unmodelledOptions';
 import type { NtpConfig, NtpServer } from './schema';
 
 function parseServer([host = '', options = '']: string[]): NtpServer {

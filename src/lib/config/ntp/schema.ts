@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createNewHostSchema, type RemoteServer } from '../remoteServers';
+import { createNewHostSchema, type RemoteServer } from '../shared/remoteServers';
 
 export interface NtpServer extends RemoteServer {
   isPreferred: boolean;

@@ -7,7 +7,7 @@ import { t } from '../../i18n/i18n';
 import { parseIpAddress } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
+import { createProblem } from '../shared/findings';
 import type { NtpServer } from './schema';
 
 export const NTP_STATUS_PATH = `${DATA_PATH}/Cisco-IOS-XE-ntp-oper:ntp-oper-data/ntp-status-info`;

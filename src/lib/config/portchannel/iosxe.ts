@@ -1,6 +1,6 @@
 import { INTERFACE_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import type { IosxePlanner } from '../ConfigArea';
-import { NODES } from '../interface/iosxeNodes';
+import { NODES } from '../interface/iosxeModel';
 import { planInterfacePatch, planIosxeInterfaces, planNodeDeletion } from '../interface/iosxePlanning';
 import { parseIosxeInterfaces } from '../interface/iosxeReading';
 import { DEFAULT_SETTINGS, type InterfaceSettings, pickSettings } from '../interface/schema';

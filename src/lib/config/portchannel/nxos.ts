@@ -1,7 +1,8 @@
 import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
 import { readNxosInterfaces } from '../interface/nxosReading';
-import { planFeatures, planMode } from '../nxosPlanning';
+import { planFeatures } from '../shared/nxos/features';
+import { planMode } from '../shared/nxos/planning';
 import { type ChannelChange, listChannelChanges } from './channelChanges';
 import { createPortChannelConfig, type PortChannelConfig } from './schema';
 

@@ -6,7 +6,7 @@ import {
   describePolicyChanges,
   listEntryChanges,
   listPolicyEntries,
-} from '../routingPolicy/policyEntries';
+} from '../shared/policyEntries';
 import { assessShadowedEntries } from './impactRules';
 import { iosxePrefixListPlanner } from './iosxe';
 import { formatEntryCommand, nxosPrefixListPlanner } from './nxos';

@@ -1,5 +1,5 @@
 import type { ObjectChange } from '../objectChanges';
-import { listEntryChanges } from '../routingPolicy/policyEntries';
+import { listEntryChanges } from '../shared/policyEntries';
 import { MAX_PREFIX_LIST_SEQUENCE, type PrefixList, type PrefixListEntry } from './schema';
 
 export interface EntryStep {

@@ -2,7 +2,7 @@ import { t } from '../../i18n/i18n';
 import { isAddressInPrefix, splitIpPrefix } from '../../model/ipAddress';
 import type { Impact } from '../impact';
 import type { ObjectChange } from '../objectChanges';
-import { listEntryChanges, listPolicyEntries } from '../routingPolicy/policyEntries';
+import { listEntryChanges, listPolicyEntries } from '../shared/policyEntries';
 import { getLengthRange, type PrefixList, type PrefixListEntry } from './schema';
 
 function coversEntry(outer: PrefixListEntry, inner: PrefixListEntry): boolean {

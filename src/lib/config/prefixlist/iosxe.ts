@@ -7,10 +7,11 @@ import { getMember, readNumber, readRows, readString, type ReplyObject } from '.
 import { parseIpPrefix } from '../../model/ipAddress';
 import type { AddressFamily } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { nestLeaves, planMerge } from '../iosxeLeaves';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { readPolicyAction } from '../routingPolicy/policyEntries';
-import { readReferencingNodes } from '../routingPolicy/policyReferences';
+import { nestLeaves } from '../shared/iosxe/leaves';
+import { planMerge } from '../shared/iosxe/planning';
+import { readPolicyAction } from '../shared/policyEntries';
+import { readReferencingNodes } from '../shared/policyReferences';
 import { FAMILY_KEYWORDS } from '../staticroute/schema';
 import { listEntrySteps } from './entrySteps';
 import { createPrefixListConfig } from './references';

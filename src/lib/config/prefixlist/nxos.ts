@@ -4,7 +4,7 @@ import { readNumber } from '../../drivers/replyValues';
 import { parseIpPrefix } from '../../model/ipAddress';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { readPolicyAction } from '../routingPolicy/policyEntries';
+import { readPolicyAction } from '../shared/policyEntries';
 import { FAMILY_KEYWORDS } from '../staticroute/schema';
 import { listEntrySteps } from './entrySteps';
 import { createPrefixListConfig } from './references';

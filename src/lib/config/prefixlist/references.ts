@@ -1,5 +1,5 @@
 import type { ConfigNode } from '../../drivers/nxos/configTree';
-import { findPolicyReferences } from '../routingPolicy/policyReferences';
+import { findPolicyReferences } from '../shared/policyReferences';
 import type { PrefixListConfig } from './schema';
 
 export function createPrefixListConfig(

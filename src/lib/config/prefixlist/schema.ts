@@ -12,8 +12,8 @@ import {
   policyNameSchema,
   removePolicyEntry,
   type RoutingPolicy,
-} from '../routingPolicy/policyEntries';
-import type { PolicyReference } from '../routingPolicy/policyReferences';
+} from '../shared/policyEntries';
+import type { PolicyReference } from '../shared/policyReferences';
 import { createNetworkPrefixSchema } from '../staticroute/schema';
 
 export const MAX_PREFIX_LIST_SEQUENCE = 4294967294;

@@ -2,7 +2,7 @@ import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecy
 import { privateVlanScenario } from '../../../../test/areas/layer2Scenarios';
 import { createFixedIosxeReader, createFixedNxosReader } from '../../../../test/fakes/fixedConfigReaders';
 import { buildInterface, buildLiveState } from '../../../../test/modelBuilders';
-import { setPorts } from '../layer2Ports';
+import { setPorts } from '../shared/layer2Ports';
 import { privateVlanArea as area } from './area';
 import {
   applyPrivateVlanForm,

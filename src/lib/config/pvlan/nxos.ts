@@ -3,9 +3,10 @@ import type { CliCommand } from '../../drivers/operation';
 import { readNumber } from '../../drivers/replyValues';
 import { formatVlanList, parseVlanList, subtractVlanIds } from '../../model/vlanList';
 import type { NxosPlanner } from '../ConfigArea';
-import { indexPorts, listAccessPortNames, readNxosPorts } from '../layer2Ports';
-import { parseEnabledFeatures, planFeatures, planMode } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indexPorts, listAccessPortNames, readNxosPorts } from '../shared/layer2Ports';
+import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
+import { planMode } from '../shared/nxos/planning';
 import { PRIVATE_PORT_MODES, PRIVATE_VLAN_TYPES, type PrivatePort, type PrivateVlanConfig } from './schema';
 import { listVlanSteps, type VlanStep } from './vlanSteps';
 

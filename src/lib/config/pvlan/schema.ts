@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { DEFAULT_VLAN_IDS } from '../../model/vlanList';
-import { portNamesSchema } from '../layer2Ports';
+import { portNamesSchema } from '../shared/layer2Ports';
 
 export const PRIVATE_VLAN_TYPES = ['primary', 'isolated', 'community'] as const;
 export const PRIVATE_PORT_MODES = ['host', 'promiscuous'] as const;

@@ -7,8 +7,8 @@ import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { removeObject, setObject } from '../objectChanges';
 import { qosArea } from './area';
 import { createClassMapFormSchema, createPolicyMapFormSchema } from './formSchemas';
-import { parseIosxeQosConfig } from './iosxeReader';
-import { parseNxosQosConfig } from './nxosReader';
+import { parseIosxeQosConfig } from './iosxeReading';
+import { parseNxosQosConfig } from './nxosReading';
 import { createClassMap, createPolicyClass, createPolicyMap, removePolicyMap, setPolicyMap } from './schema';
 
 const NATIVE_PATH = '/restconf/data/Cisco-IOS-XE-native:native';

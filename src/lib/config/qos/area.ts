@@ -1,9 +1,9 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
-import { assessVpcInterfaces } from '../assessVpcInterfaces';
 import type { ConfigArea } from '../ConfigArea';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
-import { formatQosConfig } from './formatQosConfig';
+import { assessVpcInterfaces } from '../shared/assessVpcInterfaces';
+import { formatQosConfig } from './formatConfig';
 import { assessDetachments, assessPolicers } from './impactRules';
 import { iosxeQosPlanner } from './iosxe';
 import { nxosQosPlanner } from './nxos';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { createOptionalSchema, createParsedSchema, createWordSchema } from '../../validation/fieldSchemas';
-import { interfacesByDirectionSchema } from '../direction';
 import { getObject } from '../objectChanges';
+import { interfacesByDirectionSchema } from '../shared/direction';
 import { DEFAULT_CLASS_NAME, type PolicyClass, type QosConfig } from './schema';
 import { formatRate, parseRate } from './values';
 

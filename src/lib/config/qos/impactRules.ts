@@ -1,8 +1,8 @@
 import { formatBitRate } from '../../format/numbers';
 import { t } from '../../i18n/i18n';
-import { describeDirections } from '../direction';
 import type { Impact } from '../impact';
 import { getObject, type ObjectChange } from '../objectChanges';
+import { describeDirections } from '../shared/direction';
 import { type Attachment, listAttachments, type QosConfig } from './schema';
 
 export function assessPolicers(config: QosConfig, policyName: string): Impact[] {

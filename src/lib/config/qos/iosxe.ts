@@ -1,9 +1,9 @@
 import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/paths';
 import type { RestconfWrite } from '../../drivers/operation';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody, EMPTY_LEAF, planNode } from '../iosxePlanning';
 import type { ObjectChange } from '../objectChanges';
-import { CLASS_MAP_LIST, parseIosxeQosConfig, POLICY_MAP_LIST, SERVICE_POLICY } from './iosxeReader';
+import { createNodeBody, EMPTY_LEAF, planNode } from '../shared/iosxe/planning';
+import { CLASS_MAP_LIST, parseIosxeQosConfig, POLICY_MAP_LIST, SERVICE_POLICY } from './iosxeReading';
 import { listClassChanges, planQosChange } from './planQosChange';
 import {
   type Attachment,

@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFlag, planLines, planMode } from '../nxosPlanning';
 import type { ObjectChange } from '../objectChanges';
-import { parseNxosQosConfig } from './nxosReader';
+import { indentLines } from '../shared/commandText';
+import { planFlag, planLines, planMode } from '../shared/nxos/planning';
+import { parseNxosQosConfig } from './nxosReading';
 import { listClassChanges, planQosChange } from './planQosChange';
 import {
   type Attachment,

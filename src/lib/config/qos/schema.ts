@@ -1,5 +1,5 @@
-import { flattenDirections, type InterfaceDirection, type InterfacesByDirection } from '../direction';
 import { removeObject, setObject } from '../objectChanges';
+import { flattenDirections, type InterfaceDirection, type InterfacesByDirection } from '../shared/direction';
 
 export const DEFAULT_CLASS_NAME = 'class-default';
 

@@ -1,13 +1,13 @@
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
-import { indentLines } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indentLines } from '../shared/commandText';
 import {
   assessPolicyUse,
   describePolicyChanges,
   listEntryChanges,
   listPolicyEntries,
-} from '../routingPolicy/policyEntries';
+} from '../shared/policyEntries';
 import { formatClauseLines, listClauseSteps } from './clauses';
 import { assessImplicitDeny, assessUnreachableEntry } from './impactRules';
 import { iosxeRouteMapPlanner } from './iosxe';

@@ -9,7 +9,7 @@ import {
 } from '../../validation/fieldSchemas';
 import { reportFieldErrors } from '../../validation/reportFieldErrors';
 import { getObject } from '../objectChanges';
-import { getNextSequence, policyActionSchema, policyNameSchema } from '../routingPolicy/policyEntries';
+import { getNextSequence, policyActionSchema, policyNameSchema } from '../shared/policyEntries';
 import { CLAUSE_IDS, type Clauses, formatClauseValue, splitWords } from './clauses';
 import type { RouteMap, RouteMapConfig, RouteMapEntryValues } from './schema';
 

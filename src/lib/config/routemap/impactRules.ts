@@ -1,7 +1,7 @@
 import { t } from '../../i18n/i18n';
-import { createImpact } from '../findings';
 import type { Impact } from '../impact';
-import { listPolicyEntries } from '../routingPolicy/policyEntries';
+import { createImpact } from '../shared/findings';
+import { listPolicyEntries } from '../shared/policyEntries';
 import { matchesEveryRoute, type RouteMap, type RouteMapEntry } from './schema';
 
 function endsEvaluation(entry: RouteMapEntry): boolean {

@@ -1,8 +1,8 @@
 import { requireNumber, requireString } from '../../drivers/iosxe/parsers/leafValues';
 import type { IosxeRelease } from '../../drivers/iosxe/release';
 import { readRows, readString, readStrings, type ReplyObject } from '../../drivers/replyValues';
-import { formatUnmodelledLeaves, getLeaf } from '../iosxeLeaves';
-import { readPolicyAction } from '../routingPolicy/policyEntries';
+import { formatUnmodelledLeaves, getLeaf } from '../shared/iosxe/leaves';
+import { readPolicyAction } from '../shared/policyEntries';
 import {
   CLAUSE_IDS,
   CLAUSE_SYNTAXES,

@@ -1,9 +1,9 @@
 import { type ConfigNode, findValue, matchNodes } from '../../drivers/nxos/configTree';
 import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { listEntryChanges, readPolicyAction } from '../routingPolicy/policyEntries';
+import { indentLines } from '../shared/commandText';
+import { listEntryChanges, readPolicyAction } from '../shared/policyEntries';
 import {
   CLAUSE_IDS,
   CLAUSE_SYNTAXES,

@@ -1,7 +1,7 @@
 import type { ConfigNode } from '../../drivers/nxos/configTree';
 import { getObject, removeObject, setObject } from '../objectChanges';
-import { type PolicyAction, removePolicyEntry, type RoutingPolicy } from '../routingPolicy/policyEntries';
-import { findPolicyReferences, type PolicyReference } from '../routingPolicy/policyReferences';
+import { type PolicyAction, removePolicyEntry, type RoutingPolicy } from '../shared/policyEntries';
+import { findPolicyReferences, type PolicyReference } from '../shared/policyReferences';
 import { type ClauseId, type Clauses, formatClauseLines } from './clauses';
 
 export interface RouteMapEntry {

@@ -21,8 +21,8 @@ import {
   createSnmpUserFormSchema,
   createTrapHostFormSchema,
 } from './formSchemas';
-import { parseIosxeSnmpConfig } from './parseIosxeConfig';
-import { parseNxosSnmpConfig } from './parseNxosConfig';
+import { parseIosxeSnmpConfig } from './iosxeReading';
+import { parseNxosSnmpConfig } from './nxosReading';
 
 const parseNxos = (...lines) => parseNxosSnmpConfig(parseConfigTree(lines.join('\n')));
 const parseIosxe = (node) => parseIosxeSnmpConfig(node, null);

@@ -4,7 +4,7 @@ import { findAccountRemovalRefusal } from '../aaa/accountRules';
 import type { ConfigArea } from '../ConfigArea';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
 import { findCommunityUses, listCommunityChanges, numberCommunities } from './communities';
-import { formatSnmpConfig } from './configText';
+import { formatSnmpConfig } from './formatConfig';
 import { assessSnmpImpact } from './impactRules';
 import { iosxeSnmpPlanner } from './iosxe';
 import { nxosSnmpPlanner } from './nxos';

@@ -1,7 +1,7 @@
 import { SHA256 } from 'crypto-es';
 import { sortNaturally } from '../../model/naturalSort';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { formatUnmodelledOptions } from '../unmodelledOptions';
+import { formatUnmodelledOptions } from '../shared/unmodelledOptions';
 import type { SnmpCommunity, SnmpConfig } from './schema';
 
 /**

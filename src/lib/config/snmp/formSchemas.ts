@@ -9,7 +9,7 @@ import {
 import { parseField } from '../../validation/parseField';
 import { createUsernameSchema } from '../aaa/formSchemas';
 import { getObject } from '../objectChanges';
-import { createNewHostSchema } from '../remoteServers';
+import { createNewHostSchema } from '../shared/remoteServers';
 import { SECURITY_LEVELS, SNMP_VERSIONS, type SnmpCommunity, type SnmpConfig, type TrapHost } from './schema';
 
 const MAX_TEXT_LENGTH = 200;

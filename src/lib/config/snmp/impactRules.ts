@@ -1,6 +1,6 @@
-import { createImpact } from '../findings';
 import type { Impact } from '../impact';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import { listCommunityChanges } from './communities';
 import type { SnmpCommunity, SnmpConfig, SnmpUser } from './schema';
 

@@ -1,4 +1,4 @@
-import { formatMaskedHost } from './configText';
+import { formatMaskedHost } from './formatConfig';
 import type { TrapHost } from './schema';
 
 /** Entries of one host can differ in their community alone, so a host with several is left as text. */

@@ -3,11 +3,10 @@ import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release
 import type { RestconfWrite } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody, EMPTY_LEAF } from '../iosxePlanning';
-import { planNativeLeaf, planNativeMerge } from '../nativeMerge';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createNodeBody, EMPTY_LEAF, planNativeLeaf, planNativeMerge } from '../shared/iosxe/planning';
 import { listCommunityChanges } from './communities';
-import { parseIosxeSnmpConfig } from './parseIosxeConfig';
+import { parseIosxeSnmpConfig } from './iosxeReading';
 import {
   DEFAULT_TRAP_PORT,
   type SnmpCommunity,

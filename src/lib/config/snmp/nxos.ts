@@ -1,12 +1,12 @@
 import type { CliCommand } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
-import { planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { joinKeywords } from '../unmodelledOptions';
+import { joinKeywords } from '../shared/commandText';
+import { planValue } from '../shared/nxos/planning';
 import { listCommunityChanges } from './communities';
-import { formatHostCommand, formatPortKeyword, formatUserCommand } from './configText';
-import { parseNxosSnmpConfig, ROLES_BY_ACCESS } from './parseNxosConfig';
+import { formatHostCommand, formatPortKeyword, formatUserCommand } from './formatConfig';
+import { parseNxosSnmpConfig, ROLES_BY_ACCESS } from './nxosReading';
 import type { SnmpCommunity, SnmpConfig, TrapHost } from './schema';
 
 function planCommunity({ key: secret, before, after }: ObjectChange<SnmpCommunity>): CliCommand[] {

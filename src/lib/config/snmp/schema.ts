@@ -1,5 +1,5 @@
 import type { Secret } from '../../model/secret';
-import type { UnmodelledOptions } from '../unmodelledOptions';
+import type { UnmodelledOptions } from '../shared/unmodelledOptions';
 
 /** Readable, because removing a community means naming it. IOS-XE can report it encrypted. */
 export interface CommunityString extends Secret {

@@ -9,7 +9,7 @@ import {
 import { buildLiveState } from '../../../../test/modelBuilders';
 import { removeObject } from '../objectChanges';
 import { spanArea } from './area';
-import { applySessionForm, createSessionFormSchema, createSessionFormValues } from './sessionForm';
+import { applySessionForm, createSessionFormSchema, createSessionFormValues } from './formSchema';
 import { listSessionProblems, parseSessionStates } from './status';
 
 const NATIVE = '/restconf/data/Cisco-IOS-XE-native:native';

@@ -2,13 +2,13 @@ import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import { formatVlanList, subtractVlanIds } from '../../model/vlanList';
 import type { ConfigArea } from '../ConfigArea';
-import { planMode } from '../nxosPlanning';
 import { formatChangeTitle, listObjectChanges } from '../objectChanges';
+import { planMode } from '../shared/nxos/planning';
+import { formatOriginLines, formatSessionHeading, formatSessionLines } from './formatConfig';
 import { assessDestination, assessOriginAddress, assessRemoteVlan } from './impactRules';
 import { iosxeSpanPlanner } from './iosxe';
 import { nxosSpanPlanner } from './nxos';
 import { listAddedDestinations, listDestinationPortNames, type SpanConfig } from './schema';
-import { formatOriginLines, formatSessionHeading, formatSessionLines } from './sessionLines';
 import { listSessionProblems, readSessionStates } from './status';
 
 function listAddedRemoteVlanIds(baseConfig: SpanConfig, config: SpanConfig): number[] {

@@ -5,9 +5,9 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import { subtractVlanIds } from '../../model/vlanList';
 import type { IosxePlanner } from '../ConfigArea';
-import { planEmptyLeaf, planNode } from '../iosxePlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { hasSourceVlanList, readIosxeSpan, SESSION_LIST_PATH } from './readIosxeSpan';
+import { planEmptyLeaf, planNode } from '../shared/iosxe/planning';
+import { hasSourceVlanList, readIosxeSpan, SESSION_LIST_PATH } from './iosxeReading';
 import type { SpanConfig, SpanSession } from './schema';
 
 /** Ports have their short names, as in the running configuration. */

@@ -1,9 +1,16 @@
 import type { CliCommand } from '../../drivers/operation';
 import { formatVlanList } from '../../model/vlanList';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFlag, planLines, planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { readNxosSpan } from './readNxosSpan';
+import { indentLines } from '../shared/commandText';
+import { planFlag, planLines, planMode, planValue } from '../shared/nxos/planning';
+import {
+  formatDestinationLines,
+  formatOriginLines,
+  formatSessionHeading,
+  formatSourceLines,
+} from './formatConfig';
+import { readNxosSpan } from './nxosReading';
 import {
   type Direction,
   EMPTY_SESSION,
@@ -11,12 +18,6 @@ import {
   type SpanConfig,
   type SpanSession,
 } from './schema';
-import {
-  formatDestinationLines,
-  formatOriginLines,
-  formatSessionHeading,
-  formatSourceLines,
-} from './sessionLines';
 
 type Sources = Record<string, Direction>;
 

@@ -1,6 +1,6 @@
 import { isAddressInPrefix, splitIpPrefix } from '../../model/ipAddress';
-import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
+import { createImpact } from '../shared/findings';
 import { DISCARD_INTERFACE_NAME, isSameDestination, type StaticRoute } from './schema';
 
 export function assessRemovedRoute(route: StaticRoute, remainingRoutes: StaticRoute[]): Impact[] {

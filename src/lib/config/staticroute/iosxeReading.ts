@@ -12,7 +12,7 @@ import {
 import { expandInterfaceName } from '../../model/interfaceName';
 import { parseIpAddress, parseIpPrefix } from '../../model/ipAddress';
 import { type AddressFamily, DEFAULT_VRF_NAME } from '../../model/layer3';
-import { formatUnmodelledLeaves } from '../iosxeLeaves';
+import { formatUnmodelledLeaves } from '../shared/iosxe/leaves';
 import { getRouteListPath, ROUTE_MODELS } from './iosxeModel';
 import {
   DEFAULT_DISTANCE,

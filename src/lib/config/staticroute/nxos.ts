@@ -2,8 +2,8 @@ import type { ConfigNode } from '../../drivers/nxos/configTree';
 import type { CliCommand } from '../../drivers/operation';
 import { getAddressFamily, parseIpAddress, parseIpPrefix } from '../../model/ipAddress';
 import type { NxosPlanner } from '../ConfigArea';
-import { listVrfBlocks, planInVrf } from '../nxosVrfBlocks';
 import { listObjectChanges } from '../objectChanges';
+import { listVrfBlocks, planInVrf } from '../shared/nxos/vrfBlocks';
 import {
   DEFAULT_DISTANCE,
   FAMILY_KEYWORDS,

@@ -8,7 +8,7 @@ import {
   createRelease,
 } from '../../../../test/fakes/fixedConfigReaders';
 import { buildLiveState } from '../../../../test/modelBuilders';
-import { setPorts } from '../layer2Ports';
+import { setPorts } from '../shared/layer2Ports';
 import { stpArea } from './area';
 import { assignPriorities, createPriorityFormSchema, createStpPortFormSchema } from './schema';
 import { listStpProblems } from './status';

@@ -4,10 +4,10 @@ import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release
 import type { RestconfWrite } from '../../drivers/operation';
 import { getMember, readNumber, readRows, readStrings, type ReplyObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody, planNode } from '../iosxePlanning';
-import { indexPorts, parseIosxePorts } from '../layer2Ports';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { formatNativeLines } from '../unmodelledOptions';
+import { createNodeBody, planNode } from '../shared/iosxe/planning';
+import { indexPorts, parseIosxePorts } from '../shared/layer2Ports';
+import { formatNativeLines } from '../shared/unmodelledOptions';
 import {
   assignPriorities,
   DEFAULT_PRIORITY,

@@ -2,9 +2,9 @@ import { type ConfigNode, findValue, hasLine, matchNodes } from '../../drivers/n
 import type { CliCommand } from '../../drivers/operation';
 import { readNumber } from '../../drivers/replyValues';
 import type { NxosPlanner } from '../ConfigArea';
-import { indexPorts, readNxosPorts } from '../layer2Ports';
-import { planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges } from '../objectChanges';
+import { indexPorts, readNxosPorts } from '../shared/layer2Ports';
+import { planMode, planValue } from '../shared/nxos/planning';
 import {
   assignPriorities,
   DEFAULT_PRIORITY,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { formatVlanList, parseIdList } from '../../model/vlanList';
 import { createIntegerSchema, createOptionalSchema, createParsedSchema } from '../../validation/fieldSchemas';
-import { portNamesSchema } from '../layer2Ports';
+import { portNamesSchema } from '../shared/layer2Ports';
 
 export const DEFAULT_PRIORITY = 32_768;
 export const PRIORITY_STEP = 4096;

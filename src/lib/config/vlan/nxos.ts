@@ -2,8 +2,9 @@ import { parseVlans } from '../../drivers/nxos/parsers/parseVlans';
 import type { CliCommand } from '../../drivers/operation';
 import { getMember, readString } from '../../drivers/replyValues';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indentLines } from '../shared/commandText';
+import { planValue } from '../shared/nxos/planning';
 import { indexVlanSettings, type VlanConfig, type VlanSettings, VTP_MODES, type VtpMode } from './schema';
 
 const NEW_VLAN: VlanSettings = { name: null, state: 'active' };

@@ -1,8 +1,9 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { ConfigArea } from '../ConfigArea';
-import { indentLines, planMode } from '../nxosPlanning';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
+import { indentLines } from '../shared/commandText';
+import { planMode } from '../shared/nxos/planning';
 import { assessDomainChange, assessMemberChange, removesPeerLink } from './impactRules';
 import { formatKeepalive, nxosVpcPlanner } from './nxos';
 import type { VpcConfig, VpcDomain } from './schema';

@@ -5,9 +5,9 @@ import type { CliCommand } from '../../drivers/operation';
 import { getMember, readNumber } from '../../drivers/replyValues';
 import { getInterfaceKind } from '../../model/interfaceName';
 import type { NxosPlanner } from '../ConfigArea';
-import { parseEnabledFeatures, planFeatures, planFlag, planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { suppressPrompts } from '../suppressPrompts';
+import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
+import { planFlag, planMode, planValue, suppressPrompts } from '../shared/nxos/planning';
 import { DEFAULT_KEEPALIVE_VRF, type VpcConfig, type VpcDomain, type VpcKeepalive } from './schema';
 
 const KEEPALIVE_ARGUMENT_PATTERN = / ?\b(destination|source|vrf) (\S+)/g;

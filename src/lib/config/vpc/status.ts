@@ -1,7 +1,7 @@
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { VpcStatus } from '../../model/layer2';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
+import { createProblem } from '../shared/findings';
 
 export function listVpcProblems({
   domainId,

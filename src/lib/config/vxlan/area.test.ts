@@ -14,11 +14,11 @@ import { buildLiveState } from '../../../../test/modelBuilders';
 import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { readAreaConfig } from '../areaAccess';
-import { planNativeMerge } from '../nativeMerge';
 import { removeObject, setObject } from '../objectChanges';
+import { planNativeMerge } from '../shared/iosxe/planning';
 import { vxlanArea } from './area';
 import { createLayer2FormSchema, createLayer3FormSchema } from './formSchemas';
-import { parseVxlanConfig } from './nxosParser';
+import { parseVxlanConfig } from './nxosReading';
 import { NO_EVPN_SETTINGS } from './schema';
 import { readVxlanStatus } from './status';
 

@@ -1,8 +1,12 @@
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { getAddressFamily, isAddressInPrefix, parseIpAddress } from '../../model/ipAddress';
-import { createListSchema } from '../../validation/createListSchema';
-import { createIntegerSchema, createOptionalSchema, createParsedSchema } from '../../validation/fieldSchemas';
+import {
+  createIntegerSchema,
+  createListSchema,
+  createOptionalSchema,
+  createParsedSchema,
+} from '../../validation/fieldSchemas';
 import { ALL_GROUPS } from '../multicast/schema';
 import { getObject } from '../objectChanges';
 import {

@@ -1,4 +1,5 @@
-import { indentLines, planMode } from '../nxosPlanning';
+import { indentLines } from '../shared/commandText';
+import { planMode } from '../shared/nxos/planning';
 import {
   AUTO_VALUE,
   type EvpnSettings,

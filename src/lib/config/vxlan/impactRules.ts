@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
-import { createImpact } from '../findings';
 import type { Impact, LiveState } from '../impact';
 import { createVpcPeerImpact } from '../impactText';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import {
   AUTO_VALUE,
   type EvpnSettings,

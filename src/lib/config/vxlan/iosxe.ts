@@ -7,11 +7,16 @@ import { getMember } from '../../drivers/replyValues';
 import { t } from '../../i18n/i18n';
 import { SwitchError } from '../../model/switchError';
 import type { IosxePlanner } from '../ConfigArea';
-import { formatInterfaceChoice } from '../interfaceChoice';
-import { createNodeBody, EMPTY_LEAF, planEmptyLeaf, planNode } from '../iosxePlanning';
-import { planNativeMerge } from '../nativeMerge';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { EVPN_CONTAINER, parseVxlanNodes, VLAN_ENTRY_LIST } from './iosxeParser';
+import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
+import {
+  createNodeBody,
+  EMPTY_LEAF,
+  planEmptyLeaf,
+  planNativeMerge,
+  planNode,
+} from '../shared/iosxe/planning';
+import { EVPN_CONTAINER, parseVxlanNodes, VLAN_ENTRY_LIST } from './iosxeReading';
 import {
   type EvpnSettings,
   type Layer2Vni,

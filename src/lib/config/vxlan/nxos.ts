@@ -1,9 +1,10 @@
 import isEqual from 'fast-deep-equal';
 import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
-import { indentLines, planFeatures, planFlag, planLines, planMode, planValue } from '../nxosPlanning';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { suppressPrompts } from '../suppressPrompts';
+import { indentLines } from '../shared/commandText';
+import { planFeatures } from '../shared/nxos/features';
+import { planFlag, planLines, planMode, planValue, suppressPrompts } from '../shared/nxos/planning';
 import {
   formatDistinguisherLine,
   formatPeerLines,
@@ -11,16 +12,16 @@ import {
   formatTargetLines,
   formatVrfTargetLines,
 } from './formatConfig';
-import { parseVxlanConfig } from './nxosParser';
+import { parseVxlanConfig } from './nxosReading';
 import {
   type EvpnSettings,
   type Layer2Vni,
-  type VniMapping,
   NO_EVPN_SETTINGS,
   NVE_NAME,
   type NveSettings,
   type Replication,
   type TenantVrf,
+  type VniMapping,
   type VxlanConfig,
 } from './schema';
 

@@ -3,9 +3,9 @@ import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { setObject } from '../objectChanges';
 import { iosxeVxlanPlanner } from './iosxe';
-import { parseVxlanNodes } from './iosxeParser';
+import { parseVxlanNodes } from './iosxeReading';
 import { nxosVxlanPlanner } from './nxos';
-import { parseVxlanConfig } from './nxosParser';
+import { parseVxlanConfig } from './nxosReading';
 
 describe('the NX-OS planner', () => {
   const automaticSettings = { routeDistinguisher: 'auto', importTargets: ['auto'], exportTargets: ['auto'] };

@@ -11,8 +11,8 @@ import { readNumber, readRows, readString } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
 import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
-import { createProblem } from '../findings';
-import { readFeatureBodies } from '../readFeatureBodies';
+import { createProblem } from '../shared/findings';
+import { readFeatureBodies } from '../shared/nxos/features';
 
 export const NVE_STATE_PATH = `${DATA_PATH}/Cisco-IOS-XE-nve-oper:nve-oper-data/nve-oper`;
 const MAX_LISTED_COUNT = 5;

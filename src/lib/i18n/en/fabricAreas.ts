@@ -1,7 +1,7 @@
-import { fex } from './fex';
-import { multicast } from './multicast';
-import { vpc } from './vpc';
-import { vxlan } from './vxlan';
+import { fex } from './areas/fex';
+import { multicast } from './areas/multicast';
+import { vpc } from './areas/vpc';
+import { vxlan } from './areas/vxlan';
 
 export const fabricAreas = {
   vpc,

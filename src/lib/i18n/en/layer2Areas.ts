@@ -1,15 +1,15 @@
-import { dhcpSnoopingArea } from './dhcpSnoopingArea';
-import { privateVlanArea } from './privateVlanArea';
-import { spanArea } from './spanArea';
-import { stpArea } from './stpArea';
+import { dhcp } from './areas/dhcp';
+import { pvlan } from './areas/pvlan';
+import { span } from './areas/span';
+import { stp } from './areas/stp';
 
 export const layer2Areas = {
   ports: 'Ports',
   choosePorts: 'Choose at least one port.',
   portCount_one: '{{count}} port',
   portCount_other: '{{count}} ports',
-  stp: stpArea,
-  span: spanArea,
-  pvlan: privateVlanArea,
-  dhcp: dhcpSnoopingArea,
+  stp,
+  span,
+  pvlan,
+  dhcp,
 } as const;

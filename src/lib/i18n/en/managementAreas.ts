@@ -1,7 +1,7 @@
-import { aaa } from './management/aaa';
-import { logging } from './management/logging';
-import { ntp } from './management/ntp';
-import { snmp } from './management/snmp';
+import { aaa } from './areas/aaa';
+import { logging } from './areas/logging';
+import { ntp } from './areas/ntp';
+import { snmp } from './areas/snmp';
 
 export const managementAreas = {
   settings: 'Settings',

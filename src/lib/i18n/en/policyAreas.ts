@@ -1,5 +1,5 @@
-import { acl } from './acl';
-import { qos } from './qos';
+import { acl } from './areas/acl';
+import { qos } from './areas/qos';
 
 export const policyAreas = {
   acl,

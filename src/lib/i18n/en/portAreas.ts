@@ -1,4 +1,4 @@
-import { interfaceArea } from './interfaceArea';
+import { interfaceArea } from './areas/interface';
 
 export const portAreas = {
   interface: interfaceArea,

@@ -1,8 +1,8 @@
-import { bfd } from './routing/bfd';
-import { fhrp } from './routing/fhrp';
-import { ipSla } from './routing/ipSla';
-import { policy, prefixList, routeMap } from './routing/policies';
-import { staticRoute } from './routing/staticRoute';
+import { bfd } from './areas/bfd';
+import { fhrp } from './areas/fhrp';
+import { ipSla } from './areas/ipSla';
+import { policy, prefixList, routeMap } from './areas/routingPolicies';
+import { staticRoute } from './areas/staticRoute';
 
 export const routingAreas = {
   interface: 'Interface',
