@@ -71,6 +71,14 @@ test('hardware with an alarm', async ({ app }) => {
   await app.captureScreen('hardware-refused');
 });
 
+test('hardware while it loads', async ({ app }) => {
+  await app.openSwitch(LEAF);
+  await delayReplies(app, LEAF);
+  await app.pressButton('Hardware');
+  await scrollToHeading(app, 'Top processes');
+  await app.captureScreen('hardware-loading');
+});
+
 test('logs', async ({ app }) => {
   await app.openSwitch(LEAF);
   await app.pressButton('Logs');
@@ -93,6 +101,18 @@ test('logs that lack a setting', async ({ app }) => {
   await app.simulatePolls(1);
   await app.expectText('Logs need SNMP');
   await app.captureScreen('logs-snmp');
+});
+
+test('an empty log', async ({ app, page }) => {
+  await app.openSwitch(STACK);
+  const body = { 'Cisco-IOS-XE-native:history': { 'severity-level': 'emergencies' } };
+  await page.evaluate(
+    ({ name, edit }) => trunklineDev.network.getSwitch(name).device.applyOperatorEdit([edit]),
+    { name: STACK, edit: { method: 'PATCH', path: `${NATIVE_PATH}/logging/history`, body } },
+  );
+  await app.pressButton('Logs');
+  await app.expectText('No messages');
+  await app.captureScreen('logs-empty');
 });
 
 test('diagnostics', async ({ app }) => {
