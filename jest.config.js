@@ -16,6 +16,9 @@ const esModulePackages = [
   'asn1js',
 ];
 
+// SWC is many times faster than Babel, and keeps the syntax that Node runs natively.
+const swcTransformer = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
+
 const sharedConfig = {
   transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${esModulePackages.join('|')})`],
@@ -23,7 +26,16 @@ const sharedConfig = {
 };
 
 function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) {
-  return { ...sharedConfig, displayName, testEnvironment: 'node', testMatch, testPathIgnorePatterns };
+  return {
+    ...sharedConfig,
+    displayName,
+    testEnvironment: 'node',
+    transform: { '\\.(mjs|[jt]sx?)$': swcTransformer },
+    // Each lookup of a global in Jest's sandbox is a slow call into Node, which dominates the parsers' loops.
+    sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String', 'parseInt'],
+    testMatch,
+    testPathIgnorePatterns,
+  };
 }
 
 function createPhoneProject(platform, testMatch) {
