@@ -144,3 +144,33 @@ test('updating passwords', async ({ app }) => {
   await app.expectText('Saving passwords');
   await app.captureScreen('passwords-running');
 });
+
+test('a password for a lab switch without a login', async ({ app }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await app.page.evaluate(() => {
+    const { store } = trunklineDev.runtime;
+    const profile = Object.values(store.getState().profiles).find(({ name }) => name === 'dc1-leaf-02');
+    store.dispatch({
+      type: 'profiles/storeProfiles',
+      payload: [{ ...profile, trustMode: 'lab', credentialRef: null }],
+    });
+  });
+  await chooseMenuAction(app, /Update passwords/);
+  await app.pressButton('Select all');
+  await app.captureScreen('passwords-lab-selection');
+  await app.pressButton('Update 4 switches');
+  await app.captureScreen('passwords-lab-login');
+});
+
+test('fingerprints without the Local Network permission', async ({ app }) => {
+  await app.pressButton('Import a list');
+  await pickFile(app, NETBOX_EXPORT);
+  await app.pressButton('Import 4 switches');
+  await submitLogin(app, 'Import');
+  await app.page.evaluate(() => {
+    for (const { faults } of trunklineDev.network.switches) faults.connectionError = 'localNetworkDenied';
+  });
+  await app.pressButton('Fetch certificates');
+  await app.expectText('Open system settings');
+  await app.captureScreen('fingerprints-permission-denied');
+});

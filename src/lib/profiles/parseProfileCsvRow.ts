@@ -99,7 +99,9 @@ function readValues(cells: readonly string[], columns: ColumnIndexes) {
   const readText = (indexes: number[]) => listCells(indexes).find(Boolean);
   // NFKC turns full-width letters and digits into ASCII. Free text stays as it was written.
   const readValue = (indexes: number[]) =>
-    listCells(indexes).find((cell) => cell && !MISSING_VALUE_PATTERN.test(cell))?.normalize('NFKC');
+    listCells(indexes)
+      .find((cell) => cell && !MISSING_VALUE_PATTERN.test(cell))
+      ?.normalize('NFKC');
   return {
     name: readText(columns.name),
     site: readText(columns.site) ?? '',
@@ -158,11 +160,18 @@ export function parseProfileCsvRow(
 ): ProfileCsvRow {
   const values = readValues(cells, columns);
   // An unquoted delimiter moves every later cell under the wrong heading.
-  const hasExtraCells = cells.slice(headingCount).some((cell) => cell.trim() !== '');
-  const outcome: RowOutcome = hasExtraCells
-    ? { status: 'invalid', errors: [{ column: null, message: t('inventory.rowErrors.extraCells') }] }
-    : parseValues(values);
+  if (cells.slice(headingCount).some((cell) => cell.trim() !== '')) {
+    const errors = [{ column: null, message: t('inventory.rowErrors.extraCells') }];
+    return {
+      rowNumber,
+      name: values.name ?? '',
+      address: '',
+      site: '',
+      outcome: { status: 'invalid', errors },
+    };
+  }
 
+  const outcome = parseValues(values);
   if (outcome.status !== 'ready')
     return { rowNumber, name: values.name ?? '', address: values.host, site: values.site, outcome };
   const { fields } = outcome;

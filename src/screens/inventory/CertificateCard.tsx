@@ -1,8 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
 import { Fingerprint } from '../../components/Fingerprint';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
+import { HStack, VStack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatDate } from '../../lib/format/time';
 import type { ProfileProbe } from '../../lib/inventory/fingerprintReview';
@@ -25,13 +29,20 @@ export function CertificateCard({
   onToggle,
 }: CertificateItem & { onToggle: () => void }) {
   const { t } = useTranslation();
-  const rowProps = { title: target.name, subtitle: formatEndpoint(target), isSubtitleMono: true };
 
   if (!certificate) {
     return (
-      <RowGroup>
-        <ListRow {...rowProps} trailing={<FailurePill reason={getFailureReason(error)} />} />
-      </RowGroup>
+      <Card accessible tabIndex={0}>
+        <HStack justify="space-between" canWrap>
+          <VStack gap="none" style={styles.names}>
+            <Text weight="medium">{target.name}</Text>
+            <Text variant="footnote" tone="muted" isMono>
+              {formatEndpoint(target)}
+            </Text>
+          </VStack>
+          <FailurePill reason={getFailureReason(error)} />
+        </HStack>
+      </Card>
     );
   }
 
@@ -39,7 +50,14 @@ export function CertificateCard({
   const expiry = expiresAt !== null && t('connect.mismatch.expires', { date: formatDate(expiresAt) });
   return (
     <RowGroup>
-      <ListRow {...rowProps} selectionRole="checkbox" isSelected={isSelected} onPress={onToggle} />
+      <ListRow
+        title={target.name}
+        subtitle={formatEndpoint(target)}
+        isSubtitleMono
+        selectionRole="checkbox"
+        isSelected={isSelected}
+        onPress={onToggle}
+      />
       <Fingerprint
         label={joinDetails(subject, expiry) || t('connect.trust.fingerprint')}
         value={fingerprint}
@@ -56,3 +74,7 @@ export function CertificateCard({
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  names: { maxWidth: '100%' },
+});

@@ -1,10 +1,8 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
-import Unplug from 'lucide-react-native/icons/unplug';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Callout } from '../../components/Callout';
 import { CardList } from '../../components/CardList';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
@@ -22,6 +20,7 @@ import type { RouteProps } from '../navigation/routeParams';
 import { FleetProgressCard } from '../shared/FleetProgressCard';
 import { CertificateCard, type CertificateItem } from './CertificateCard';
 import { formatSwitchCount } from './formatSwitchCount';
+import { ProbeFailureCallout } from './ProbeFailureCallout';
 import { SelectionBar } from './SelectionBar';
 import { useCertificateProbes } from './useCertificateProbes';
 import { useSelection } from './useSelection';
@@ -132,14 +131,7 @@ export function FingerprintReviewScreen({ navigation }: RouteProps<'FingerprintR
         ) : (
           <>
             {failedProbes.length > 0 && (
-              <Callout
-                tone="warning"
-                icon={Unplug}
-                title={t('inventory.fingerprints.missing', {
-                  switches: formatSwitchCount(failedProbes.length),
-                })}
-                action={{ label: t('common.retry'), onPress: startProbes }}
-              />
+              <ProbeFailureCallout failedProbes={failedProbes} onRetry={startProbes} />
             )}
             {mainAction}
           </>

@@ -55,6 +55,12 @@ export function ImportPreviewScreen({ navigation, route }: RouteProps<'ImportPre
   const labRowCount = rowGroups.ready.filter(
     ({ outcome }) => outcome.status === 'ready' && outcome.isLabModeIgnored,
   ).length;
+  const filterOptions = FILTERS.map((value) => ({
+    value,
+    label: t(`inventory.preview.filters.${value}`),
+    count: rowGroups[value].length,
+  })).filter(({ count }) => count > 0);
+  const hasMixedRows = filterOptions.some(({ count }) => count < rowGroups.all.length);
   const hasNotices = filter === 'all' && (csv.hasSecretColumn || labRowCount > 0);
 
   return (
@@ -63,17 +69,7 @@ export function ImportPreviewScreen({ navigation, route }: RouteProps<'ImportPre
       subtitle={sourceName}
       onBack={() => navigation.goBack()}
       isScrollable={false}
-      toolbar={
-        <FilterChips
-          options={FILTERS.map((value) => ({
-            value,
-            label: t(`inventory.preview.filters.${value}`),
-            count: rowGroups[value].length,
-          })).filter(({ count }) => count > 0)}
-          value={filter}
-          onChange={setFilter}
-        />
-      }
+      toolbar={hasMixedRows && <FilterChips options={filterOptions} value={filter} onChange={setFilter} />}
       footer={
         state?.status === 'running' ? (
           <FleetProgressCard {...state} title={t('inventory.preview.running')} onCancel={cancelWrite} />

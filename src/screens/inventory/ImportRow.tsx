@@ -5,7 +5,6 @@ import { Pill, type PillProps } from '../../components/Pill';
 import { HStack, VStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { joinDetails } from '../../lib/format/joinDetails';
-import { MISSING_VALUE } from '../../lib/format/numbers';
 import { t } from '../../lib/i18n/i18n';
 import { PLATFORM_NAMES } from '../../lib/model/platform';
 import type { ProfileCsvRow, RowError } from '../../lib/profiles/parseProfileCsvRow';
@@ -49,14 +48,13 @@ function describeOutcome(outcome: RowOutcome): string | null {
 }
 
 export function ImportRow({ rowNumber, name, address, site, outcome }: ProfileCsvRow) {
-  const rowLabel = t('inventory.preview.row', { rowNumber });
   const platform = outcome.status === 'ready' ? outcome.fields.platform : 'unknown';
   const details = joinDetails(platform !== 'unknown' && PLATFORM_NAMES[platform], truncateCell(site));
   const note = describeOutcome(outcome);
   return (
-    <VStack accessible gap="xs" style={styles.row}>
+    <VStack accessible tabIndex={0} gap="xs" style={styles.row}>
       <HStack justify="space-between">
-        <Text weight="medium">{truncateCell(name) || rowLabel}</Text>
+        <Text weight="medium">{truncateCell(name) || t('inventory.preview.unnamed')}</Text>
         <Pill
           label={t(`inventory.preview.statuses.${outcome.status}`)}
           {...PILL_APPEARANCES[outcome.status]}
@@ -65,12 +63,12 @@ export function ImportRow({ rowNumber, name, address, site, outcome }: ProfileCs
       <HStack justify="space-between" align="flex-start">
         <Text variant="footnote" tone="muted">
           <Text variant="footnote" tone="muted" isMono>
-            {truncateCell(address) || MISSING_VALUE}
+            {truncateCell(address)}
           </Text>
-          {details ? ` · ${details}` : null}
+          {address && details ? ` · ${details}` : details}
         </Text>
         <Text variant="footnote" tone="muted" style={styles.rowNumber}>
-          {rowLabel}
+          {t('inventory.preview.row', { rowNumber })}
         </Text>
       </HStack>
       {note ? (

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -18,6 +19,8 @@ interface LoginSheetProps {
   usernameHint?: string;
   onSubmit: (credential: Credential) => void;
   onClose: () => void;
+  /** Shown above the fields. */
+  children?: ReactNode;
 }
 
 /** Keeps what was typed after it closes, so that a failed write can be repeated without typing again. */
@@ -26,6 +29,7 @@ export function LoginSheet({
   canKeepUsername,
   usernameHint,
   onSubmit,
+  children,
   ...sheetProps
 }: LoginSheetProps) {
   const { t } = useTranslation();
@@ -41,6 +45,7 @@ export function LoginSheet({
 
   return (
     <ConfirmSheet {...sheetProps} subtitle={formatSwitchCount(switchCount)} onConfirm={submitForm}>
+      {children}
       <TextField
         control={control}
         name="username"

@@ -1,6 +1,8 @@
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { Callout } from '../../components/Callout';
 import { CardList } from '../../components/CardList';
 import { Footnote } from '../../components/Footnote';
 import { NoResults } from '../../components/NoResults';
@@ -39,6 +41,7 @@ export function PasswordUpdateScreen({ navigation, route }: RouteProps<'Password
   const items = useMemo(() => listSelectableItems(listItems, selectedIds), [listItems, selectedIds]);
   const selectedProfiles = profiles.filter(({ id }) => selectedIds.has(id));
   const canKeepUsername = selectedProfiles.every(({ credentialRef }) => credentialRef !== null);
+  const labProfileCount = selectedProfiles.filter(({ trustMode }) => trustMode === 'lab').length;
   const renderItem = useCallback(
     (item: SelectableItem) => (
       <SelectableRow item={item} onToggle={() => setSelected(item.profileIds, !item.isSelected)} />
@@ -106,7 +109,16 @@ export function PasswordUpdateScreen({ navigation, route }: RouteProps<'Password
           void startWrite((options) => updatePasswords(runtime, selectedProfiles, credential, options))
         }
         onClose={() => setIsLoginOpen(false)}
-      />
+      >
+        {labProfileCount > 0 && (
+          <Callout
+            tone="warning"
+            icon={ShieldOff}
+            title={t('inventory.passwords.labTitle', { switches: formatSwitchCount(labProfileCount) })}
+            detail={t('inventory.passwords.labDetail')}
+          />
+        )}
+      </LoginSheet>
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
+import { VStack } from '../../components/Stack';
 import { formatCount } from '../../lib/format/numbers';
+import { formatEndpoint } from '../../lib/profiles/endpoint';
 import { useTheme } from '../../theme/theme';
 import type { SelectableItem } from './listSelectableItems';
 
@@ -29,12 +31,19 @@ export function SelectableRow({ item, onToggle }: { item: SelectableItem; onTogg
       </View>
     );
   }
+
+  const { profile } = item;
   return (
     <ListRow
       {...rowProps}
-      subtitle={item.address}
+      subtitle={formatEndpoint(profile)}
       isSubtitleMono
-      trailing={!item.hasLogin && <Pill tone="warning" label={t('inventory.passwords.noLogin')} />}
+      trailing={
+        <VStack gap="xs" align="flex-end">
+          {profile.trustMode === 'lab' && <Pill tone="warning" label={t('switches.trustModes.lab.label')} />}
+          {profile.credentialRef === null && <Pill label={t('inventory.passwords.noLogin')} />}
+        </VStack>
+      }
     />
   );
 }

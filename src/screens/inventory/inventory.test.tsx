@@ -132,6 +132,14 @@ describe('password update', () => {
     expect(screen.getByText('1 of 3 selected')).toBeOnTheScreen();
   });
 
+  it('warns before saving a password for switches in lab mode', async () => {
+    await renderSavedSwitches({ trustMode: 'lab' });
+    await chooseMenuAction(/Update passwords/);
+    await pressButton('Select all');
+    await pressButton('Update 3 switches');
+    expect(screen.getByText('Lab override is on for 3 switches')).toBeOnTheScreen();
+  });
+
   it('opens from a refused login with every affected switch selected', async () => {
     await renderSavedSwitches({ credential: { ...adminCredential, password: readOnlyCredential.password } });
     await pressButton('Check all');

@@ -1,10 +1,10 @@
 import type { SwitchListItem } from '../../lib/fleet/groupProfilesBySite';
 import { t } from '../../lib/i18n/i18n';
-import { formatEndpoint } from '../../lib/profiles/endpoint';
+import type { SwitchProfile } from '../../lib/profiles/SwitchProfile';
 
 /** A site's row stands for every switch listed below it. */
 export type SelectableItem = { key: string; title: string; profileIds: string[]; isSelected: boolean } & (
-  { type: 'site' } | { type: 'switch'; address: string; hasLogin: boolean }
+  { type: 'site' } | { type: 'switch'; profile: SwitchProfile }
 );
 
 export function listSelectableItems(
@@ -32,8 +32,7 @@ export function listSelectableItems(
       type: 'switch',
       key,
       title: profile.name,
-      address: formatEndpoint(profile),
-      hasLogin: profile.credentialRef !== null,
+      profile,
       profileIds: [profile.id],
       isSelected,
     });

@@ -26,7 +26,7 @@ export const inventory = {
     requiredColumns: 'Required',
     requiredColumnNames: 'Host or IP Address',
     optionalColumns: 'Optional',
-    optionalColumnNames: 'Name, Site, Platform, Port, API type, Trust mode, VRF note',
+    optionalColumnNames: 'Name, Site, Platform, Port, API type, Trust mode, VRF\u00A0note, Sync',
     limits: 'Up to 5,000 rows or 5 MB. The list is read on this phone, and passwords in it are ignored.',
   },
   fileErrors: {
@@ -60,6 +60,7 @@ export const inventory = {
   },
   preview: {
     title: 'Review the import',
+    unnamed: 'No name',
     row: 'Row {{rowNumber}}',
     filters: { all: 'All', ready: 'New', invalid: 'Errors', skipped: 'Skipped' },
     statuses: {
@@ -116,12 +117,14 @@ export const inventory = {
     usernamePlaceholder: 'Keep each saved username',
     confirm: 'Update',
     running: 'Saving passwords',
+    labTitle: 'Lab override is on for {{switches}}',
+    labDetail: 'Anyone on the path there could read this password.',
     noLogin: 'No login',
     usernameHint: 'A selected switch has no saved login, so this username is saved for the whole selection.',
     stopped: '{{finishedCount}} of {{switches}} updated',
     stopReasons: {
-      failed: 'The rest could not be saved. Keep this phone unlocked and try again.',
-      cancelled: 'The rest still have their old password.',
+      failed: 'A password could not be saved. Keep this phone unlocked and try again.',
+      cancelled: 'Cancelled. The other switches keep their old password.',
       usernameMissing: 'A selected switch has no saved username. Try again and enter one.',
     },
     done: 'Password updated for {{switches}}',
