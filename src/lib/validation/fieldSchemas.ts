@@ -8,7 +8,7 @@ import { isSafeText } from '../model/safeText';
 import { type Secret, SECRET_MASK } from '../model/secret';
 import { formatVlanList, parseVlanList } from '../model/vlanList';
 
-/** Every schema here takes the text of one form field and returns its clean value. */
+/** Every schema here takes the input of one form field and returns its clean value. */
 export function createParsedSchema<Value>(parseText: (text: string) => Value | null, message: string) {
   return z.string().transform((text, context) => {
     const value = parseText(text.trim());
@@ -81,6 +81,11 @@ export function createIpPrefixSchema(family?: AddressFamily) {
     (text) => requireFamily(parseIpPrefix(text), family),
     t(`validation.ipPrefix.${family ?? 'any'}`),
   );
+}
+
+/** For a picker of numbers, whose value is null until the user chooses. */
+export function createSelectedNumberSchema(message: string) {
+  return z.number().nullable().pipe(z.number(message));
 }
 
 export const hostSchema = createParsedSchema(parseHost, t('validation.host'));

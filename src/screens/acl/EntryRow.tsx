@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable';
 import { removeHostKeyword } from '../../lib/config/acl/addressMatch';
 import { getEntryStatus } from '../../lib/config/acl/draft';
 import { getRuleLine, isEntryEditable, listRemarks, parseRule } from '../../lib/config/acl/entryText';
+import { joinKeywords } from '../../lib/config/shared/commandText';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatCompactCount, formatCount } from '../../lib/format/numbers';
 import { CARD_PADDING, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
@@ -24,10 +25,6 @@ interface EntryRowProps {
   isSelected?: boolean;
   onPress?: () => void;
   onOpenActions?: () => void;
-}
-
-function joinWords(...words: (string | null)[]): string {
-  return words.filter(Boolean).join(' ');
 }
 
 export function EntryRow({
@@ -50,7 +47,7 @@ export function EntryRow({
     isExtendedRule &&
       joinDetails(
         t('policyAreas.acl.flow', {
-          source: joinWords(removeHostKeyword(rule.source), rule.sourcePorts),
+          source: joinKeywords(removeHostKeyword(rule.source), rule.sourcePorts),
           destination: removeHostKeyword(rule.destination),
         }),
         rule.isEstablished && 'established',
@@ -87,7 +84,7 @@ export function EntryRow({
             <HStack canWrap>
               <Pill label={action} tone={action === 'permit' ? 'success' : 'danger'} />
               <Text isMono>
-                {isExtendedRule ? joinWords(rule.protocol, rule.destinationPorts) : conditions.join(' ')}
+                {isExtendedRule ? joinKeywords(rule.protocol, rule.destinationPorts) : conditions.join(' ')}
               </Text>
               {statusPill}
             </HStack>

@@ -6,7 +6,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import type { ObjectChange } from '../objectChanges';
 import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
-import { createNodeBody, EMPTY_LEAF, planNativeMerge, planNode } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, planNativeMerge, planNode, planPut } from '../shared/iosxe/planning';
 import { GROUP_LIST_NAMES, parseIosxeAaaConfig } from './iosxeReading';
 import { listAaaChanges } from './listAaaChanges';
 import { listMemberSteps } from './memberSteps';
@@ -103,9 +103,7 @@ function formatMethodListEntry(name: string, methods: string[]): object {
 /** One request replaces the list, because the next request must log in through it. */
 function planMethodList({ key: name, after }: ObjectChange<string[]>): RestconfWrite {
   const path = `${LOGIN_LIST_PATH}=${encodeKeys(name)}`;
-  return after
-    ? { method: 'PUT', path, body: createNodeBody(path, formatMethodListEntry(name, after)) }
-    : { method: 'DELETE', path };
+  return after ? planPut(path, formatMethodListEntry(name, after)) : { method: 'DELETE', path };
 }
 
 /** With `aaa new-model`, RESTCONF needs exec authorisation to learn an account's privilege level. */

@@ -7,6 +7,7 @@ import {
   createParsedSchema,
   createTextSchema,
 } from '../../validation/fieldSchemas';
+import { parseField } from '../../validation/parseField';
 import { ANY_ADDRESS, hasSubnetMask, parseAddressMatch, removeHostKeyword } from './addressMatch';
 import { formatRule, getRuleLine, joinEntryText, listRemarks, parseRule } from './entryText';
 import { parsePortMatch } from './portMatch';
@@ -119,31 +120,37 @@ export function createEntryFormSchema(
 
   return entryFieldsSchema.transform((values, refinement): AclEntry => {
     /** Returns an empty string for an invalid field, whose issue then fails the whole schema. */
-    function parseField<Value>(name: keyof EntryFormValues, schema: z.ZodType<Value>): Value | '' {
-      const result = schema.safeParse(values[name]);
-      if (result.success) return result.data;
-      refinement.addIssue({ code: 'custom', path: [name], message: result.error.issues[0]?.message });
-      return '';
-    }
 
     const { action, isLogged } = values;
-    const sequence = Number(parseField('sequence', sequenceSchema));
+    const sequence = Number(parseField(sequenceSchema, values.sequence, refinement, 'sequence'));
     if (action === 'remark')
-      return { sequence, text: joinEntryText([parseField('remark', remarkSchema)], null) };
+      return {
+        sequence,
+        text: joinEntryText([parseField(remarkSchema, values.remark, refinement, 'remark')], null),
+      };
 
     const choice = kind === 'standard' ? 'any' : values.protocol;
     const chosenProtocol = choice === 'any' ? ANY_PROTOCOLS[family] : choice;
     const rule = {
       action,
-      protocol: choice === 'other' ? parseField('otherProtocol', protocolSchema) : chosenProtocol,
-      source: parseField('source', addressSchema),
-      sourcePorts: hasPorts(choice) ? parseField('sourcePorts', portsSchema) : null,
-      destination: parseField('destination', addressSchema),
-      destinationPorts: hasPorts(choice) ? parseField('destinationPorts', portsSchema) : null,
+      protocol:
+        choice === 'other'
+          ? parseField(protocolSchema, values.otherProtocol, refinement, 'otherProtocol')
+          : chosenProtocol,
+      source: parseField(addressSchema, values.source, refinement, 'source'),
+      sourcePorts: hasPorts(choice)
+        ? parseField(portsSchema, values.sourcePorts, refinement, 'sourcePorts')
+        : null,
+      destination: parseField(addressSchema, values.destination, refinement, 'destination'),
+      destinationPorts: hasPorts(choice)
+        ? parseField(portsSchema, values.destinationPorts, refinement, 'destinationPorts')
+        : null,
       isEstablished: choice === 'tcp' && values.isEstablished,
       isLogged,
     };
-    const remark = values.hasAttachedRemark && parseField('remark', createOptionalSchema(remarkSchema));
+    const remark =
+      values.hasAttachedRemark &&
+      parseField(createOptionalSchema(remarkSchema), values.remark, refinement, 'remark');
     return { sequence, text: joinEntryText(remark ? [remark] : [], formatRule(rule, kind)) };
   });
 }

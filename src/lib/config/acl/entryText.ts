@@ -1,3 +1,4 @@
+import { joinKeywords } from '../shared/commandText';
 import { ANY_ADDRESS, parseAddressMatch } from './addressMatch';
 import { parsePortMatch } from './portMatch';
 import { ANY_PROTOCOLS, hasPorts, parseProtocol } from './protocols';
@@ -70,7 +71,7 @@ export function formatRule(rule: AclRule, kind: AclKind): string {
     kind === 'standard'
       ? [source]
       : [protocol, source, sourcePorts, destination, destinationPorts, rule.isEstablished && 'established'];
-  return [rule.action, ...conditions, rule.isLogged && 'log'].filter(Boolean).join(' ');
+  return joinKeywords(rule.action, ...conditions, rule.isLogged && 'log');
 }
 
 export function joinEntryText(remarks: string[], ruleLine: string | null): string {

@@ -2,6 +2,7 @@ import { t } from '../../i18n/i18n';
 import type { Impact } from '../impact';
 import type { ObjectChange } from '../objectChanges';
 import { describeDirections } from '../shared/direction';
+import { createImpact } from '../shared/findings';
 import { hasRules } from './entryText';
 import type { Acl, AclBinding, AclEntry } from './schema';
 import { createShadowSearch } from './shadowedEntries';
@@ -22,30 +23,11 @@ export function getDefaultVerdict(entries: AclEntry[]): 'noRules' | 'explicit' |
 /** For an ACL that is in use after the change. */
 export function assessUnmatchedTraffic({ name, entries }: Acl): Impact[] {
   const defaultVerdict = getDefaultVerdict(entries);
-  if (defaultVerdict === 'noRules')
-    return [
-      {
-        severity: 'danger',
-        title: t('policyAreas.acl.impact.empty', { name }),
-        detail: t('policyAreas.acl.impact.emptyDetail'),
-      },
-    ];
+  if (defaultVerdict === 'noRules') return [createImpact('danger', 'policyAreas.acl.impact.empty', { name })];
   if (!entries.some(({ text }) => /^permit /m.test(text)))
-    return [
-      {
-        severity: 'danger',
-        title: t('policyAreas.acl.impact.deniesAll', { name }),
-        detail: t('policyAreas.acl.impact.deniesAllDetail'),
-      },
-    ];
+    return [createImpact('danger', 'policyAreas.acl.impact.deniesAll', { name })];
   if (defaultVerdict === 'explicit') return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('policyAreas.acl.impact.implicitDeny'),
-      detail: t('policyAreas.acl.impact.implicitDenyDetail', { name }),
-    },
-  ];
+  return [createImpact('warning', 'policyAreas.acl.impact.implicitDeny', { name })];
 }
 
 export function assessShadowedEntries({ kind, entries }: Acl): Impact[] {
@@ -54,11 +36,11 @@ export function assessShadowedEntries({ kind, entries }: Acl): Impact[] {
   if (!shadowedEntries[0]) return [];
   const [sequence, coveringSequence] = shadowedEntries[0];
   return [
-    {
-      severity: 'warning',
-      title: t('policyAreas.acl.impact.shadowed', { count: shadowedEntries.length }),
-      detail: t('policyAreas.acl.impact.shadowedDetail', { sequence, coveringSequence }),
-    },
+    createImpact('warning', 'policyAreas.acl.impact.shadowed', {
+      count: shadowedEntries.length,
+      sequence,
+      coveringSequence,
+    }),
   ];
 }
 
@@ -78,19 +60,14 @@ export function assessReferences(name: string, locations: string[]): Impact[] {
 
 export function assessRemovedBindings(bindingChanges: ObjectChange<AclBinding>[]): Impact[] {
   const removedBindings = bindingChanges.flatMap(({ before }) => before ?? []);
-  return [...new Set(removedBindings.map(({ aclName }) => aclName))].map((name) => ({
-    severity: 'warning',
-    title: t('policyAreas.acl.impact.unbound', { name }),
-    detail: t('policyAreas.acl.impact.unboundDetail', {
+  return [...new Set(removedBindings.map(({ aclName }) => aclName))].map((name) =>
+    createImpact('warning', 'policyAreas.acl.impact.unbound', {
+      name,
       targets: describeDirections(removedBindings.filter(({ aclName }) => aclName === name)),
     }),
-  }));
+  );
 }
 
 export function createTemporaryCopyImpact(name: string): Impact {
-  return {
-    severity: 'info',
-    title: t('policyAreas.acl.impact.copy'),
-    detail: t('policyAreas.acl.impact.copyDetail', { name }),
-  };
+  return createImpact('info', 'policyAreas.acl.impact.copy', { name });
 }

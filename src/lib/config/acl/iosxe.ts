@@ -3,10 +3,10 @@ import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release
 import type { RestconfWrite } from '../../drivers/operation';
 import { requireObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody, EMPTY_LEAF } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, encodeUnion, planPatch, planPut } from '../shared/iosxe/planning';
 import { getRuleLine, listRemarks, parseRule } from './entryText';
 import { ACL_NODES, ENTRY_LIST, parseIosxeAclConfig } from './iosxeReading';
-import { createRuleNode, encodeUnion } from './iosxeRules';
+import { createRuleNode } from './iosxeRules';
 import { type AclStep, planAclSteps } from './planSteps';
 import type { AclBinding, AclConfig, AclEntry, AclKind } from './schema';
 
@@ -41,7 +41,7 @@ function planBinding(
       ? [`ip/access-group/${direction}/acl`, { 'acl-name': encodeUnion(aclName), [direction]: EMPTY_LEAF }]
       : [`ipv6/traffic-filter=${direction}`, { direction, 'access-list': aclName }];
   const path = `${getInterfacePath(interfaceName)}/${nodePath}`;
-  return isBound ? { method: 'PUT', path, body: createNodeBody(path, node) } : { method: 'DELETE', path };
+  return isBound ? planPut(path, node) : { method: 'DELETE', path };
 }
 
 /** Entries are only created and deleted whole. The switch refuses to move one or to edit its leaves. */
@@ -55,7 +55,7 @@ function planWrites(step: AclStep, context: PlanningContext): RestconfWrite[] {
     case 'addEntries': {
       const entryNodes = step.entries.map((entry) => createEntryNode(entry, kind, context));
       const node = { name: encodeUnion(name), ...(entryNodes.length > 0 && { [ENTRY_LIST]: entryNodes }) };
-      return [{ method: step.type === 'create' ? 'PUT' : 'PATCH', path, body: createNodeBody(path, node) }];
+      return [step.type === 'create' ? planPut(path, node) : planPatch(path, node)];
     }
     case 'removeEntries':
       return step.entries.map(({ sequence }) => ({

@@ -1,5 +1,6 @@
 import { isReplyObject, readString, type ReplyObject, requireObject } from '../../drivers/replyValues';
-import { EMPTY_LEAF } from '../shared/iosxe/planning';
+import { joinKeywords } from '../shared/commandText';
+import { EMPTY_LEAF, encodeUnion } from '../shared/iosxe/planning';
 import { ANY_ADDRESS, removeHostKeyword, splitWildcardMatch } from './addressMatch';
 import type { AclRule } from './entryText';
 import { PORT_OPERATORS } from './portMatch';
@@ -102,7 +103,7 @@ export function formatRuleNode(node: ReplyObject, kind: AclKind): string | null 
           takePorts(leaves, 'dst'),
           takeLeaf(leaves, 'established') !== null && 'established',
         ];
-  return [...words, ...listRemainingWords(leaves)].filter(Boolean).join(' ');
+  return joinKeywords(...words, ...listRemainingWords(leaves));
 }
 
 function createAddressLeaves(addressMatch: string, names: AddressLeaves): object {
@@ -119,11 +120,6 @@ function createPortLeaves(portMatch: string | null, side: 'src' | 'dst'): object
   return operator === 'range'
     ? { [`${side}-range1`]: Number(firstPort), [`${side}-range2`]: Number(lastPort) }
     : { [`${side}-${operator}`]: Number(firstPort) };
-}
-
-/** The numeric member of a YANG union must be a JSON number. */
-export function encodeUnion(text: string): string | number {
-  return /^\d+$/.test(text) ? Number(text) : text;
 }
 
 /** The members of an `access-list-seq-rule` that hold its rule. */

@@ -2,9 +2,9 @@ import { requireNumber } from '../../drivers/iosxe/parsers/leafValues';
 import { DATA_PATH, encodeKeys } from '../../drivers/iosxe/paths';
 import { getMember, readBigInt, readRows } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
-import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
 import { describeDirections } from '../shared/direction';
+import { createProblem } from '../shared/findings';
 import { listBindings } from './aclObjects';
 import { TEMPORARY_ACL_PREFIX } from './planSteps';
 import type { AclConfig } from './schema';
@@ -46,17 +46,14 @@ export function listAclProblems(config: AclConfig): AreaProblem[] {
   const missingNames = [...boundNames].filter((name) => !Object.hasOwn(config.lists, name));
   const temporaryNames = Object.keys(config.lists).filter((name) => name.startsWith(TEMPORARY_ACL_PREFIX));
   return [
-    ...missingNames.map((name): AreaProblem => ({
-      severity: 'warning',
-      title: t('policyAreas.acl.problem.missing', { name }),
-      evidence: t('policyAreas.acl.problem.missingEvidence', {
+    ...missingNames.map((name) =>
+      createProblem('warning', 'policyAreas.acl.problem.missing', {
+        name,
         targets: describeDirections(listBindings(config, name)),
       }),
-    })),
-    ...temporaryNames.map((name): AreaProblem => ({
-      severity: 'warning',
-      title: t('policyAreas.acl.problem.interrupted'),
-      evidence: t('policyAreas.acl.problem.interruptedEvidence', { name }),
-    })),
+    ),
+    ...temporaryNames.map((name) =>
+      createProblem('warning', 'policyAreas.acl.problem.interrupted', { name }),
+    ),
   ];
 }

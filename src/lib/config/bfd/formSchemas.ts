@@ -4,6 +4,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { createIntegerSchema, createIpAddressSchema, createWordSchema } from '../../validation/fieldSchemas';
 import { parseField } from '../../validation/parseField';
 import { reportFieldErrors } from '../../validation/reportFieldErrors';
+import { createRoutedInterfaceSchema } from '../shared/transitInterfaces';
 import { type BfdConfig, type BfdInterface, type BfdNextHop, type BfdTimers, getNextHopKey } from './schema';
 
 /** Slow enough for a switch that runs its sessions in software. */
@@ -12,12 +13,6 @@ const SUGGESTED_TIMERS: BfdTimers = { transmitMs: 250, receiveMs: 250, multiplie
 export function getTimerFieldValues(timers: BfdTimers | null | undefined): Record<keyof BfdTimers, string> {
   const { transmitMs, receiveMs, multiplier } = timers ?? SUGGESTED_TIMERS;
   return { transmitMs: String(transmitMs), receiveMs: String(receiveMs), multiplier: String(multiplier) };
-}
-
-function createInterfaceNameSchema({ context }: BfdConfig) {
-  return z
-    .string()
-    .refine((name) => Object.hasOwn(context.interfaceVrfs, name), t('routingAreas.chooseInterface'));
 }
 
 export function createBfdTimersFormSchema({ context }: BfdConfig) {
@@ -44,7 +39,7 @@ export function createBfdInterfaceFormSchema(config: BfdConfig) {
   const timerSchemas = createBfdTimersFormSchema(config).shape;
   return z
     .object({
-      interfaceName: createInterfaceNameSchema(config),
+      interfaceName: createRoutedInterfaceSchema(Object.keys(config.context.interfaceVrfs)),
       templateName: z.enum(['', ...Object.keys(config.templates)]),
       transmitMs: z.string(),
       receiveMs: z.string(),
@@ -67,7 +62,10 @@ export function createBfdInterfaceFormSchema(config: BfdConfig) {
 
 export function createBfdNextHopFormSchema(config: BfdConfig) {
   return z
-    .object({ interfaceName: createInterfaceNameSchema(config), nextHop: createIpAddressSchema() })
+    .object({
+      interfaceName: createRoutedInterfaceSchema(Object.keys(config.context.interfaceVrfs)),
+      nextHop: createIpAddressSchema(),
+    })
     .transform(
       reportFieldErrors((values) => ({
         nextHop: getNextHopKey(values) in config.nextHops && t('routingAreas.bfd.form.nextHopExists'),

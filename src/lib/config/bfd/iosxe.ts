@@ -5,7 +5,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import type { ObjectChange } from '../objectChanges';
 import { nestLeaves } from '../shared/iosxe/leaves';
-import { planMerge, planNode } from '../shared/iosxe/planning';
+import { planNativeMerge, planNode } from '../shared/iosxe/planning';
 import {
   HSRP_BINDING_PATH,
   INTERFACE_TEMPLATE_PATH,
@@ -20,9 +20,9 @@ import type { BfdConfig, BfdInterface, BfdNextHop, BfdTimers } from './schema';
 function planTemplate({ key: name, after }: ObjectChange<BfdTimers | null>): RestconfWrite {
   if (!after) return { method: 'DELETE', path: `${NATIVE_PATH}/${TEMPLATE_LIST_PATH}=${encodeKeys(name)}` };
   const timers = { 'min-tx': after.transmitMs, 'min-rx': after.receiveMs, multiplier: after.multiplier };
-  return planMerge(NATIVE_PATH, {
-    [TEMPLATE_LIST_PATH]: [nestLeaves({ name, [TEMPLATE_TIMERS_PATH]: timers })],
-  });
+  return planNativeMerge(`${NATIVE_PATH}/${TEMPLATE_LIST_PATH}`, [
+    nestLeaves({ name, [TEMPLATE_TIMERS_PATH]: timers }),
+  ]);
 }
 
 function getTimersNode(settings: BfdInterface | undefined): object | null {

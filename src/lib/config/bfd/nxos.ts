@@ -1,7 +1,7 @@
 import type { CliCommand } from '../../drivers/operation';
 import { getAddressFamily } from '../../model/ipAddress';
 import type { NxosPlanner } from '../ConfigArea';
-import { planFeatures } from '../shared/nxos/features';
+import { planWithFeature } from '../shared/nxos/features';
 import { planFlag, planMode } from '../shared/nxos/planning';
 import { planInVrf } from '../shared/nxos/vrfBlocks';
 import { FAMILY_KEYWORDS } from '../staticroute/schema';
@@ -51,8 +51,6 @@ export const nxosBfdPlanner: NxosPlanner<BfdConfig> = {
         planInVrf(nextHop.vrfName, [formatNextHopCommand(nextHop)]),
       ),
     ];
-    return commands.length === 0
-      ? []
-      : [...planFeatures(currentConfig.context.enabledFeatures, ['bfd']), ...commands];
+    return planWithFeature(currentConfig.context.enabledFeatures, 'bfd', commands);
   },
 };

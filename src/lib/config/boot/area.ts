@@ -1,18 +1,11 @@
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
-import type { Impact } from '../impact';
+import { createImpact } from '../shared/findings';
 import { formatImageUrl, getImageVersion } from './imageFiles';
 import { iosxeBootPlanner } from './iosxe';
 import { nxosBootPlanner } from './nxos';
 import type { BootConfig } from './schema';
 import { listBootProblems } from './status';
-
-function createImpact(
-  severity: Impact['severity'],
-  name: 'unset' | 'bundleMode' | 'stackMembers' | 'nextReload',
-): Impact {
-  return { severity, title: t(`boot.impact.${name}`), detail: t(`boot.impact.${name}Detail`) };
-}
 
 export const bootArea: ConfigArea<BootConfig> = {
   id: 'boot',
@@ -48,13 +41,15 @@ export const bootArea: ConfigArea<BootConfig> = {
 
   assessImpact({ context }, { variables }) {
     const { systemImage } = variables.images;
-    if (systemImage === null) return [createImpact('danger', 'unset')];
+    if (systemImage === null) return [createImpact('danger', 'boot.impact.unset')];
     return [
       ...(context.isInstallMode && !systemImage.endsWith('.conf')
-        ? [createImpact('danger', 'bundleMode')]
+        ? [createImpact('danger', 'boot.impact.bundleMode')]
         : []),
-      ...(context.command === 'boot system switch all' ? [createImpact('warning', 'stackMembers')] : []),
-      createImpact('info', 'nextReload'),
+      ...(context.command === 'boot system switch all'
+        ? [createImpact('warning', 'boot.impact.stackMembers')]
+        : []),
+      createImpact('info', 'boot.impact.nextReload'),
     ];
   },
 

@@ -3,7 +3,7 @@ import { parseFlashPartition } from '../../drivers/iosxe/parsers/parseFlash';
 import { BOOT_CONFIG_PATH, getInstallStatePath, PARTITIONS_PATH } from '../../drivers/iosxe/readPaths';
 import { getMember, readRows, readStrings, requireObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
-import { createNodeBody } from '../shared/iosxe/planning';
+import { planPut } from '../shared/iosxe/planning';
 import { formatNativeLines } from '../shared/unmodelledOptions';
 import { formatImageUrl } from './imageFiles';
 import type { BootConfig } from './schema';
@@ -56,6 +56,6 @@ export const iosxeBootPlanner: IosxePlanner<BootConfig> = {
     const imageUrl = formatImageUrl(systemImage, context.fileSystem);
     if (!imageUrl) return [{ method: 'DELETE', path }];
     const entries = [...new Set([imageUrl, ...context.fallbackUrls])].map((filename) => ({ filename }));
-    return [{ method: 'PUT', path, body: createNodeBody(path, { [listName]: entries }) }];
+    return [planPut(path, { [listName]: entries })];
   },
 };

@@ -1,6 +1,6 @@
-import { t } from '../../i18n/i18n';
 import type { BootInfo } from '../../model/system';
 import type { AreaProblem } from '../ConfigArea';
+import { createProblem } from '../shared/findings';
 
 export type ImageUse = 'running' | 'nextReload' | 'configured';
 
@@ -17,14 +17,8 @@ export function listBootProblems({ running, nextReload, isInstallMode }: BootInf
   if (nextImage === null) {
     // Before 17.14 IOS-XE does not report its boot variable, and install mode needs no boot statement.
     if (isInstallMode) return [];
-    return [{ severity: 'warning', title: t('boot.problem.unset'), evidence: t('boot.problem.unsetDetail') }];
+    return [createProblem('warning', 'boot.problem.unset')];
   }
   if (runningImage === null || runningImage === nextImage) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('boot.problem.otherImage'),
-      evidence: t('boot.problem.otherImageDetail', { runningImage, nextImage }),
-    },
-  ];
+  return [createProblem('warning', 'boot.problem.otherImage', { runningImage, nextImage })];
 }

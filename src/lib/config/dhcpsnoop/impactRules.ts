@@ -3,6 +3,7 @@ import { formatVlanList, subtractVlanIds } from '../../model/vlanList';
 import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
 import { listObjectChanges } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import { type DhcpSnoopingConfig, listSnoopedVlanIds, listTrustedPortNames } from './schema';
 
 type Config = DhcpSnoopingConfig;
@@ -57,14 +58,10 @@ export function assessUplinkTrust(
   const trustedNames = listTrustedPortNames(desiredConfig);
   const uplinkNames = [...new Set(listUplinkNames(liveState))].filter((name) => name in desiredConfig.ports);
   if (uplinkNames.length === 0) {
-    const name = trustedNames.length === 0 ? 'noTrustedPort' : 'uplinksUnknown';
-    const severity = trustedNames.length === 0 ? 'danger' : 'warning';
     return [
-      {
-        severity,
-        title: t(`layer2Areas.dhcp.impact.${name}`),
-        detail: t(`layer2Areas.dhcp.impact.${name}Detail`),
-      },
+      trustedNames.length === 0
+        ? createImpact('danger', 'layer2Areas.dhcp.impact.noTrustedPort')
+        : createImpact('warning', 'layer2Areas.dhcp.impact.uplinksUnknown'),
     ];
   }
 
@@ -83,25 +80,16 @@ export function assessOption82(currentConfig: Config, desiredConfig: Config): Im
   const isNew =
     !currentConfig.settings.global.insertsOption82 || startsSnooping(currentConfig, desiredConfig);
   if (!isEnabled || !insertsOption82 || !isNew) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('layer2Areas.dhcp.impact.option82'),
-      detail: t('layer2Areas.dhcp.impact.option82Detail'),
-    },
-  ];
+  return [createImpact('warning', 'layer2Areas.dhcp.impact.option82')];
 }
 
 export function assessStoppedVlans(vlanIds: number[]): Impact[] {
   if (vlanIds.length === 0) return [];
-  const title = t('layer2Areas.dhcp.impact.stopped', { vlanList: formatVlanList(vlanIds) });
-  return [{ severity: 'warning', title, detail: t('layer2Areas.dhcp.impact.stoppedDetail') }];
+  return [createImpact('warning', 'layer2Areas.dhcp.impact.stopped', { vlanList: formatVlanList(vlanIds) })];
 }
 
 export function assessRateLimits(interfaceNames: string[]): Impact[] {
   if (interfaceNames.length === 0) return [];
-  const detail = t('layer2Areas.dhcp.impact.rateLimitDetail', {
-    portNames: formatInterfaceNames(interfaceNames),
-  });
-  return [{ severity: 'info', title: t('layer2Areas.dhcp.impact.rateLimit'), detail }];
+  const portNames = formatInterfaceNames(interfaceNames);
+  return [createImpact('info', 'layer2Areas.dhcp.impact.rateLimit', { portNames })];
 }

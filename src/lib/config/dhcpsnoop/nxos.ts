@@ -2,7 +2,7 @@ import { hasLine, matchNodes } from '../../drivers/nxos/configTree';
 import { formatVlanList, parseVlanList, subtractVlanIds } from '../../model/vlanList';
 import type { NxosPlanner } from '../ConfigArea';
 import { indexPorts, readNxosPorts } from '../shared/layer2Ports';
-import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
+import { parseEnabledFeatures, planWithFeature } from '../shared/nxos/features';
 import { planFlag, planMode } from '../shared/nxos/planning';
 import { orderOperations } from './orderOperations';
 import type { DhcpSnoopingConfig } from './schema';
@@ -65,8 +65,6 @@ export const nxosSnoopingPlanner: NxosPlanner<DhcpSnoopingConfig> = {
       ],
       stateOperations: planFlag(SNOOPING_COMMAND, before.isEnabled, after.isEnabled),
     });
-    return commands.length > 0
-      ? [...planFeatures(currentConfig.context.enabledFeatures, ['dhcp']), ...commands]
-      : [];
+    return planWithFeature(currentConfig.context.enabledFeatures, 'dhcp', commands);
   },
 };

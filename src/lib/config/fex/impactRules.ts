@@ -1,19 +1,9 @@
-import type { InterfaceStatus } from '../../model/interfaces';
 import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
 import type { ObjectChange } from '../objectChanges';
 import { createImpact } from '../shared/findings';
+import { filterByStatus, isVpcInterface } from '../shared/liveState';
 import { type Extender, isHostPort, listPortChanges } from './schema';
-
-function filterByStatus(
-  portNames: string[],
-  expectedStatus: InterfaceStatus,
-  { interfaces }: LiveState,
-): string[] {
-  return portNames.filter((portName) =>
-    interfaces?.some(({ name, status }) => name === portName && status === expectedStatus),
-  );
-}
 
 function assessLostUplinks(
   { key: fexId, before, after }: ObjectChange<Extender>,
@@ -48,10 +38,8 @@ function assessAddedPorts(change: ObjectChange<Extender>, liveState: LiveState):
 }
 
 /** The peer's fabric ports depend on its own cabling, so the change is not offered there. */
-function assessDualHoming({ before }: ObjectChange<Extender>, { vpcStatus }: LiveState): Impact[] {
-  const isDualHomed = vpcStatus?.vpcs.some(
-    ({ interfaceName }) => interfaceName === `port-channel${before?.channelId}`,
-  );
+function assessDualHoming({ before }: ObjectChange<Extender>, liveState: LiveState): Impact[] {
+  const isDualHomed = isVpcInterface(`port-channel${before?.channelId}`, liveState);
   return isDualHomed ? [createImpact('warning', 'fabricAreas.impact.ownPeerChange')] : [];
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../../validation/fieldSchemas';
 import { parseField } from '../../validation/parseField';
 import { type FieldErrors, reportFieldErrors } from '../../validation/reportFieldErrors';
+import { createRoutedInterfaceSchema } from '../shared/transitInterfaces';
 import {
   createDefaultGroup,
   FHRP_PROTOCOLS,
@@ -107,12 +108,7 @@ export function createFhrpFormSchema(config: FhrpConfig, editedKey: string | und
     .object({
       protocol: z.enum(FHRP_PROTOCOLS),
       hsrpVersion: z.literal([1, 2]),
-      interfaceName: z
-        .string()
-        .refine(
-          (name) => Object.hasOwn(config.context.interfaceAddresses, name),
-          t('routingAreas.chooseInterface'),
-        ),
+      interfaceName: createRoutedInterfaceSchema(Object.keys(config.context.interfaceAddresses)),
       groupId: createIntegerSchema(0, 4095),
       virtualAddress: createIpAddressSchema('ipv4'),
       priority: createOptionalSchema(createIntegerSchema(0, 255)),

@@ -1,4 +1,3 @@
-import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName, getInterfaceKind } from '../../model/interfaceName';
 import type { Impact, LiveState } from '../impact';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
@@ -48,9 +47,7 @@ export function assessPeer(change: ObjectChange<FhrpGroup>, { vpcStatus }: LiveS
   }
   const interfaceName = (change.after ?? change.before)?.interfaceName ?? '';
   return {
-    severity: 'warning',
-    title: t('routingAreas.fhrp.impact.peer'),
-    detail: t('routingAreas.fhrp.impact.peerDetail'),
+    ...createImpact('warning', 'routingAreas.fhrp.impact.peer'),
     needsVpcPeerChange: vpcStatus !== null && getInterfaceKind(interfaceName) === 'svi',
   };
 }

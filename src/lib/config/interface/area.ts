@@ -6,6 +6,7 @@ import type { ConfigArea } from '../ConfigArea';
 import type { Impact } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import { formatChangeTitle, listObjectChanges } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import { mergeAllowedVlans } from './allowedVlans';
 import { formatInterface } from './formatConfig';
 import { assessInterruption, assessLostVlans } from './impactRules';
@@ -53,13 +54,7 @@ function assessDiscardedSettings(changes: InterfaceChange[], { context }: Interf
     .map(({ name }) => name)
     .filter((name) => context.details[name]?.unmodelledLines.length);
   if (names.length === 0) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('portAreas.impact.discarded', { names: formatInterfaceNames(names) }),
-      detail: t('portAreas.impact.discardedDetail'),
-    },
-  ];
+  return [createImpact('warning', 'portAreas.impact.discarded', { names: formatInterfaceNames(names) })];
 }
 
 export const interfaceArea: ConfigArea<InterfaceConfig> = {

@@ -4,6 +4,8 @@ import type { Neighbour } from '../../model/layer2';
 import { isVlanInList, parseVlanList } from '../../model/vlanList';
 import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
+import { createImpact } from '../shared/findings';
+import { filterByStatus } from '../shared/liveState';
 
 /** An interface together with its port-channel, or with its members. */
 function listRelatedNames(name: string, { portChannels }: LiveState): string[] {
@@ -41,13 +43,7 @@ export function assessUplink(interfaceName: string, liveState: LiveState): Impac
   const name = abbreviateInterfaceName(interfaceName);
   const relatedNames: (string | null | undefined)[] = listRelatedNames(interfaceName, liveState);
   if (relatedNames.includes(liveState.vpcStatus?.peerLinkName)) {
-    return [
-      {
-        severity: 'danger',
-        title: t('portAreas.impact.peerLink', { name }),
-        detail: t('portAreas.impact.peerLinkDetail'),
-      },
-    ];
+    return [createImpact('danger', 'portAreas.impact.peerLink', { name })];
   }
   const deviceNames = formatDeviceNames(listNeighbours(interfaceName, liveState).filter(isNetworkDevice));
   const isRootPort = liveState.spanningTree?.instances.some(({ rootInterfaceName }) =>
@@ -65,11 +61,10 @@ export function assessAccessPoints(interfaceNames: string[], liveState: LiveStat
   if (portNames.length === 0) return [];
   const count = portNames.length;
   return [
-    {
-      severity: 'warning',
-      title: t('portAreas.impact.accessPoint', { count, names: formatInterfaceNames(portNames) }),
-      detail: t('portAreas.impact.accessPointDetail', { count }),
-    },
+    createImpact('warning', 'portAreas.impact.accessPoint', {
+      count,
+      names: formatInterfaceNames(portNames),
+    }),
   ];
 }
 
@@ -83,26 +78,21 @@ export function assessLastMembers(stoppedNames: string[], { portChannels }: Live
     if (activeNames.length === 0 || !activeNames.every((activeName) => stoppedNames.includes(activeName)))
       return [];
     return [
-      {
-        severity: 'danger',
-        title: t('portAreas.impact.lastMember', { name: abbreviateInterfaceName(name) }),
-        detail: t('portAreas.impact.lastMemberDetail', {
-          count: activeNames.length,
-          names: formatInterfaceNames(activeNames),
-        }),
-      },
+      createImpact('danger', 'portAreas.impact.lastMember', {
+        name: abbreviateInterfaceName(name),
+        count: activeNames.length,
+        names: formatInterfaceNames(activeNames),
+      }),
     ];
   });
 }
 
-function assessActiveInterfaces(stoppedNames: string[], { interfaces, macEntries }: LiveState): Impact[] {
-  const upNames = stoppedNames.filter((name) =>
-    interfaces?.some((port) => port.name === name && port.status === 'up'),
-  );
+function assessActiveInterfaces(stoppedNames: string[], liveState: LiveState): Impact[] {
+  const upNames = filterByStatus(stoppedNames, 'up', liveState);
   if (upNames.length === 0) return [];
   const count = upNames.length;
   const macCount =
-    macEntries?.filter(({ interfaceName }) => upNames.includes(interfaceName ?? '')).length ?? 0;
+    liveState.macEntries?.filter(({ interfaceName }) => upNames.includes(interfaceName ?? '')).length ?? 0;
   return [
     {
       severity: 'warning',

@@ -8,7 +8,7 @@ import { splitIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { ObjectChange } from '../objectChanges';
 import { type Leaves, nestLeaves } from '../shared/iosxe/leaves';
-import { createNodeBody, EMPTY_LEAF, planNode } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, planNode, planPatch } from '../shared/iosxe/planning';
 import { encodeIpv4Address, encodeMergedNodes, encodeReplacedNodes } from './iosxeEncoding';
 import { NODES } from './iosxeModel';
 import {
@@ -32,8 +32,7 @@ export function planInterfacePatch(patches: { name: string; nodes: Leaves }[]): 
     const keyValue = /^\d+$/.test(key) ? Number(key) : decodeURIComponent(key);
     (lists[listName] ??= []).push(nestLeaves({ name: keyValue, ...nodes }));
   }
-  const path = INTERFACE_CONFIG_PATH;
-  return patches.length === 0 ? [] : [{ method: 'PATCH', path, body: createNodeBody(path, lists) }];
+  return patches.length === 0 ? [] : [planPatch(INTERFACE_CONFIG_PATH, lists)];
 }
 
 export function planNodeDeletion(name: string, path: string): RestconfWrite {
@@ -145,7 +144,7 @@ export function planIosxeInterfaces(
   const plans = changes.flatMap(({ key, before = getInitialSettings(key), after }) =>
     after ? planSteps(key, before, after, context, release) : [],
   );
-  const planPatch = (step: 'layerNodes' | 'vrfNodes' | 'mergedNodes') =>
+  const planStepPatch = (step: 'layerNodes' | 'vrfNodes' | 'mergedNodes') =>
     planInterfacePatch(
       plans
         .map((plan) => ({ name: plan.name, nodes: plan[step] }))
@@ -164,15 +163,15 @@ export function planIosxeInterfaces(
       changes.filter(({ before }) => !before).map(({ key }) => ({ name: key, nodes: {} })),
     ),
     ...planDeletions((path) => path !== NODES.shutdown),
-    ...planPatch('layerNodes'),
-    ...planPatch('vrfNodes'),
+    ...planStepPatch('layerNodes'),
+    ...planStepPatch('vrfNodes'),
     // The VLAN list precedes the mode, so that a new trunk never carries every VLAN.
     ...plans.flatMap(({ name, replacedNodes }) =>
       Object.entries(replacedNodes).flatMap(([path, value]) =>
         planNode(`${getInterfacePath(name)}/${path}`, null, value),
       ),
     ),
-    ...planPatch('mergedNodes'),
+    ...planStepPatch('mergedNodes'),
     ...planDeletions((path) => path === NODES.shutdown),
   ];
 }

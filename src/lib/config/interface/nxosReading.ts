@@ -50,7 +50,7 @@ function parseAddresses(nodes: ConfigNode[], pattern: RegExp): Record<string, st
   );
 }
 
-function normaliseVlanList(vlanList: string): string {
+function normalizeVlanList(vlanList: string): string {
   if (vlanList === ALL_VLANS) return ALL_VLANS;
   const vlanIds = parseVlanList(vlanList);
   if (!vlanIds) throw createShapeError('trunk_vlans', 'VLAN IDs and ranges');
@@ -64,7 +64,7 @@ function parseSwitching(nodes: ConfigNode[], switchport: Switchport): Partial<In
     accessVlanId: switchport.accessVlanId ?? 1,
     voiceVlanId: readNumber(findValue(nodes, 'switchport voice vlan')),
     nativeVlanId: switchport.nativeVlanId ?? 1,
-    allowedVlans: normaliseVlanList(switchport.allowedVlans ?? ALL_VLANS),
+    allowedVlans: normalizeVlanList(switchport.allowedVlans ?? ALL_VLANS),
   };
 }
 

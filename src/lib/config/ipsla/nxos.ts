@@ -2,8 +2,8 @@ import type { CliCommand } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { indentLines } from '../shared/commandText';
-import { planFeatures } from '../shared/nxos/features';
+import { indentLines, joinKeywords } from '../shared/commandText';
+import { planWithFeature } from '../shared/nxos/features';
 import { planMode } from '../shared/nxos/planning';
 import { parseNxosIpSlaConfig } from './nxosReading';
 import {
@@ -24,9 +24,7 @@ const TIMERS = [
 
 function formatProbeCommand({ type, target, port, sourceAddress, usesResponder }: SlaProbe): CliCommand {
   const control = type !== 'icmp-echo' && !usesResponder && 'control disable';
-  return [type, target, port, sourceAddress && `source-ip ${sourceAddress}`, control]
-    .filter(Boolean)
-    .join(' ');
+  return joinKeywords(type, target, port, sourceAddress && `source-ip ${sourceAddress}`, control);
 }
 
 /** Each command must keep threshold <= timeout <= frequency, so timers rise outside in and fall inside out. */
@@ -66,6 +64,6 @@ export const nxosIpSlaPlanner: NxosPlanner<IpSlaConfig> = {
 
   planChange({ operations, context }, desiredConfig) {
     const commands = listObjectChanges(operations, desiredConfig.operations).flatMap(planOperation);
-    return [...planFeatures(context.enabledFeatures, commands.length > 0 ? ['sla sender'] : []), ...commands];
+    return planWithFeature(context.enabledFeatures, 'sla sender', commands);
   },
 };

@@ -1,5 +1,6 @@
-import { DEFAULT_VRF_NAME } from '../../model/layer3';
+import { formatVrfKeyword, joinKeywords } from '../shared/commandText';
 import { planMode } from '../shared/nxos/planning';
+import { formatInVrf } from '../shared/nxos/vrfBlocks';
 import type { MulticastConfig, RendezvousPoint, SsmRange } from './schema';
 
 type GroupSyntax = MulticastConfig['context']['groupSyntax'];
@@ -13,10 +14,9 @@ export const MODE_KEYWORDS = {
 
 /** The dialect that names groups by access list also names the VRF on the line itself. */
 function formatPimLine(vrfName: string, setting: string, groupSyntax: GroupSyntax): string[] {
-  if (vrfName === DEFAULT_VRF_NAME) return [`ip pim ${setting}`];
   return groupSyntax === 'prefix'
-    ? planMode(`vrf context ${vrfName}`, [`ip pim ${setting}`])
-    : [`ip pim vrf ${vrfName} ${setting}`];
+    ? formatInVrf(vrfName, [`ip pim ${setting}`])
+    : [joinKeywords('ip pim', formatVrfKeyword(vrfName), setting)];
 }
 
 export function formatRendezvousPoint(

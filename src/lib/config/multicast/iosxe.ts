@@ -4,7 +4,7 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { EMPTY_LEAF, planEmptyLeaf, planNativeMerge, planNode } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, encodeUnion, planEmptyLeaf, planNativeMerge, planNode } from '../shared/iosxe/planning';
 import { MODE_KEYWORDS } from './formatConfig';
 import { MULTICAST_PREFIX, parseMulticastNodes } from './iosxeReading';
 import {
@@ -35,11 +35,6 @@ function deletePimNode(vrfName: string, nodePath: string): RestconfWrite {
   return { method: 'DELETE', path: `${PIM_PATH}/${MULTICAST_PREFIX}${vrfSegment}${nodePath}` };
 }
 
-/** The leaf is a union, in which a numbered list is a JSON number. */
-function encodeAccessList(name: string): string | number {
-  return /^\d+$/.test(name) ? Number(name) : name;
-}
-
 function planRendezvousPoint({ before, after }: ObjectChange<RendezvousPoint>): RestconfWrite[] {
   if (before)
     return [
@@ -53,7 +48,7 @@ function planRendezvousPoint({ before, after }: ObjectChange<RendezvousPoint>): 
   return [
     groups
       ? mergePimNode(vrfName, 'rp-address-list', [
-          { 'access-list': encodeAccessList(groups), 'rp-address': address },
+          { 'access-list': encodeUnion(groups), 'rp-address': address },
         ])
       : mergePimNode(vrfName, 'rp-address-conf', { address }),
   ];
@@ -68,7 +63,7 @@ function planSsmRange({ key: vrfName, before, after }: ObjectChange<SsmRange>): 
     mergePimNode(
       vrfName,
       'ssm',
-      after.groups ? { range: encodeAccessList(after.groups) } : { default: EMPTY_LEAF },
+      after.groups ? { range: encodeUnion(after.groups) } : { default: EMPTY_LEAF },
     ),
   ];
 }

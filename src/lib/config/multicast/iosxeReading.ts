@@ -1,16 +1,9 @@
 import { requireString } from '../../drivers/iosxe/parsers/leafValues';
 import { parseInterfaceConfigs } from '../../drivers/iosxe/parsers/parseInterfaceConfigs';
-import { removeModulePrefix } from '../../drivers/iosxe/paths';
-import {
-  getMember,
-  readNumber,
-  readRows,
-  readString,
-  type ReplyObject,
-  requireObject,
-} from '../../drivers/replyValues';
+import { getMember, readNumber, readRows, readString, type ReplyObject } from '../../drivers/replyValues';
 import { getInterfaceKind } from '../../model/interfaceName';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
+import { readUnprefixedMembers } from '../shared/iosxe/leaves';
 import { formatRendezvousPoint, MODE_KEYWORDS } from './formatConfig';
 import {
   createPimInterface,
@@ -29,13 +22,8 @@ interface VrfSettings {
   settings: ReplyObject;
 }
 
-function removeMemberPrefixes(container: unknown): ReplyObject {
-  const members = Object.entries(requireObject(container ?? {}, 'ip/pim'));
-  return Object.fromEntries(members.map(([name, value]) => [removeModulePrefix(name), value]));
-}
-
 function parsePimInterface(interfaceConfig: ReplyObject): PimInterface | null {
-  const pim = removeMemberPrefixes(getMember(interfaceConfig, 'ip', 'pim'));
+  const pim = readUnprefixedMembers(getMember(interfaceConfig, 'ip', 'pim'), 'ip/pim');
   // 16.12 has only the `pim-mode` leaf.
   const hasModeNode = (name: string) =>
     getMember(pim, 'pim-mode-choice-cfg', name) !== undefined || pim['pim-mode'] === name;
@@ -72,7 +60,7 @@ export type MulticastNodes = Record<
 >;
 
 export function parseMulticastNodes(nodes: MulticastNodes): MulticastConfig {
-  const pim = removeMemberPrefixes(nodes.pim);
+  const pim = readUnprefixedMembers(nodes.pim, 'ip/pim');
   const vrfs: VrfSettings[] = [
     { vrfName: DEFAULT_VRF_NAME, settings: pim },
     ...readRows(pim.vrf, 'ip/pim/vrf').map((settings) => ({

@@ -5,7 +5,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { planFlag, planMode, planValue } from '../shared/nxos/planning';
-import { listVrfBlocks, planInVrf } from '../shared/nxos/vrfBlocks';
+import { formatInVrf, listVrfBlocks, planInVrf, type VrfBlock } from '../shared/nxos/vrfBlocks';
 import {
   ALL_GROUPS,
   createPimInterface,
@@ -21,8 +21,6 @@ import {
 
 const RENDEZVOUS_POINT_PATTERN = /^ip pim rp-address (\S+)(?: group-list (\S+))?$/;
 const SSM_PATTERN = /^ip pim ssm (?:range )?(none|[\d./ ]+)$/;
-
-type VrfBlock = ReturnType<typeof listVrfBlocks>[number];
 
 function parsePimInterface(lines: ConfigNode[]): PimInterface {
   return createPimInterface({
@@ -48,7 +46,7 @@ function listUnmodelledLines({ vrfName, nodes }: VrfBlock): string[] {
   const unmodelledLines = matchNodes(nodes, /^ip pim /)
     .map(({ line }) => line)
     .filter((line) => !RENDEZVOUS_POINT_PATTERN.test(line) && !SSM_PATTERN.test(line));
-  return vrfName === DEFAULT_VRF_NAME ? unmodelledLines : planMode(`vrf context ${vrfName}`, unmodelledLines);
+  return formatInVrf(vrfName, unmodelledLines);
 }
 
 export function parseMulticastConfig(runningConfig: ConfigNode[]): MulticastConfig {

@@ -7,6 +7,8 @@ import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import { assessAccessPoints, assessLastMembers, assessUplink } from '../interface/impactRules';
 import { listAddresses } from '../interface/schema';
 import { formatChangeTitle, listObjectChanges } from '../objectChanges';
+import { createImpact } from '../shared/findings';
+import { filterByStatus } from '../shared/liveState';
 import { type ChannelChange, describeMismatch, listChannelChanges } from './channelChanges';
 import { iosxePortChannelPlanner } from './iosxe';
 import { nxosPortChannelPlanner } from './nxos';
@@ -32,10 +34,8 @@ function findMemberRefusal(
   return member.canTakeMode ? null : t('portAreas.channel.refusal.otherMode', { name });
 }
 
-function assessJoiningPorts(names: string[], { interfaces }: LiveState): Impact[] {
-  const upNames = names.filter((name) =>
-    interfaces?.some((port) => port.name === name && port.status === 'up'),
-  );
+function assessJoiningPorts(names: string[], liveState: LiveState): Impact[] {
+  const upNames = filterByStatus(names, 'up', liveState);
   if (upNames.length === 0) return [];
   return [
     {
@@ -49,11 +49,10 @@ function assessJoiningPorts(names: string[], { interfaces }: LiveState): Impact[
 function assessReleasedPorts(names: string[]): Impact[] {
   if (names.length === 0) return [];
   return [
-    {
-      severity: 'warning',
-      title: t('portAreas.channel.released', { count: names.length, names: formatInterfaceNames(names) }),
-      detail: t('portAreas.channel.releasedDetail'),
-    },
+    createImpact('warning', 'portAreas.channel.released', {
+      count: names.length,
+      names: formatInterfaceNames(names),
+    }),
   ];
 }
 

@@ -9,7 +9,7 @@ import type { AddressFamily } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { nestLeaves } from '../shared/iosxe/leaves';
-import { planMerge } from '../shared/iosxe/planning';
+import { planNativeMerge } from '../shared/iosxe/planning';
 import { readPolicyAction } from '../shared/policyEntries';
 import { readReferencingNodes } from '../shared/policyReferences';
 import { FAMILY_KEYWORDS } from '../staticroute/schema';
@@ -17,7 +17,7 @@ import { listEntrySteps } from './entrySteps';
 import { createPrefixListConfig } from './references';
 import {
   ensurePrefixList,
-  normalisePrefixListEntry,
+  normalizePrefixListEntry,
   type PrefixList,
   type PrefixListConfig,
   type PrefixListEntry,
@@ -25,7 +25,7 @@ import {
 
 function parseEntry(row: ReplyObject): PrefixListEntry {
   const prefix = requireString(row.ip, 'prefixes/ip');
-  return normalisePrefixListEntry({
+  return normalizePrefixListEntry({
     action: readPolicyAction(row.action),
     prefix: parseIpPrefix(prefix) ?? prefix,
     minLength: readNumber(row.ge),
@@ -66,7 +66,7 @@ function planPrefixList(change: ObjectChange<PrefixList>): RestconfWrite[] {
     if (type === 'remove') return planDeletion(`prefixes=${encodeKeys(name, sequence)}`);
     const { action, prefix, minLength, maxLength } = entry;
     const row = nestLeaves({ name, no: sequence, action, ip: prefix, ge: minLength, le: maxLength });
-    return planMerge(NATIVE_PATH, { [`${container}/prefixes`]: [row] });
+    return planNativeMerge(`${NATIVE_PATH}/${container}/prefixes`, [row]);
   });
   if (description && !change.after) writes.push(planDeletion(`prefix-list-description=${encodeKeys(name)}`));
   return writes;

@@ -11,7 +11,7 @@ import { createPrefixListConfig } from './references';
 import {
   ensurePrefixList,
   formatPrefixRange,
-  normalisePrefixListEntry,
+  normalizePrefixListEntry,
   type PrefixList,
   type PrefixListConfig,
   type PrefixListEntry,
@@ -30,7 +30,7 @@ export function parseNxosPrefixLists(runningConfig: ConfigNode[]): PrefixListCon
     const [, sequence, action, prefix = '', exactLength, minLength, maxLength, mask] =
       ENTRY_PATTERN.exec(text) ?? [];
     if (!sequence) continue;
-    list.entries[sequence] = normalisePrefixListEntry({
+    list.entries[sequence] = normalizePrefixListEntry({
       action: readPolicyAction(action),
       prefix: parseIpPrefix(prefix) ?? prefix,
       minLength: readNumber(exactLength ?? minLength),

@@ -5,6 +5,7 @@ import type { AddressFamily } from '../../model/layer3';
 import { createIntegerSchema, createOptionalSchema } from '../../validation/fieldSchemas';
 import { type FieldErrors, reportFieldErrors } from '../../validation/reportFieldErrors';
 import { removeObject, setObject } from '../objectChanges';
+import { joinKeywords } from '../shared/commandText';
 import {
   listPolicyEntries,
   type PolicyAction,
@@ -61,7 +62,7 @@ export function ensurePrefixList(
 }
 
 /** `ge 24 le 32` means `ge 24`, which is how a switch prints it. */
-export function normalisePrefixListEntry(entry: PrefixListEntry): PrefixListEntry {
+export function normalizePrefixListEntry(entry: PrefixListEntry): PrefixListEntry {
   const isImplied =
     entry.minLength !== null && entry.maxLength === MAX_LENGTHS[getAddressFamily(entry.prefix)];
   return isImplied ? { ...entry, maxLength: null } : entry;
@@ -78,9 +79,12 @@ export function getLengthRange({ prefix, minLength, maxLength }: PrefixListEntry
 }
 
 export function formatPrefixRange({ prefix, minLength, maxLength, mask }: PrefixListEntry): string {
-  return [prefix, minLength && `ge ${minLength}`, maxLength && `le ${maxLength}`, mask && `mask ${mask}`]
-    .filter(Boolean)
-    .join(' ');
+  return joinKeywords(
+    prefix,
+    minLength && `ge ${minLength}`,
+    maxLength && `le ${maxLength}`,
+    mask && `mask ${mask}`,
+  );
 }
 
 /** Both platforms require length < ge <= le. */
@@ -102,7 +106,7 @@ function findDuplicateErrors(
   values: PrefixListEntryValues,
   otherEntries: { sequence: number; entry: PrefixListEntry }[],
 ) {
-  const range = formatPrefixRange(normalisePrefixListEntry(values));
+  const range = formatPrefixRange(normalizePrefixListEntry(values));
   const duplicate = otherEntries.find(({ entry }) => formatPrefixRange(entry) === range);
   return {
     sequence:
@@ -156,7 +160,7 @@ export function setPrefixListEntry(
     listWithoutEntry,
     'entries',
     String(sequence),
-    normalisePrefixListEntry(entry),
+    normalizePrefixListEntry(entry),
   );
   return setObject(config, 'prefixLists', getPrefixListKey(family, name), editedList);
 }

@@ -6,7 +6,9 @@ import type { ConfigArea } from '../ConfigArea';
 import type { Impact, LiveState } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import { formatChangeTitle, listObjectChanges, type ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import { formatPortsName } from '../shared/layer2Ports';
+import { filterByStatus, isVpcInterface } from '../shared/liveState';
 import { planMode, planValue } from '../shared/nxos/planning';
 import { assessActivePorts } from '../vlan/impactRules';
 import { iosxePrivateVlanPlanner } from './iosxe';
@@ -27,17 +29,16 @@ function listInterruptedVlanIds({ key, before, after }: ObjectChange<PrivateVlan
     : [Number(key)];
 }
 
-function assessMovedPorts(changes: ObjectChange<PrivatePort>[], { interfaces }: LiveState): Impact[] {
-  const upNames = changes
-    .filter(interruptsTraffic)
-    .map(({ key }) => key)
-    .filter((interfaceName) =>
-      interfaces?.some(({ name, status }) => name === interfaceName && status === 'up'),
-    );
+function assessMovedPorts(changes: ObjectChange<PrivatePort>[], liveState: LiveState): Impact[] {
+  const movedNames = changes.filter(interruptsTraffic).map(({ key }) => key);
+  const upNames = filterByStatus(movedNames, 'up', liveState);
   if (upNames.length === 0) return [];
-  const title = t('layer2Areas.pvlan.movedPorts', { count: upNames.length });
-  const detail = t('layer2Areas.pvlan.movedPortsDetail', { portNames: formatInterfaceNames(upNames) });
-  return [{ severity: 'warning', title, detail }];
+  return [
+    createImpact('warning', 'layer2Areas.pvlan.movedPorts', {
+      count: upNames.length,
+      portNames: formatInterfaceNames(upNames),
+    }),
+  ];
 }
 
 /** Access ports stop forwarding when their VLAN becomes private. */
@@ -46,14 +47,6 @@ function assessConvertedVlans(changes: ObjectChange<PrivateVlan>[], liveState: L
     .filter(({ before }) => !before)
     .flatMap(({ key }) => assessActivePorts(Number(key), liveState))
     .map((impact) => ({ ...impact, severity: 'danger' }));
-}
-
-function createVtpImpact(): Impact {
-  return {
-    severity: 'warning',
-    title: t('vlans.impact.vtpServer'),
-    detail: t('vlans.impact.vtpServerDetail'),
-  };
 }
 
 export const privateVlanArea: ConfigArea<PrivateVlanConfig> = {
@@ -109,13 +102,15 @@ export const privateVlanArea: ConfigArea<PrivateVlanConfig> = {
   assessImpact({ vlans, ports, context }, desiredConfig, liveState) {
     const vlanChanges = listObjectChanges(vlans, desiredConfig.vlans);
     const portChanges = listObjectChanges(ports, desiredConfig.ports);
-    const vpcNames = liveState.vpcStatus?.vpcs.map(({ interfaceName }) => interfaceName);
     const needsPeerChange =
-      vpcNames && (vlanChanges.length > 0 || portChanges.some(({ key }) => vpcNames.includes(key)));
+      liveState.vpcStatus &&
+      (vlanChanges.length > 0 || portChanges.some(({ key }) => isVpcInterface(key, liveState)));
     return [
       ...assessConvertedVlans(vlanChanges, liveState),
       ...assessMovedPorts(portChanges, liveState),
-      ...(context.vtpEffect === 'propagates' && vlanChanges.length > 0 ? [createVtpImpact()] : []),
+      ...(context.vtpEffect === 'propagates' && vlanChanges.length > 0
+        ? [createImpact('warning', 'vlans.impact.vtpServer')]
+        : []),
       ...(needsPeerChange ? [createVpcPeerImpact()] : []),
     ];
   },

@@ -5,7 +5,7 @@ import { formatVlanList, parseVlanList, subtractVlanIds } from '../../model/vlan
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { indexPorts, listAccessPortNames, readNxosPorts } from '../shared/layer2Ports';
-import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
+import { parseEnabledFeatures, planWithFeature } from '../shared/nxos/features';
 import { planMode } from '../shared/nxos/planning';
 import { PRIVATE_PORT_MODES, PRIVATE_VLAN_TYPES, type PrivatePort, type PrivateVlanConfig } from './schema';
 import { listVlanSteps, type VlanStep } from './vlanSteps';
@@ -115,8 +115,6 @@ export const nxosPrivateVlanPlanner: NxosPlanner<PrivateVlanConfig> = {
         planMode(`interface ${change.key}`, planPortLines(change)),
       ),
     ];
-    return commands.length > 0
-      ? [...planFeatures(context.enabledFeatures, ['private-vlan']), ...commands]
-      : [];
+    return planWithFeature(context.enabledFeatures, 'private-vlan', commands);
   },
 };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { DEFAULT_VLAN_IDS } from '../../model/vlanList';
+import { createSelectedNumberSchema } from '../../validation/fieldSchemas';
 import { portNamesSchema } from '../shared/layer2Ports';
 
 export const PRIVATE_VLAN_TYPES = ['primary', 'isolated', 'community'] as const;
@@ -35,10 +36,7 @@ export interface PrivateVlanConfig {
   };
 }
 
-const primaryVlanIdSchema = z
-  .number()
-  .nullable()
-  .pipe(z.number(t('layer2Areas.pvlan.form.choosePrimary')));
+const primaryVlanIdSchema = createSelectedNumberSchema(t('layer2Areas.pvlan.form.choosePrimary'));
 
 function sortVlanIds(vlanIds: number[]): number[] {
   return [...vlanIds].sort((left, right) => left - right);

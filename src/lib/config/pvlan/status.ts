@@ -1,6 +1,6 @@
-import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { AreaProblem } from '../ConfigArea';
+import { createProblem } from '../shared/findings';
 import type { PrivateVlanConfig } from './schema';
 
 /** Ports without VLANs, or with a secondary VLAN that is not associated with their primary VLAN. */
@@ -15,9 +15,9 @@ export function listUnassociatedPortNames({ vlans, ports }: PrivateVlanConfig): 
 }
 
 export function listPrivateVlanProblems(config: PrivateVlanConfig): AreaProblem[] {
-  return listUnassociatedPortNames(config).map((interfaceName) => ({
-    severity: 'warning',
-    title: t('layer2Areas.pvlan.problem', { portName: abbreviateInterfaceName(interfaceName) }),
-    evidence: t('layer2Areas.pvlan.problemDetail'),
-  }));
+  return listUnassociatedPortNames(config).map((interfaceName) =>
+    createProblem('warning', 'layer2Areas.pvlan.problem', {
+      portName: abbreviateInterfaceName(interfaceName),
+    }),
+  );
 }

@@ -1,8 +1,8 @@
 import { formatBitRate } from '../../format/numbers';
-import { t } from '../../i18n/i18n';
 import type { Impact } from '../impact';
 import { getObject, type ObjectChange } from '../objectChanges';
 import { describeDirections } from '../shared/direction';
+import { createImpact } from '../shared/findings';
 import { type Attachment, listAttachments, type QosConfig } from './schema';
 
 export function assessPolicers(config: QosConfig, policyName: string): Impact[] {
@@ -10,11 +10,13 @@ export function assessPolicers(config: QosConfig, policyName: string): Impact[] 
   const classes = targets ? (getObject(config.policyMaps, policyName)?.classes ?? []) : [];
   return classes
     .filter(({ policeBitsPerSecond }) => policeBitsPerSecond !== null)
-    .map(({ className, policeBitsPerSecond }) => ({
-      severity: 'warning',
-      title: t('policyAreas.qos.impact.policer', { className, rate: formatBitRate(policeBitsPerSecond) }),
-      detail: t('policyAreas.qos.impact.policerDetail', { targets }),
-    }));
+    .map(({ className, policeBitsPerSecond }) =>
+      createImpact('warning', 'policyAreas.qos.impact.policer', {
+        className,
+        rate: formatBitRate(policeBitsPerSecond),
+        targets,
+      }),
+    );
 }
 
 export function assessDetachments(attachmentChanges: ObjectChange<Attachment>[]): Impact[] {
@@ -22,10 +24,9 @@ export function assessDetachments(attachmentChanges: ObjectChange<Attachment>[])
   if (removedAttachments.length === 0) return [];
   const policyNames = [...new Set(removedAttachments.map(({ policyName }) => policyName))].join(', ');
   return [
-    {
-      severity: 'warning',
-      title: t('policyAreas.qos.impact.detached', { policyNames }),
-      detail: t('policyAreas.qos.impact.detachedDetail', { targets: describeDirections(removedAttachments) }),
-    },
+    createImpact('warning', 'policyAreas.qos.impact.detached', {
+      policyNames,
+      targets: describeDirections(removedAttachments),
+    }),
   ];
 }

@@ -2,7 +2,7 @@ import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/p
 import type { RestconfWrite } from '../../drivers/operation';
 import type { IosxePlanner } from '../ConfigArea';
 import type { ObjectChange } from '../objectChanges';
-import { createNodeBody, EMPTY_LEAF, planNode } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, planNode, planPatch } from '../shared/iosxe/planning';
 import { CLASS_MAP_LIST, parseIosxeQosConfig, POLICY_MAP_LIST, SERVICE_POLICY } from './iosxeReading';
 import { listClassChanges, planQosChange } from './planQosChange';
 import {
@@ -63,8 +63,7 @@ function planClassMap(
     ...removed.aclNames.map((aclName) => `access-group/name=${encodeKeys(aclName)}`),
   ].map((leafPath): RestconfWrite => ({ method: 'DELETE', path: `${path}/match/${leafPath}` }));
   const addedNode = createClassMapNode(name, subtractConditions(after, before));
-  if (addedNode.match || before.matchType !== after.matchType)
-    writes.push({ method: 'PATCH', path, body: createNodeBody(path, addedNode) });
+  if (addedNode.match || before.matchType !== after.matchType) writes.push(planPatch(path, addedNode));
   return writes;
 }
 

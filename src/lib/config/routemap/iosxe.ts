@@ -4,7 +4,7 @@ import type { RestconfWrite } from '../../drivers/operation';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { type Leaves, nestLeaves } from '../shared/iosxe/leaves';
-import { EMPTY_LEAF, planMerge } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, planMerge, planNativeMerge } from '../shared/iosxe/planning';
 import { listEntryChanges } from '../shared/policyEntries';
 import { readReferencingNodes } from '../shared/policyReferences';
 import { type ClauseStep, listClauseSteps, splitWords } from './clauses';
@@ -56,7 +56,7 @@ function planCreation(
     ...getDescriptionLeaves(entry.description),
   };
   for (const step of listClauseSteps({}, entry.clauses)) Object.assign(leaves, getStepLeaves(step, release));
-  return planMerge(NATIVE_PATH, { 'route-map': [{ name, [ENTRY_LIST]: [nestLeaves(leaves)] }] });
+  return planNativeMerge(`${NATIVE_PATH}/route-map`, [{ name, [ENTRY_LIST]: [nestLeaves(leaves)] }]);
 }
 
 function planEntry(

@@ -1,7 +1,7 @@
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 
-/** Builds a command from the parts that are present. */
-export function joinKeywords(...parts: (string | false | null | undefined)[]): string {
+/** Builds a command from the parts that are present. The number 0 counts as absent. */
+export function joinKeywords(...parts: (string | number | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' ');
 }
 

@@ -1,6 +1,8 @@
+import { z } from 'zod';
 import { parseInterfaceConfigs } from '../../drivers/iosxe/parsers/parseInterfaceConfigs';
 import { type ConfigNode, findValue, matchNodes } from '../../drivers/nxos/configTree';
 import { getMember, readRows, readString, readStrings } from '../../drivers/replyValues';
+import { t } from '../../i18n/i18n';
 import { getInterfaceKind, type InterfaceKind } from '../../model/interfaceName';
 import { parseIpPrefix } from '../../model/ipAddress';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
@@ -40,4 +42,9 @@ export function listIosxeTransitInterfaces(interfaceLists: unknown) {
         config,
       };
     });
+}
+
+/** Validates a RoutedInterfaceField. */
+export function createRoutedInterfaceSchema(interfaceNames: string[]) {
+  return z.string().refine((name) => interfaceNames.includes(name), t('routingAreas.chooseInterface'));
 }

@@ -4,7 +4,7 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { createNodeBody, EMPTY_LEAF, planNativeLeaf, planNativeMerge } from '../shared/iosxe/planning';
+import { EMPTY_LEAF, encodeUnion, planNativeLeaf, planNativeMerge, planPut } from '../shared/iosxe/planning';
 import { listCommunityChanges } from './communities';
 import { parseIosxeSnmpConfig } from './iosxeReading';
 import {
@@ -32,11 +32,9 @@ function planCommunity({ key: secret, before, after }: ObjectChange<SnmpCommunit
     encryption: string.encryptionType,
     ...otherLeaves,
     permission: access,
-    ...(aclName && { 'access-list-name': /^\d+$/.test(aclName) ? Number(aclName) : aclName }),
+    ...(aclName && { 'access-list-name': encodeUnion(aclName) }),
   };
-  return before
-    ? { method: 'PUT', path, body: createNodeBody(path, entry) }
-    : planNativeMerge(listPath, [entry]);
+  return before ? planPut(path, entry) : planNativeMerge(listPath, [entry]);
 }
 
 /** The user's ACLs belong to the innermost container. */
@@ -65,9 +63,7 @@ function planUser({ key: username, before, after }: ObjectChange<SnmpUser>): Res
   const path = `${listPath}=${encodeKeys(username, before?.groupName ?? '')}`;
   if (!after) return { method: 'DELETE', path };
   const entry = { username, grpname: after.groupName, v3: { 'auth-config': formatAuthConfig(after) } };
-  return before
-    ? { method: 'PUT', path, body: createNodeBody(path, entry) }
-    : planNativeMerge(listPath, [entry]);
+  return before ? planPut(path, entry) : planNativeMerge(listPath, [entry]);
 }
 
 function planMissingGroup(

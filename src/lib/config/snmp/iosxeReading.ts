@@ -1,5 +1,4 @@
 import { readVrfName, requireString } from '../../drivers/iosxe/parsers/leafValues';
-import { removeModulePrefix } from '../../drivers/iosxe/paths';
 import {
   getMember,
   readNumber,
@@ -9,6 +8,7 @@ import {
   requireObject,
 } from '../../drivers/replyValues';
 import { STORED_SECRET } from '../../model/secret';
+import { readUnprefixedMembers } from '../shared/iosxe/leaves';
 import { formatNativeLines, keepLeaves } from '../shared/unmodelledOptions';
 import { getCommunityRevision, numberCommunities } from './communities';
 import { indexTrapHosts } from './indexTrapHosts';
@@ -108,7 +108,6 @@ function parseGroups(groupList: unknown): SnmpConfig['context']['groups'] {
 }
 
 export function parseIosxeSnmpConfig(snmpNode: unknown, standardAcls: unknown): SnmpConfig {
-  const members = Object.entries(requireObject(snmpNode ?? {}, 'snmp-server'));
   const {
     location,
     contact,
@@ -119,7 +118,7 @@ export function parseIosxeSnmpConfig(snmpNode: unknown, standardAcls: unknown): 
     host: oldHostList,
     'host-config': hostLists,
     ...otherNodes
-  }: ReplyObject = Object.fromEntries(members.map(([name, value]) => [removeModulePrefix(name), value]));
+  } = readUnprefixedMembers(snmpNode, 'snmp-server');
   const byNumber = numberCommunities(readRows(communityList, 'community-config').map(parseCommunity));
   const hostRows = (hostLists ? Object.values(hostLists) : [oldHostList]).flatMap((list) =>
     readRows(list, 'A trap host list'),

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { t } from '../../i18n/i18n';
 import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import { sortNaturally } from '../../model/naturalSort';
-import { createIntegerSchema, createIpAddressSchema, createWordSchema } from '../../validation/fieldSchemas';
+import {
+  createIntegerSchema,
+  createIpAddressSchema,
+  createSelectedNumberSchema,
+  createWordSchema,
+} from '../../validation/fieldSchemas';
 import { setObject } from '../objectChanges';
 import { portNamesSchema } from '../shared/layer2Ports';
 import {
@@ -84,10 +89,7 @@ export function createSessionFormSchema(config: SpanConfig, editedSessionId?: nu
   const { minDestinationVlanId } = config.context;
   const sources = createSourcesSchema(config.context);
   const destinationPortNames = portNamesSchema.transform((names) => sortNaturally(names));
-  const remoteVlanId = z
-    .number()
-    .nullable()
-    .pipe(z.number(t('layer2Areas.span.form.chooseRemoteVlan')));
+  const remoteVlanId = createSelectedNumberSchema(t('layer2Areas.span.form.chooseRemoteVlan'));
 
   return z.discriminatedUnion('type', [
     commonSchema.extend({ type: z.literal('local'), sources, destinationPortNames }),

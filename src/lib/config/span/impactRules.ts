@@ -1,6 +1,7 @@
 import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { Impact, LiveState } from '../impact';
+import { createImpact } from '../shared/findings';
 import { assessActivePorts } from '../vlan/impactRules';
 import type { SpanConfig } from './schema';
 
@@ -28,11 +29,9 @@ export function assessDestination(interfaceName: string, { macEntries, neighbour
 export function assessRemoteVlan(vlanId: number, liveState: LiveState): Impact[] {
   const portImpacts = assessActivePorts(vlanId, liveState);
   return [
-    {
-      severity: portImpacts.length > 0 ? 'danger' : 'warning',
-      title: t('layer2Areas.span.impact.remoteVlan', { vlanId }),
-      detail: t('layer2Areas.span.impact.remoteVlanDetail'),
-    },
+    createImpact(portImpacts.length > 0 ? 'danger' : 'warning', 'layer2Areas.span.impact.remoteVlan', {
+      vlanId,
+    }),
     ...portImpacts,
   ];
 }
@@ -40,6 +39,5 @@ export function assessRemoteVlan(vlanId: number, liveState: LiveState): Impact[]
 export function assessOriginAddress({ settings }: SpanConfig, desiredConfig: SpanConfig): Impact[] {
   const { originAddress } = settings;
   if (originAddress === null || originAddress === desiredConfig.settings.originAddress) return [];
-  const detail = t('layer2Areas.span.impact.originDetail', { originAddress });
-  return [{ severity: 'warning', title: t('layer2Areas.span.impact.origin'), detail }];
+  return [createImpact('warning', 'layer2Areas.span.impact.origin', { originAddress })];
 }

@@ -1,6 +1,7 @@
 import { isAddressInPrefix, splitIpPrefix } from '../../model/ipAddress';
 import type { Impact, LiveState } from '../impact';
 import { createImpact } from '../shared/findings';
+import { listVrfAddresses } from '../shared/liveState';
 import { DISCARD_INTERFACE_NAME, isSameDestination, type StaticRoute } from './schema';
 
 export function assessRemovedRoute(route: StaticRoute, remainingRoutes: StaticRoute[]): Impact[] {
@@ -35,10 +36,9 @@ export function assessNextHop(
   { ipInterfaces }: LiveState,
 ): Impact[] {
   if (!nextHop || interfaceName || !ipInterfaces) return [];
-  const isConnected = ipInterfaces
-    .filter((ipInterface) => ipInterface.vrfName === vrfName)
-    .flatMap(({ ipv4Addresses, ipv6Addresses }) => [...ipv4Addresses, ...ipv6Addresses])
-    .some((subnet) => isAddressInPrefix(nextHop, subnet));
+  const isConnected = listVrfAddresses(ipInterfaces, vrfName).some((subnet) =>
+    isAddressInPrefix(nextHop, subnet),
+  );
   if (isConnected) return [];
   return [createImpact('warning', 'routingAreas.staticRoute.impact.remoteNextHop', { nextHop, vrfName })];
 }

@@ -5,7 +5,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges } from '../objectChanges';
 import { type Leaves, nestLeaves } from '../shared/iosxe/leaves';
-import { planMerge, planNode } from '../shared/iosxe/planning';
+import { planNativeMerge, planNode } from '../shared/iosxe/planning';
 import { ROUTE_MODELS } from './iosxeModel';
 import { parseIosxeStaticRoutes, readRouteContainers } from './iosxeReading';
 import { DEFAULT_DISTANCE, isSameDestination, type StaticRoute, type StaticRouteConfig } from './schema';
@@ -28,9 +28,10 @@ function planCreation(route: StaticRoute): RestconfWrite {
       ? { fwd: interfaceName, 'interface-next-hop': [{ [addressKey]: nextHop, ...options }] }
       : { fwd: interfaceName ?? nextHop, ...options };
   const table = { [routeList]: [{ ...prefixKeys, [forwardingList]: [entry] }] };
-  return planMerge(NATIVE_PATH, {
-    [container]: vrfName === DEFAULT_VRF_NAME ? table : { vrf: [{ name: vrfName, ...table }] },
-  });
+  return planNativeMerge(
+    `${NATIVE_PATH}/${container}`,
+    vrfName === DEFAULT_VRF_NAME ? table : { vrf: [{ name: vrfName, ...table }] },
+  );
 }
 
 function getRoutePath(forwardingPath: string, { interfaceName, nextHop }: StaticRoute): string {

@@ -3,6 +3,7 @@ import type { CliCommand } from '../../drivers/operation';
 import { getAddressFamily, parseIpAddress, parseIpPrefix } from '../../model/ipAddress';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges } from '../objectChanges';
+import { joinKeywords } from '../shared/commandText';
 import { listVrfBlocks, planInVrf } from '../shared/nxos/vrfBlocks';
 import {
   DEFAULT_DISTANCE,
@@ -44,7 +45,7 @@ export function parseNxosStaticRoutes(runningConfig: ConfigNode[]): StaticRoute[
 }
 
 export function formatRouteCommand(route: StaticRoute): CliCommand {
-  return [
+  return joinKeywords(
     `${FAMILY_KEYWORDS[getAddressFamily(route.prefix)]} route ${route.prefix}`,
     route.interfaceName,
     route.nextHop,
@@ -52,9 +53,7 @@ export function formatRouteCommand(route: StaticRoute): CliCommand {
     route.name && `name ${route.name}`,
     route.tag && `tag ${route.tag}`,
     route.distance !== DEFAULT_DISTANCE && route.distance,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 /** Entering a route again updates it in place, but no command removes its name or tag alone. */

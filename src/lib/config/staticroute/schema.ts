@@ -11,6 +11,7 @@ import {
 } from '../../validation/fieldSchemas';
 import { reportFieldErrors } from '../../validation/reportFieldErrors';
 import { removeObject, setObject } from '../objectChanges';
+import { joinKeywords } from '../shared/commandText';
 
 export const DISCARD_INTERFACE_NAME = 'Null0';
 export const DEFAULT_DISTANCE = 1;
@@ -41,7 +42,7 @@ export interface StaticRouteConfig {
 }
 
 export function getRouteKey({ vrfName, prefix, interfaceName, nextHop }: RoutePath): string {
-  return [vrfName, prefix, interfaceName, nextHop].filter(Boolean).join(' ');
+  return joinKeywords(vrfName, prefix, interfaceName, nextHop);
 }
 
 export function indexRoutes(routes: StaticRoute[]): StaticRouteConfig['routes'] {

@@ -4,6 +4,8 @@ import { formatVlanList } from '../../model/vlanList';
 import type { Impact, LiveState } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import type { ObjectChange } from '../objectChanges';
+import { createImpact } from '../shared/findings';
+import { isVpcInterface } from '../shared/liveState';
 import { DEFAULT_PRIORITY, PRIORITY_STEP, type StpPortSettings, type TreeKind } from './schema';
 import { getTreeId } from './status';
 
@@ -45,11 +47,7 @@ export function assessRootChanges(
       .map(({ key }) => Number(key));
     if (treeIds.length === 0) return [];
     const trees = t(`layer2Areas.stp.trees.${treeKind}`, { treeList: formatVlanList(treeIds) });
-    return {
-      severity: 'danger',
-      title: t(`layer2Areas.stp.impact.${rootChange}`),
-      detail: t(`layer2Areas.stp.impact.${rootChange}Detail`, { trees }),
-    };
+    return createImpact('danger', `layer2Areas.stp.impact.${rootChange}`, { trees });
   });
 }
 
@@ -84,20 +82,13 @@ function createPortImpacts(
 ): Impact[] {
   if (changes.length === 0) return [];
   const portNames = formatInterfaceNames(changes.map(({ key }) => key));
-  return [
-    {
-      severity,
-      title: t(`layer2Areas.stp.impact.${name}`, { portNames }),
-      detail: t(`layer2Areas.stp.impact.${name}Detail`),
-    },
-  ];
+  return [createImpact(severity, `layer2Areas.stp.impact.${name}`, { portNames })];
 }
 
 /** The guard is a type-1 parameter: the vPC is suspended while the peers differ. */
-export function assessVpcGuard(changes: ObjectChange<StpPortSettings>[], { vpcStatus }: LiveState): Impact[] {
+export function assessVpcGuard(changes: ObjectChange<StpPortSettings>[], liveState: LiveState): Impact[] {
   const changesVpcGuard = changes.some(
-    ({ key, before, after }) =>
-      before?.guard !== after?.guard && vpcStatus?.vpcs.some(({ interfaceName }) => interfaceName === key),
+    ({ key, before, after }) => before?.guard !== after?.guard && isVpcInterface(key, liveState),
   );
   return changesVpcGuard ? [{ ...createVpcPeerImpact(), severity: 'danger' }] : [];
 }

@@ -5,7 +5,7 @@ import type { RestconfWrite } from '../../drivers/operation';
 import { getMember, readNumber, readRows, readStrings, type ReplyObject } from '../../drivers/replyValues';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { createNodeBody, planNode } from '../shared/iosxe/planning';
+import { planNode, planPatch } from '../shared/iosxe/planning';
 import { indexPorts, parseIosxePorts } from '../shared/layer2Ports';
 import { formatNativeLines } from '../shared/unmodelledOptions';
 import {
@@ -82,8 +82,7 @@ function planPriorities(
 ): RestconfWrite[] {
   if (changes.length === 0) return [];
   const entries = changes.map(({ key, after = DEFAULT_PRIORITY }) => ({ id: Number(key), priority: after }));
-  const body = createNodeBody(STP_PATH, createPriorityMembers(entries, treeKind, release));
-  return [{ method: 'PATCH', path: STP_PATH, body }];
+  return [planPatch(STP_PATH, createPriorityMembers(entries, treeKind, release))];
 }
 
 function planPort({

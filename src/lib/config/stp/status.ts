@@ -1,8 +1,8 @@
-import { t } from '../../i18n/i18n';
 import { abbreviateInterfaceName } from '../../model/interfaceName';
 import type { SpanningTree, StpInstance } from '../../model/layer2';
 import { formatVlanList } from '../../model/vlanList';
 import type { AreaProblem } from '../ConfigArea';
+import { createProblem } from '../shared/findings';
 
 export interface RootBridge extends Pick<StpInstance, 'isRoot' | 'rootMacAddress' | 'rootInterfaceName'> {
   treeList: string;
@@ -34,9 +34,9 @@ export function listRootBridges({ instances }: SpanningTree): RootBridge[] {
 
 export function listStpProblems({ instances }: SpanningTree): AreaProblem[] {
   const brokenPorts = instances.flatMap(({ ports }) => ports.filter(({ state }) => state === 'broken'));
-  return [...new Set(brokenPorts.map(({ interfaceName }) => interfaceName))].map((interfaceName) => ({
-    severity: 'critical',
-    title: t('layer2Areas.stp.inconsistent', { portName: abbreviateInterfaceName(interfaceName) }),
-    evidence: t('layer2Areas.stp.inconsistentDetail'),
-  }));
+  return [...new Set(brokenPorts.map(({ interfaceName }) => interfaceName))].map((interfaceName) =>
+    createProblem('critical', 'layer2Areas.stp.inconsistent', {
+      portName: abbreviateInterfaceName(interfaceName),
+    }),
+  );
 }

@@ -2,6 +2,7 @@ import { t } from '../../i18n/i18n';
 import { isVlanInList } from '../../model/vlanList';
 import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
+import { createImpact } from '../shared/findings';
 import type { VlanConfig } from './schema';
 
 /** The ports and MAC addresses that lose service when a VLAN is deleted or suspended. */
@@ -10,13 +11,7 @@ export function assessActivePorts(
   { interfaces, switchports, macEntries }: LiveState,
 ): Impact[] {
   if (!interfaces || !switchports) {
-    return [
-      {
-        severity: 'warning',
-        title: t('vlans.impact.portsUnknown'),
-        detail: t('vlans.impact.portsUnknownDetail', { vlanId }),
-      },
-    ];
+    return [createImpact('warning', 'vlans.impact.portsUnknown', { vlanId })];
   }
   const upNames = new Set(interfaces.filter(({ status }) => status === 'up').map(({ name }) => name));
   const portNames = switchports
@@ -49,38 +44,16 @@ export function assessRoutedInterface(vlanId: number, { ipInterfaces }: LiveStat
   const svi = ipInterfaces?.find(({ interfaceName }) => interfaceName === `Vlan${vlanId}`);
   const address = svi?.ipv4Addresses[0] ?? svi?.ipv6Addresses[0];
   if (!address) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('vlans.impact.svi', { vlanId }),
-      detail: t('vlans.impact.sviDetail', { address }),
-    },
-  ];
+  return [createImpact('warning', 'vlans.impact.svi', { vlanId, address })];
 }
 
 export function assessReservedId(vlanId: number, { reservedVlans }: VlanConfig['context']): Impact[] {
   if (!isVlanInList(vlanId, reservedVlans)) return [];
-  return [
-    {
-      severity: 'warning',
-      title: t('vlans.impact.reserved', { vlanId }),
-      detail: t('vlans.impact.reservedDetail', { reservedVlans }),
-    },
-  ];
+  return [createImpact('warning', 'vlans.impact.reserved', { vlanId, reservedVlans })];
 }
 
 export function assessVtpPropagation({ vtpMode }: VlanConfig['context']): Impact[] {
-  if (vtpMode === 'server')
-    return [
-      { severity: 'warning', title: t('vlans.impact.vtpServer'), detail: t('vlans.impact.vtpServerDetail') },
-    ];
-  if (vtpMode === null)
-    return [
-      {
-        severity: 'warning',
-        title: t('vlans.impact.vtpUnknown'),
-        detail: t('vlans.impact.vtpUnknownDetail'),
-      },
-    ];
+  if (vtpMode === 'server') return [createImpact('warning', 'vlans.impact.vtpServer')];
+  if (vtpMode === null) return [createImpact('warning', 'vlans.impact.vtpUnknown')];
   return [];
 }

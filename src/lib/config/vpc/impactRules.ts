@@ -4,6 +4,7 @@ import type { Impact, LiveState } from '../impact';
 import { createVpcPeerImpact } from '../impactText';
 import type { ObjectChange } from '../objectChanges';
 import { createImpact } from '../shared/findings';
+import { listVrfAddresses } from '../shared/liveState';
 import type { VpcDomain, VpcMember } from './schema';
 
 export function removesPeerLink({ before, after }: ObjectChange<VpcDomain>): boolean {
@@ -28,10 +29,9 @@ function assessPeerDomain({ before, after }: ObjectChange<VpcDomain>): Impact[] 
 function assessKeepaliveSource({ keepalive }: VpcDomain, { ipInterfaces }: LiveState): Impact[] {
   if (!keepalive?.source || !ipInterfaces) return [];
   const { source, vrfName } = keepalive;
-  const isLocalAddress = ipInterfaces
-    .filter((ipInterface) => ipInterface.vrfName === vrfName)
-    .flatMap(({ ipv4Addresses, ipv6Addresses }) => [...ipv4Addresses, ...ipv6Addresses])
-    .some((prefix) => prefix.split('/')[0] === source);
+  const isLocalAddress = listVrfAddresses(ipInterfaces, vrfName).some(
+    (prefix) => prefix.split('/')[0] === source,
+  );
   return isLocalAddress
     ? []
     : [createImpact('danger', 'fabricAreas.vpc.impact.foreignSource', { source, vrfName })];

@@ -6,6 +6,7 @@ import { getMember, readNumber } from '../../drivers/replyValues';
 import { getInterfaceKind } from '../../model/interfaceName';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
+import { joinKeywords } from '../shared/commandText';
 import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
 import { planFlag, planMode, planValue, suppressPrompts } from '../shared/nxos/planning';
 import { DEFAULT_KEEPALIVE_VRF, type VpcConfig, type VpcDomain, type VpcKeepalive } from './schema';
@@ -70,14 +71,12 @@ export function parseVpcConfig(runningConfig: ConfigNode[], statusBody: unknown)
 }
 
 export function formatKeepalive({ destination, source, vrfName }: VpcKeepalive, options: string): string {
-  return [
+  return joinKeywords(
     `peer-keepalive destination ${destination}`,
     source && `source ${source}`,
     `vrf ${vrfName}`,
     options,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 function planChannel(interfaceName: string | null | undefined, command: CliCommand): CliCommand[] {

@@ -6,6 +6,7 @@ import {
   createListSchema,
   createOptionalSchema,
   createParsedSchema,
+  createSelectedNumberSchema,
 } from '../../validation/fieldSchemas';
 import { ALL_GROUPS } from '../multicast/schema';
 import { getObject } from '../objectChanges';
@@ -90,10 +91,7 @@ function createVniSchema(config: VxlanConfig, editedVni: number | undefined) {
   );
 }
 
-const vlanSchema = z
-  .number()
-  .nullable()
-  .refine((vlanId): boolean => vlanId !== null, t('fabricAreas.vxlan.form.vlanRequired'));
+const vlanSchema = createSelectedNumberSchema(t('fabricAreas.vxlan.form.vlanRequired'));
 
 export const nveFormSchema = z.object({
   sourceInterfaceName: z.string().min(1, t('fabricAreas.vxlan.form.sourceRequired')),

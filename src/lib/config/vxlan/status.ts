@@ -9,7 +9,6 @@ import { isReleaseAtLeast } from '../../drivers/iosxe/release';
 import { readBodyTable, readIsUp } from '../../drivers/nxos/nxosValues';
 import { readNumber, readRows, readString } from '../../drivers/replyValues';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
-import { t } from '../../i18n/i18n';
 import type { AreaProblem } from '../ConfigArea';
 import { createProblem } from '../shared/findings';
 import { readFeatureBodies } from '../shared/nxos/features';
@@ -124,18 +123,20 @@ export function listVxlanProblems({ nve, peers, vnis }: VxlanStatus): AreaProble
   const downAddresses = peers.filter(({ isUp }) => !isUp).map(({ address }) => address);
   const problems: AreaProblem[] = [];
   if (downAddresses.length > 0) {
-    problems.push({
-      severity: 'critical',
-      title: t('fabricAreas.vxlan.problems.peersDown', { count: downAddresses.length }),
-      evidence: t('fabricAreas.vxlan.problems.peersDownEvidence', { addresses: formatSample(downAddresses) }),
-    });
+    problems.push(
+      createProblem('critical', 'fabricAreas.vxlan.problems.peersDown', {
+        count: downAddresses.length,
+        addresses: formatSample(downAddresses),
+      }),
+    );
   }
   if (downVnis.length > 0) {
-    problems.push({
-      severity: 'warning',
-      title: t('fabricAreas.vxlan.problems.vnisDown', { count: downVnis.length }),
-      evidence: t('fabricAreas.vxlan.problems.vnisDownEvidence', { vnis: formatSample(downVnis) }),
-    });
+    problems.push(
+      createProblem('warning', 'fabricAreas.vxlan.problems.vnisDown', {
+        count: downVnis.length,
+        vnis: formatSample(downVnis),
+      }),
+    );
   }
   return problems;
 }

@@ -51,8 +51,8 @@ export const boot = {
   },
   problem: {
     unset: 'No boot image is set',
-    unsetDetail: 'After a reload the switch may stop at the boot loader.',
+    unsetEvidence: 'After a reload the switch may stop at the boot loader.',
     otherImage: 'A reload would change the software',
-    otherImageDetail: 'The switch runs {{runningImage}} and would start {{nextImage}}.',
+    otherImageEvidence: 'The switch runs {{runningImage}} and would start {{nextImage}}.',
   },
 } as const;

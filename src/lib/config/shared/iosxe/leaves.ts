@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { formatConfigOutline } from '../../../drivers/iosxe/parsers/formatConfigOutline';
-import { getMember, isReplyObject, type ReplyObject } from '../../../drivers/replyValues';
+import { removeModulePrefix } from '../../../drivers/iosxe/paths';
+import { getMember, isReplyObject, type ReplyObject, requireObject } from '../../../drivers/replyValues';
 
 /** Values by their path below one node, such as `timers/advertise`. An absent node is null. */
 export type Leaves = Record<string, unknown>;
@@ -48,4 +49,10 @@ function omitLeaves(node: ReplyObject, leafPaths: string[]): ReplyObject {
 /** Everything in `node` outside `modelledPaths`, as text with secrets masked. */
 export function formatUnmodelledLeaves(node: ReplyObject, modelledPaths: string[]): string[] {
   return formatConfigOutline(omitLeaves(node, modelledPaths)).split('\n').filter(Boolean);
+}
+
+/** The members of an optional container, by their names without a module prefix. */
+export function readUnprefixedMembers(container: unknown, containerName: string): ReplyObject {
+  const members = Object.entries(requireObject(container ?? {}, containerName));
+  return Object.fromEntries(members.map(([name, value]) => [removeModulePrefix(name), value]));
 }

@@ -6,19 +6,9 @@ import { type Leaves, nestLeaves, pickChangedLeaves } from './leaves';
 /** The JSON encoding of a YANG leaf of type `empty` that is set. */
 export const EMPTY_LEAF = [null];
 
-/**
- * PUTs a node whose value changed, or DELETEs it when `after` is null. PUT replaces the whole subtree, so `path`
- * must name a leaf, or a container or list entry that the area models completely.
- */
-export function planNode(path: string, before: unknown, after: unknown): RestconfWrite[] {
-  if (isEqual(before, after)) return [];
-  return [
-    after === null ? { method: 'DELETE', path } : { method: 'PUT', path, body: createNodeBody(path, after) },
-  ];
-}
-
-export function planEmptyLeaf(path: string, wasSet: boolean, isSet: boolean): RestconfWrite[] {
-  return planNode(path, wasSet ? EMPTY_LEAF : null, isSet ? EMPTY_LEAF : null);
+/** The JSON encoding of a YANG union of a number and a string, such as an ACL's name. */
+export function encodeUnion(text: string): string | number {
+  return /^\d+$/.test(text) ? Number(text) : text;
 }
 
 /** Wraps `value` in the module-qualified name of the node at `path`. A list entry becomes a one-element array. */
@@ -30,9 +20,32 @@ export function createNodeBody(path: string, value: unknown): object {
   return { [`${moduleName}:${nodeName}`]: segments.at(-1)?.includes('=') ? [value] : value };
 }
 
+/** Creates the node, or replaces its whole subtree. */
+export function planPut(path: string, value: unknown): RestconfWrite {
+  return { method: 'PUT', path, body: createNodeBody(path, value) };
+}
+
+/** Merges `value` into a node that exists. */
+export function planPatch(path: string, value: unknown): RestconfWrite {
+  return { method: 'PATCH', path, body: createNodeBody(path, value) };
+}
+
+/**
+ * PUTs a node whose value changed, or DELETEs it when `after` is null. PUT replaces the whole subtree, so `path`
+ * must name a leaf, or a container or list entry that the area models completely.
+ */
+export function planNode(path: string, before: unknown, after: unknown): RestconfWrite[] {
+  if (isEqual(before, after)) return [];
+  return [after === null ? { method: 'DELETE', path } : planPut(path, after)];
+}
+
+export function planEmptyLeaf(path: string, wasSet: boolean, isSet: boolean): RestconfWrite[] {
+  return planNode(path, wasSet ? EMPTY_LEAF : null, isSet ? EMPTY_LEAF : null);
+}
+
 /** PATCHes an existing node. The keys of a list entry must come first in `leaves`. */
 export function planMerge(path: string, leaves: Leaves): RestconfWrite {
-  return { method: 'PATCH', path, body: createNodeBody(path, nestLeaves(leaves)) };
+  return planPatch(path, nestLeaves(leaves));
 }
 
 /** Edits a list entry with one DELETE per removed leaf and one PATCH for the others. */

@@ -20,3 +20,12 @@ export function planFeatures(enabledFeatures: string[], requiredFeatures: string
     .filter((name) => !enabledFeatures.includes(name))
     .map((name) => `feature ${name}`);
 }
+
+/** Enables the feature first, unless it is enabled or there is nothing to send. */
+export function planWithFeature(
+  enabledFeatures: string[],
+  featureName: string,
+  commands: CliCommand[],
+): CliCommand[] {
+  return commands.length === 0 ? [] : [...planFeatures(enabledFeatures, [featureName]), ...commands];
+}

@@ -14,7 +14,7 @@ export const dhcp = {
   untrusted: 'Untrusted',
   rateLimit: 'Up to {{rateLimit}} packets/s',
   problem: 'DHCP snooping has no trusted port',
-  problemDetail:
+  problemEvidence:
     'Clients in VLAN {{vlanList}} get no address unless this switch is their DHCP server or relay.',
   tooManyVlans:
     'Remove at most {{maxCount}} VLANs in one change. To stop snooping everywhere, turn it off and keep the list.',

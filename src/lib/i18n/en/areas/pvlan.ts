@@ -22,7 +22,7 @@ export const pvlan = {
   portVlans: 'Primary {{primaryVlanId}} · secondary {{vlanList}}',
   incomplete: 'Incomplete',
   problem: '{{portName}} has an incomplete private VLAN',
-  problemDetail:
+  problemEvidence:
     'It has no VLANs, or a secondary VLAN that its primary VLAN does not include, so that traffic is dropped.',
   vtpBlocked: 'VTP prevents private VLAN changes',
   vtpRefusal: 'Private VLANs need VTP in transparent or off mode, or a version 3 server. Change VTP first.',

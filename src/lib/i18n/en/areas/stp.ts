@@ -17,7 +17,7 @@ export const stp = {
   cost: 'Cost {{cost}}',
   guards: { default: 'Default', root: 'Root guard', loop: 'Loop guard', none: 'Guards off' },
   inconsistent: 'Spanning tree has blocked {{portName}} as inconsistent',
-  inconsistentDetail:
+  inconsistentEvidence:
     'A root guard, loop guard or native VLAN mismatch causes this. Check the switch at the other end.',
   form: {
     portTitle: 'Cost and guard',
