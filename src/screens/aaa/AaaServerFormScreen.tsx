@@ -8,7 +8,8 @@ import { aaaArea } from '../../lib/config/aaa/area';
 import { createAaaServerFormSchema } from '../../lib/config/aaa/formSchemas';
 import { type AaaConfig, getServerKey, STANDARD_PORTS } from '../../lib/config/aaa/schema';
 import { getObject, setObject } from '../../lib/config/objectChanges';
-import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { HostField } from '../configure/ServerFields';
 import type { RouteProps } from '../navigation/routeParams';
 import { ProtocolField } from './ProtocolField';
@@ -16,14 +17,18 @@ import { ProtocolField } from './ProtocolField';
 export function AaaServerFormScreen({ route: { params } }: RouteProps<'AaaServerForm'>) {
   const { t } = useTranslation();
   const title = params.name ?? t('managementAreas.aaa.newServer');
-  return <ObjectFormLoader area={aaaArea} title={title} objectKey={params.serverKey} Form={ServerForm} />;
+  return (
+    <AreaFormLoader area={aaaArea} title={title}>
+      {(formProps) => <ServerForm {...formProps} serverKey={params.serverKey} />}
+    </AreaFormLoader>
+  );
 }
 
-function ServerForm(props: LoadedFormProps<AaaConfig>) {
-  const { config, objectKey = '' } = props;
+function ServerForm({ serverKey = '', ...formProps }: AreaFormProps<AaaConfig> & { serverKey?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { hasServerNames } = config.context;
-  const server = getObject(config.servers, objectKey);
+  const server = getObject(config.servers, serverKey);
   const form = useForm({
     resolver: zodResolver(createAaaServerFormSchema(config, server)),
     defaultValues: {
@@ -40,10 +45,11 @@ function ServerForm(props: LoadedFormProps<AaaConfig>) {
   const protocol = useWatch({ control, name: 'protocol' });
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'servers', getServerKey(values), values)}
       section="servers"
+      objectKey={serverKey}
       deleteLabel={t('managementAreas.deleteServer')}
     >
       {!server && <ProtocolField control={control} name="protocol" />}

@@ -8,24 +8,32 @@ import { aaaArea } from '../../lib/config/aaa/area';
 import { createUserFormSchema } from '../../lib/config/aaa/formSchemas';
 import type { AaaConfig } from '../../lib/config/aaa/schema';
 import { getObject, setObject } from '../../lib/config/objectChanges';
-import { ObjectForm, ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function LocalUserFormScreen({ route: { params } }: RouteProps<'LocalUserForm'>) {
   const { t } = useTranslation();
   const title = params.username ?? t('managementAreas.aaa.newUser');
-  return <ObjectFormLoader area={aaaArea} title={title} objectKey={params.username} Form={UserForm} />;
+  return (
+    <AreaFormLoader area={aaaArea} title={title}>
+      {(formProps) => <UserForm {...formProps} editedUsername={params.username} />}
+    </AreaFormLoader>
+  );
 }
 
-function UserForm(props: LoadedFormProps<AaaConfig>) {
-  const { config, objectKey = '' } = props;
+function UserForm({
+  editedUsername = '',
+  ...formProps
+}: AreaFormProps<AaaConfig> & { editedUsername?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { roleNames } = config.context;
-  const user = getObject(config.users, objectKey);
+  const user = getObject(config.users, editedUsername);
   const form = useForm({
-    resolver: zodResolver(createUserFormSchema(config, user && objectKey)),
+    resolver: zodResolver(createUserFormSchema(config, user && editedUsername)),
     defaultValues: {
-      username: objectKey,
+      username: editedUsername,
       password: '',
       roles: user?.roles ?? roleNames.slice(0, 1),
       privilege: String(user?.privilege ?? 1),
@@ -34,10 +42,11 @@ function UserForm(props: LoadedFormProps<AaaConfig>) {
   const { control } = form;
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ username, ...values }) => setObject(config, 'users', username, values)}
       section="users"
+      objectKey={editedUsername}
       deleteLabel={t('managementAreas.deleteUser')}
     >
       {!user && (

@@ -16,8 +16,8 @@ import {
   LOCAL_METHOD,
 } from '../../lib/config/aaa/schema';
 import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import { ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { formatMethod } from './formatMethod';
 
@@ -25,19 +25,23 @@ export function MethodListFormScreen({ route }: RouteProps<'MethodListForm'>) {
   const { t } = useTranslation();
   const { name } = route.params;
   const title = name ? t('managementAreas.aaa.listTitle', { name }) : t('managementAreas.aaa.newList');
-  return <ObjectFormLoader area={aaaArea} title={title} objectKey={name} Form={MethodListForm} />;
+  return (
+    <AreaFormLoader area={aaaArea} title={title}>
+      {(formProps) => <MethodListForm {...formProps} editedName={name} />}
+    </AreaFormLoader>
+  );
 }
 
-function MethodListForm(props: LoadedFormProps<AaaConfig>) {
-  const { config, objectKey } = props;
+function MethodListForm({ editedName, ...formProps }: AreaFormProps<AaaConfig> & { editedName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
-  const listName = objectKey ?? '';
+  const listName = editedName ?? '';
   const currentMethods = getObject(config.methodLists, listName);
   const initialMethods = currentMethods ?? [LOCAL_METHOD];
   const hasFallback = initialMethods.at(-1) === LOCAL_METHOD;
   const leadingMethods = hasFallback ? initialMethods.slice(0, -1) : initialMethods;
   const form = useForm({
-    resolver: zodResolver(createMethodListFormSchema(config, objectKey)),
+    resolver: zodResolver(createMethodListFormSchema(config, editedName)),
     defaultValues: { name: listName, leadingMethods, hasFallback },
   });
   const selectedMethods = useWatch({ control: form.control, name: 'leadingMethods' });
@@ -50,7 +54,7 @@ function MethodListForm(props: LoadedFormProps<AaaConfig>) {
 
   return (
     <ChangeForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'methodLists', values.name, values.methods)}
       deletion={
@@ -61,7 +65,7 @@ function MethodListForm(props: LoadedFormProps<AaaConfig>) {
         }
       }
     >
-      {!objectKey && (
+      {!editedName && (
         <TextField
           control={form.control}
           name="name"

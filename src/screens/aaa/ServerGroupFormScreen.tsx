@@ -8,7 +8,8 @@ import { createGroupFormSchema } from '../../lib/config/aaa/formSchemas';
 import type { AaaConfig } from '../../lib/config/aaa/schema';
 import { getObject, setObject } from '../../lib/config/objectChanges';
 import { suggestVrfName } from '../../lib/config/shared/remoteServers';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { ServerVrfField, SourceInterfaceField } from '../configure/ServerFields';
 import type { RouteProps } from '../navigation/routeParams';
 import { ProtocolField } from './ProtocolField';
@@ -16,19 +17,23 @@ import { ProtocolField } from './ProtocolField';
 export function ServerGroupFormScreen({ route: { params } }: RouteProps<'ServerGroupForm'>) {
   const { t } = useTranslation();
   const title = params.name ?? t('managementAreas.aaa.newGroup');
-  return <ObjectFormLoader area={aaaArea} title={title} objectKey={params.name} Form={GroupForm} />;
+  return (
+    <AreaFormLoader area={aaaArea} title={title}>
+      {(formProps) => <GroupForm {...formProps} editedName={params.name} />}
+    </AreaFormLoader>
+  );
 }
 
-function GroupForm(props: LoadedFormProps<AaaConfig>) {
-  const { config, objectKey = '' } = props;
+function GroupForm({ editedName = '', ...formProps }: AreaFormProps<AaaConfig> & { editedName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
-  const group = getObject(config.groups, objectKey);
+  const group = getObject(config.groups, editedName);
   const servers = Object.values(config.servers);
   const protocols = [...new Set(servers.map((server) => server.protocol))];
   const form = useForm({
-    resolver: zodResolver(createGroupFormSchema(config, group && objectKey)),
+    resolver: zodResolver(createGroupFormSchema(config, group && editedName)),
     defaultValues: {
-      name: objectKey,
+      name: editedName,
       protocol: group?.protocol ?? protocols[0],
       members: { tacacs: [], radius: [], ...(group && { [group.protocol]: group.serverNames }) },
       vrfName: group?.vrfName ?? suggestVrfName(config.groups),
@@ -42,10 +47,11 @@ function GroupForm(props: LoadedFormProps<AaaConfig>) {
     .map(({ name, host }) => ({ value: name, label: name, detail: host === name ? null : host }));
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ name, ...values }) => setObject(config, 'groups', name, values)}
       section="groups"
+      objectKey={editedName}
       deleteLabel={t('managementAreas.aaa.deleteGroup')}
     >
       {!group && (

@@ -12,7 +12,7 @@ import { type AclDraft, countDraftEdits, createDraft } from '../../lib/config/ac
 import type { Acl, AclConfig } from '../../lib/config/acl/schema';
 import { listObjectChanges } from '../../lib/config/objectChanges';
 import { groupByDirection } from '../../lib/config/shared/direction';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { AclFields } from './AclFields';
@@ -26,12 +26,13 @@ export function AclFormScreen({ route }: RouteProps<'AclForm'>) {
   const title = t(aclName ? 'policyAreas.acl.edit' : 'policyAreas.acl.form.newTitle');
   return (
     <AreaFormLoader area={aclArea} title={title}>
-      {(config) => <AclForm title={title} config={config} aclName={aclName} />}
+      {(formProps) => <AclForm {...formProps} aclName={aclName} />}
     </AreaFormLoader>
   );
 }
 
-function AclForm({ title, config, aclName }: { title: string; config: AclConfig; aclName: string }) {
+function AclForm({ aclName, ...formProps }: AreaFormProps<AclConfig> & { aclName: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const acl = useMemo(() => findAcl(config, aclName) ?? NEW_ACL, [config, aclName]);
   const isNew = acl === NEW_ACL;
@@ -63,9 +64,7 @@ function AclForm({ title, config, aclName }: { title: string; config: AclConfig;
 
   return (
     <ChangeForm
-      area={aclArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={buildDesiredConfig}
       editCount={countDraftEdits(draft) + listObjectChanges<unknown>(defaultValues, values).length}

@@ -9,8 +9,8 @@ import { type BfdConfig, listMonitoredRoutes } from '../../lib/config/bfd/schema
 import { removeObject, setObject } from '../../lib/config/objectChanges';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
 import { AreaSection } from '../configure/AreaSection';
+import { formatVrfDetail } from '../configure/formatVrfDetail';
 import { usePreviewChange } from '../configure/usePreviewChange';
 import { useOpenEditor } from '../navigation/useAppNavigation';
 
@@ -35,7 +35,7 @@ export function BfdBindingSections({ config }: { config: BfdConfig }) {
             isTitleMono
             subtitle={joinDetails(
               abbreviateInterfaceName(nextHop.interfaceName),
-              nextHop.vrfName !== DEFAULT_VRF_NAME && t('routingAreas.vrfName', { vrfName: nextHop.vrfName }),
+              formatVrfDetail(nextHop.vrfName),
               t('routingAreas.bfd.routeCount', { count: listMonitoredRoutes(config, nextHop).length }),
             )}
             trailing={

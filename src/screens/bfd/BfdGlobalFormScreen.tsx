@@ -5,24 +5,28 @@ import { bfdArea } from '../../lib/config/bfd/area';
 import { createBfdTimersFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
 import type { BfdConfig } from '../../lib/config/bfd/schema';
 import { setObject } from '../../lib/config/objectChanges';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import { type LoadedFormProps, ObjectFormLoader } from '../configure/ObjectForm';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
 
 export function BfdGlobalFormScreen() {
   const { t } = useTranslation();
-  return <ObjectFormLoader area={bfdArea} title={t('routingAreas.bfd.globalTimers')} Form={GlobalForm} />;
+  return (
+    <AreaFormLoader area={bfdArea} title={t('routingAreas.bfd.globalTimers')}>
+      {(formProps) => <GlobalForm {...formProps} />}
+    </AreaFormLoader>
+  );
 }
 
-function GlobalForm(props: LoadedFormProps<BfdConfig>) {
-  const { config } = props;
+function GlobalForm(formProps: AreaFormProps<BfdConfig>) {
+  const { config } = formProps;
   const form = useForm({
     resolver: zodResolver(createBfdTimersFormSchema(config)),
     defaultValues: getTimerFieldValues(config.global.timers),
   });
   return (
     <ChangeForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={(timers) => setObject(config, 'global', 'timers', timers)}
     >

@@ -7,7 +7,8 @@ import { createBfdInterfaceFormSchema, getTimerFieldValues } from '../../lib/con
 import type { BfdConfig } from '../../lib/config/bfd/schema';
 import { setObject } from '../../lib/config/objectChanges';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 import type { RouteProps } from '../navigation/routeParams';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
@@ -18,11 +19,15 @@ export function BfdInterfaceFormScreen({ route }: RouteProps<'BfdInterfaceForm'>
   const title = interfaceName
     ? t('routingAreas.bfd.subjects.interface', { interfaceNames: abbreviateInterfaceName(interfaceName) })
     : t('routingAreas.bfd.form.newInterfaceTitle');
-  return <ObjectFormLoader area={bfdArea} title={title} objectKey={interfaceName} Form={InterfaceForm} />;
+  return (
+    <AreaFormLoader area={bfdArea} title={title}>
+      {(formProps) => <InterfaceForm {...formProps} editedName={interfaceName} />}
+    </AreaFormLoader>
+  );
 }
 
-function InterfaceForm(props: LoadedFormProps<BfdConfig>) {
-  const { config, objectKey: editedName } = props;
+function InterfaceForm({ editedName, ...formProps }: AreaFormProps<BfdConfig> & { editedName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const currentSettings = editedName ? config.interfaces[editedName] : undefined;
   const form = useForm({
@@ -40,12 +45,13 @@ function InterfaceForm(props: LoadedFormProps<BfdConfig>) {
 
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ interfaceName, settings }) =>
         setObject(config, 'interfaces', interfaceName, settings)
       }
       section="interfaces"
+      objectKey={editedName}
       deleteLabel={t('routingAreas.bfd.form.deleteInterface')}
     >
       {!editedName && (

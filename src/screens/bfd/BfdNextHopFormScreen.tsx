@@ -14,18 +14,22 @@ import {
 import { setObject } from '../../lib/config/objectChanges';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { AreaSection } from '../configure/AreaSection';
 import { ChangeForm } from '../configure/ChangeForm';
-import { type LoadedFormProps, ObjectFormLoader } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 
 export function BfdNextHopFormScreen() {
   const { t } = useTranslation();
-  return <ObjectFormLoader area={bfdArea} title={t('routingAreas.bfd.addNextHop')} Form={NextHopForm} />;
+  return (
+    <AreaFormLoader area={bfdArea} title={t('routingAreas.bfd.addNextHop')}>
+      {(formProps) => <NextHopForm {...formProps} />}
+    </AreaFormLoader>
+  );
 }
 
-function NextHopForm(props: LoadedFormProps<BfdConfig>) {
-  const { config } = props;
+function NextHopForm(formProps: AreaFormProps<BfdConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createBfdNextHopFormSchema(config)),
@@ -33,7 +37,7 @@ function NextHopForm(props: LoadedFormProps<BfdConfig>) {
   });
   return (
     <ChangeForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={(nextHop) => setObject(config, 'nextHops', getNextHopKey(nextHop), nextHop)}
     >

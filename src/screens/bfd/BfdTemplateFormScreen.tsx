@@ -6,7 +6,8 @@ import { bfdArea } from '../../lib/config/bfd/area';
 import { createBfdTemplateFormSchema, getTimerFieldValues } from '../../lib/config/bfd/formSchemas';
 import type { BfdConfig } from '../../lib/config/bfd/schema';
 import { setObject } from '../../lib/config/objectChanges';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { BfdTimerFields, TIMER_FIELD_NAMES } from './BfdTimerFields';
 
@@ -16,11 +17,15 @@ export function BfdTemplateFormScreen({ route }: RouteProps<'BfdTemplateForm'>) 
   const title = name
     ? t('routingAreas.bfd.templateName', { name })
     : t('routingAreas.bfd.form.newTemplateTitle');
-  return <ObjectFormLoader area={bfdArea} title={title} objectKey={name} Form={TemplateForm} />;
+  return (
+    <AreaFormLoader area={bfdArea} title={title}>
+      {(formProps) => <TemplateForm {...formProps} editedName={name} />}
+    </AreaFormLoader>
+  );
 }
 
-function TemplateForm(props: LoadedFormProps<BfdConfig>) {
-  const { config, objectKey: editedName } = props;
+function TemplateForm({ editedName, ...formProps }: AreaFormProps<BfdConfig> & { editedName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createBfdTemplateFormSchema(config, editedName)),
@@ -31,10 +36,11 @@ function TemplateForm(props: LoadedFormProps<BfdConfig>) {
   });
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ name, ...timers }) => setObject(config, 'templates', name, timers)}
       section="templates"
+      objectKey={editedName}
       deleteLabel={t('routingAreas.bfd.form.deleteTemplate')}
     >
       {!editedName && (

@@ -10,7 +10,7 @@ import { type BootConfig, createBootFormSchema } from '../../lib/config/boot/sch
 import { setObject } from '../../lib/config/objectChanges';
 import { formatBytes } from '../../lib/format/numbers';
 import type { BootImageSet, FlashFile } from '../../lib/model/system';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -27,12 +27,16 @@ export function BootFormScreen({ route }: RouteProps<'BootForm'>) {
   const { t } = useTranslation();
   return (
     <AreaFormLoader area={bootArea} title={t('boot.form.title')}>
-      {(config) => <BootForm config={config} chosenImages={route.params} />}
+      {(formProps) => <BootForm {...formProps} chosenImages={route.params} />}
     </AreaFormLoader>
   );
 }
 
-function BootForm({ config, chosenImages }: { config: BootConfig; chosenImages: Partial<BootImageSet> }) {
+function BootForm({
+  chosenImages,
+  ...formProps
+}: AreaFormProps<BootConfig> & { chosenImages: Partial<BootImageSet> }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const flashQuery = useFlashListing();
   const { command, fallbackUrls, isInstallMode, needsKickstart, unmodelledLines } = config.context;
@@ -44,9 +48,7 @@ function BootForm({ config, chosenImages }: { config: BootConfig; chosenImages: 
 
   return (
     <ChangeForm
-      area={bootArea}
-      title={t('boot.form.title')}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(images) => setObject(config, 'variables', 'images', images)}
     >

@@ -8,10 +8,18 @@ import type { ConfigArea } from '../../lib/config/ConfigArea';
 import { QueryContent } from '../shared/QueryContent';
 import { SwitchScreen } from '../shared/SwitchScreen';
 
+/** What a form passes on to its ChangeForm or ObjectForm. */
+export interface AreaFormProps<Config extends object> {
+  area: ConfigArea<Config>;
+  title: string;
+  /** The configuration that the form was filled from. */
+  config: Config;
+}
+
 interface AreaFormLoaderProps<Config extends object> {
   area: ConfigArea<Config>;
   title: string;
-  children: (config: Config) => ReactNode;
+  children: (formProps: AreaFormProps<Config>) => ReactNode;
 }
 
 /** Reads the configuration once for a form. It stays fixed, so that only the user's edits count as changes. */
@@ -38,7 +46,7 @@ export function AreaFormLoader<Config extends object>({
       </SwitchScreen>
     );
   }
-  if (config) return children(config);
+  if (config) return children({ area, title, config });
   return (
     <SwitchScreen title={title}>
       <QueryContent query={query} skeleton="form">

@@ -7,16 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { useConnectionStatus, useSwitchSession } from '../../hooks/useSwitchSession';
-import type { ConfigArea } from '../../lib/config/ConfigArea';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { SwitchScreen } from '../shared/SwitchScreen';
+import type { AreaFormProps } from './AreaFormLoader';
 import { usePreviewChange } from './usePreviewChange';
 
-interface ChangeFormProps<Config extends object, Values extends FieldValues, Output> {
-  area: ConfigArea<Config>;
-  title: string;
-  /** The configuration that the form was filled from. */
-  config: Config;
+export interface ChangeFormProps<
+  Config extends object,
+  Values extends FieldValues,
+  Output,
+> extends AreaFormProps<Config> {
   form: UseFormReturn<Values, unknown, Output>;
   buildDesiredConfig: (values: Output) => Config;
   /** Adds a button that previews the object's deletion. */

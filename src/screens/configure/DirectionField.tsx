@@ -4,8 +4,7 @@ import type { BoundFieldProps } from '../../components/form/Field';
 import { MultiSelectField } from '../../components/form/MultiSelectField';
 import type { Direction } from '../../lib/config/shared/direction';
 import { joinDetails } from '../../lib/format/joinDetails';
-import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { useInterfaceOptions } from './pickerOptions';
+import { useNamedInterfaceOptions } from './pickerOptions';
 
 interface DirectionFieldProps<Values extends FieldValues, Output> extends Pick<
   BoundFieldProps<Values, Output>,
@@ -25,27 +24,13 @@ export function DirectionField<Values extends FieldValues, Output>({
   ...fieldProps
 }: DirectionFieldProps<Values, Output>) {
   const { t } = useTranslation();
-  const describedOptions = useInterfaceOptions(
-    'physical',
-    'portChannel',
-    'svi',
-    'subinterface',
-    'management',
-  );
-  if (eligibleNames.length === 0) return null;
-
-  const descriptions = new Map(describedOptions.map(({ value, detail }) => [value, detail]));
-  const options = eligibleNames.map((interfaceName) => {
-    const replacedName = findReplacedName(interfaceName);
-    return {
-      value: interfaceName,
-      label: abbreviateInterfaceName(interfaceName),
-      detail: joinDetails(
-        replacedName && t('policyAreas.replaces', { name: replacedName }),
-        descriptions.get(interfaceName),
-      ),
-    };
+  const options = useNamedInterfaceOptions(eligibleNames).map((option) => {
+    const replacedName = findReplacedName(option.value);
+    const replacement = replacedName && t('policyAreas.replaces', { name: replacedName });
+    return { ...option, detail: joinDetails(replacement, option.detail) };
   });
+  if (options.length === 0) return null;
+
   return (
     <MultiSelectField
       {...fieldProps}

@@ -36,10 +36,6 @@ export function RoutedInterfaceField<Values extends FieldValues, Output>({
     detail: addresses.get(name),
   }));
   return (
-    <SelectField
-      {...fieldProps}
-      label={t('routingAreas.interface')}
-      options={[...options, ...extraOptions]}
-    />
+    <SelectField {...fieldProps} label={t('configure.interface')} options={[...options, ...extraOptions]} />
   );
 }

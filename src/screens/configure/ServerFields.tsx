@@ -6,7 +6,7 @@ import { TextField } from '../../components/form/TextField';
 import { useIpInterfaces } from '../../hooks/useIpInterfaces';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { useVrfOptions } from './pickerOptions';
+import { VrfField } from './VrfField';
 
 type ControlProps<Values extends FieldValues, Output> = Pick<
   BoundFieldProps<Values, Output>,
@@ -22,15 +22,7 @@ export function HostField<Values extends FieldValues, Output>(
 
 export function ServerVrfField<Values extends FieldValues, Output>(props: ControlProps<Values, Output>) {
   const { t } = useTranslation();
-  return (
-    <SelectField
-      {...props}
-      label={t('managementAreas.vrf')}
-      hint={t('managementAreas.vrfHint')}
-      options={useVrfOptions()}
-      isMono
-    />
-  );
+  return <VrfField {...props} hint={t('managementAreas.vrfHint')} isMono />;
 }
 
 export function SourceInterfaceField<Values extends FieldValues, Output>(
@@ -55,7 +47,7 @@ export function SourceInterfaceField<Values extends FieldValues, Output>(
       options={[
         {
           value: null,
-          label: t('managementAreas.automatic'),
+          label: t('configure.automatic'),
           detail: t('managementAreas.automaticSourceDetail'),
         },
         ...options,

@@ -11,7 +11,7 @@ import {
   snoopingFormSchema,
 } from '../../lib/config/dhcpsnoop/schema';
 import { formatVlanList } from '../../lib/model/vlanList';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { PortsField } from '../configure/PortsField';
 
@@ -19,13 +19,14 @@ export function DhcpSnoopingFormScreen() {
   const { t } = useTranslation();
   return (
     <AreaFormLoader area={dhcpSnoopingArea} title={t('layer2Areas.dhcp.form.title')}>
-      {(config) => <SnoopingForm config={config} />}
+      {(formProps) => <SnoopingForm {...formProps} />}
     </AreaFormLoader>
   );
 }
 
 /** It includes the trusted ports, so that one change can turn snooping on safely. */
-function SnoopingForm({ config }: { config: DhcpSnoopingConfig }) {
+function SnoopingForm(formProps: AreaFormProps<DhcpSnoopingConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const settings = config.settings.global;
   const form = useForm({
@@ -38,13 +39,7 @@ function SnoopingForm({ config }: { config: DhcpSnoopingConfig }) {
   });
 
   return (
-    <ChangeForm
-      area={dhcpSnoopingArea}
-      title={t('layer2Areas.dhcp.form.title')}
-      config={config}
-      form={form}
-      buildDesiredConfig={(values) => applySnoopingForm(config, values)}
-    >
+    <ChangeForm {...formProps} form={form} buildDesiredConfig={(values) => applySnoopingForm(config, values)}>
       <SwitchField control={form.control} name="isEnabled" label={t('layer2Areas.dhcp.title')} />
       <TextField
         control={form.control}

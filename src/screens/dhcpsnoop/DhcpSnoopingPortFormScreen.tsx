@@ -6,24 +6,28 @@ import { TextField } from '../../components/form/TextField';
 import { dhcpSnoopingArea } from '../../lib/config/dhcpsnoop/area';
 import { type DhcpSnoopingConfig, snoopingPortFormSchema } from '../../lib/config/dhcpsnoop/schema';
 import { setPorts } from '../../lib/config/shared/layer2Ports';
+import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';
 import { PortsField } from '../configure/PortsField';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function DhcpSnoopingPortFormScreen({ route }: RouteProps<'DhcpSnoopingPortForm'>) {
   const { t } = useTranslation();
+  const { interfaceName } = route.params;
+  const title = interfaceName ? abbreviateInterfaceName(interfaceName) : t('layer2Areas.dhcp.form.portTitle');
   return (
-    <PortFormLoader
-      area={dhcpSnoopingArea}
-      title={t('layer2Areas.dhcp.form.portTitle')}
-      Form={SnoopingPortForm}
-      {...route.params}
-    />
+    <AreaFormLoader area={dhcpSnoopingArea} title={title}>
+      {(formProps) => <SnoopingPortForm {...formProps} interfaceName={interfaceName} />}
+    </AreaFormLoader>
   );
 }
 
-function SnoopingPortForm({ config, interfaceName, ...formProps }: PortFormProps<DhcpSnoopingConfig>) {
+function SnoopingPortForm({
+  interfaceName,
+  ...formProps
+}: AreaFormProps<DhcpSnoopingConfig> & { interfaceName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const port = interfaceName ? config.ports[interfaceName] : undefined;
   const form = useForm({
@@ -38,7 +42,6 @@ function SnoopingPortForm({ config, interfaceName, ...formProps }: PortFormProps
   return (
     <ChangeForm
       {...formProps}
-      config={config}
       form={form}
       buildDesiredConfig={({ interfaceNames, ...settings }) => setPorts(config, interfaceNames, settings)}
     >

@@ -36,7 +36,7 @@ function SettingsSection({ isEnabled, vlanIds, insertsOption82 }: SnoopingSettin
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   return (
-    <Section title={t('layer2Areas.dhcp.settings')} footnote={t('layer2Areas.dhcp.settingsFootnote')}>
+    <Section title={t('configure.settings')} footnote={t('layer2Areas.dhcp.settingsFootnote')}>
       <RowGroup>
         <KeyValueRow
           label={t('layer2Areas.dhcp.snooping')}

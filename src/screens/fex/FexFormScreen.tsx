@@ -11,7 +11,7 @@ import {
   isStaticallyPinned,
   setExtender,
 } from '../../lib/config/fex/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
 import { useInterfaceOptions } from '../configure/pickerOptions';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
@@ -24,12 +24,13 @@ export function FexFormScreen({ route }: RouteProps<'FexForm'>) {
     fexId === undefined ? t('fabricAreas.fex.form.newTitle') : t('fabricAreas.fex.objectName', { fexId });
   return (
     <AreaFormLoader area={fexArea} title={title}>
-      {(config) => <FexForm title={title} config={config} fexId={fexId} />}
+      {(formProps) => <FexForm {...formProps} fexId={fexId} />}
     </AreaFormLoader>
   );
 }
 
-function FexForm({ title, config, fexId }: { title: string; config: FexConfig; fexId?: number }) {
+function FexForm({ fexId, ...formProps }: AreaFormProps<FexConfig> & { fexId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const extender = config.extenders[String(fexId)];
   const isPinned = extender !== undefined && isStaticallyPinned(extender);
@@ -55,13 +56,11 @@ function FexForm({ title, config, fexId }: { title: string; config: FexConfig; f
 
   return (
     <ObjectForm
-      area={fexArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setExtender(config, values)}
       section="extenders"
-      objectKey={String(fexId)}
+      objectKey={fexId}
       deleteLabel={t('fabricAreas.fex.form.delete')}
     >
       {!extender && (

@@ -17,7 +17,8 @@ import {
 } from '../../lib/config/fhrp/schema';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { getNetworkPrefix } from '../../lib/model/ipAddress';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -28,7 +29,11 @@ export function FhrpGroupFormScreen({ route }: RouteProps<'FhrpGroupForm'>) {
   const { t } = useTranslation();
   const { groupKey } = route.params;
   const title = groupKey ? t('routingAreas.fhrp.title') : t('routingAreas.fhrp.form.newTitle');
-  return <ObjectFormLoader area={fhrpArea} title={title} objectKey={groupKey} Form={GroupForm} />;
+  return (
+    <AreaFormLoader area={fhrpArea} title={title}>
+      {(formProps) => <GroupForm {...formProps} groupKey={groupKey} />}
+    </AreaFormLoader>
+  );
 }
 
 function useGroupForm(config: FhrpConfig, groupKey: string | undefined) {
@@ -63,8 +68,8 @@ function useGroupForm(config: FhrpConfig, groupKey: string | undefined) {
   return { form, group, protocol, interfaceName };
 }
 
-function GroupForm(props: LoadedFormProps<FhrpConfig>) {
-  const { title, config, objectKey: groupKey } = props;
+function GroupForm({ groupKey, ...formProps }: AreaFormProps<FhrpConfig> & { groupKey?: string }) {
+  const { title, config } = formProps;
   const { t } = useTranslation();
   const { form, group, protocol, interfaceName } = useGroupForm(config, groupKey);
   const { control } = form;
@@ -75,7 +80,7 @@ function GroupForm(props: LoadedFormProps<FhrpConfig>) {
 
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       title={
         group
           ? t('routingAreas.fhrp.objectName', {
@@ -87,6 +92,7 @@ function GroupForm(props: LoadedFormProps<FhrpConfig>) {
       form={form}
       buildDesiredConfig={(values) => setFhrpGroup(config, values)}
       section="groups"
+      objectKey={groupKey}
       deleteLabel={t('routingAreas.fhrp.form.delete')}
     >
       {!group && (

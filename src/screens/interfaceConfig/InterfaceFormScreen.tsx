@@ -10,7 +10,7 @@ import { interfaceArea } from '../../lib/config/interface/area';
 import { getChannelName } from '../../lib/config/interface/editableFields';
 import { type InterfaceConfig, isVirtualInterface } from '../../lib/config/interface/schema';
 import { removeObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -36,12 +36,11 @@ export function InterfaceFormScreen({ route }: RouteProps<'InterfaceForm'>) {
     (interfaceNames.length === 1 && interfaceNames[0]) ||
     t('portAreas.interface.count', { count: interfaceNames.length });
 
-  function renderForm(config: InterfaceConfig) {
+  function renderForm(formProps: AreaFormProps<InterfaceConfig>) {
     const unknownNames = interfaceNames.filter(
-      (name) => !config.interfaces[name] && !isVirtualInterface(name),
+      (name) => !formProps.config.interfaces[name] && !isVirtualInterface(name),
     );
-    if (unknownNames.length === 0)
-      return <InterfaceForm title={title} config={config} interfaceNames={interfaceNames} />;
+    if (unknownNames.length === 0) return <InterfaceForm {...formProps} interfaceNames={interfaceNames} />;
     return (
       <SwitchScreen title={title}>
         <EmptyState
@@ -61,7 +60,11 @@ export function InterfaceFormScreen({ route }: RouteProps<'InterfaceForm'>) {
   );
 }
 
-function InterfaceForm({ title, config, interfaceNames }: SelectionProps & { title: string }) {
+function InterfaceForm({
+  interfaceNames,
+  ...formProps
+}: AreaFormProps<InterfaceConfig> & { interfaceNames: string[] }) {
+  const { title, config } = formProps;
   const { t } = useTranslation();
   const state = useInterfaceForm(config, interfaceNames);
   const [name = ''] = interfaceNames;
@@ -70,9 +73,8 @@ function InterfaceForm({ title, config, interfaceNames }: SelectionProps & { tit
 
   return (
     <ChangeForm
-      area={interfaceArea}
+      {...formProps}
       title={isNew ? t('portAreas.interface.form.newTitle', { name }) : title}
-      config={config}
       form={state.form}
       buildDesiredConfig={(edit) => applyInterfaceEdit(config, interfaceNames, edit)}
       deletion={

@@ -19,20 +19,13 @@ export function RoutingFields({ state }: { state: InterfaceFormState }) {
           keyboard="address"
         />
       ))}
-      {state.isVisible('vrfName') && <VrfField state={state} />}
+      {state.isVisible('vrfName') && <VrfChoice state={state} />}
     </>
   );
 }
 
 /** Separate, so that the VRFs are read only for a routed interface. */
-function VrfField({ state }: { state: InterfaceFormState }) {
+function VrfChoice({ state }: { state: InterfaceFormState }) {
   const { t } = useTranslation();
-  return (
-    <SelectChoice
-      state={state}
-      name="vrfName"
-      label={t('portAreas.interface.form.vrf')}
-      options={useVrfOptions()}
-    />
-  );
+  return <SelectChoice state={state} name="vrfName" label={t('configure.vrf')} options={useVrfOptions()} />;
 }

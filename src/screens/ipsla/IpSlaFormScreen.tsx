@@ -3,24 +3,17 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/form/FieldRow';
 import { SegmentedField } from '../../components/form/SegmentedField';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { ipSlaArea } from '../../lib/config/ipsla/area';
 import { createIpSlaFormSchema, getIpSlaFormValues } from '../../lib/config/ipsla/formSchema';
 import type { IpSlaConfig } from '../../lib/config/ipsla/schema';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
-import { useVrfOptions } from '../configure/pickerOptions';
+import { setObject } from '../../lib/config/objectChanges';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
+import { VrfField } from '../configure/VrfField';
 import type { RouteProps } from '../navigation/routeParams';
 import { ProbeFields, ProbeSummary } from './ProbeFields';
-
-interface OperationFormProps {
-  title: string;
-  config: IpSlaConfig;
-  operationId: number | undefined;
-}
 
 export function IpSlaFormScreen({ route }: RouteProps<'IpSlaForm'>) {
   const { t } = useTranslation();
@@ -30,12 +23,13 @@ export function IpSlaFormScreen({ route }: RouteProps<'IpSlaForm'>) {
     : t('routingAreas.ipSla.form.newTitle');
   return (
     <AreaFormLoader area={ipSlaArea} title={title}>
-      {(config) => <OperationForm title={title} config={config} operationId={operationId} />}
+      {(formProps) => <OperationForm {...formProps} operationId={operationId} />}
     </AreaFormLoader>
   );
 }
 
-function OperationForm({ title, config, operationId }: OperationFormProps) {
+function OperationForm({ operationId, ...formProps }: AreaFormProps<IpSlaConfig> & { operationId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const currentOperation = operationId ? config.operations[operationId] : undefined;
   const form = useForm({
@@ -43,7 +37,6 @@ function OperationForm({ title, config, operationId }: OperationFormProps) {
     defaultValues: getIpSlaFormValues(config, operationId),
   });
   const { control } = form;
-  const vrfOptions = useVrfOptions();
   const scheduleType = useWatch({ control, name: 'scheduleType' });
   const currentSchedule = currentOperation?.schedule;
   const scheduleTypes = [
@@ -51,22 +44,17 @@ function OperationForm({ title, config, operationId }: OperationFormProps) {
   ];
 
   return (
-    <ChangeForm
-      area={ipSlaArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...formProps}
       form={form}
       buildDesiredConfig={({ id, operation }) => setObject(config, 'operations', id, operation)}
-      deletion={
-        operationId !== undefined && {
-          label: t('routingAreas.ipSla.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'operations', String(operationId)),
-        }
-      }
+      section="operations"
+      objectKey={operationId}
+      deleteLabel={t('routingAreas.ipSla.form.delete')}
     >
       {currentOperation ? <ProbeSummary probe={currentOperation.probe} /> : <ProbeFields control={control} />}
       <FieldRow>
-        <SelectField control={control} name="vrfName" label={t('routingAreas.vrf')} options={vrfOptions} />
+        <VrfField control={control} name="vrfName" />
         <TextField
           control={control}
           name="frequencySeconds"
@@ -81,7 +69,7 @@ function OperationForm({ title, config, operationId }: OperationFormProps) {
             control={control}
             name={`${timer}Ms`}
             label={t(`routingAreas.ipSla.form.${timer}`)}
-            placeholder={t('routingAreas.ipSla.form.automatic')}
+            placeholder={t('configure.automatic')}
             keyboard="number"
           />
         ))}
@@ -107,6 +95,6 @@ function OperationForm({ title, config, operationId }: OperationFormProps) {
         />
       )}
       <UnmodelledConfig lines={currentOperation?.unmodelledLines ?? []} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

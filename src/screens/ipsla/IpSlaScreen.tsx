@@ -7,8 +7,8 @@ import type { IpSlaConfig } from '../../lib/config/ipsla/schema';
 import type { SlaOutcome, SlaResult } from '../../lib/config/ipsla/status';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { t } from '../../lib/i18n/i18n';
-import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
 import type { Tone } from '../../theme/theme';
+import { formatVrfDetail } from '../configure/formatVrfDetail';
 import { ObjectListScreen } from '../configure/ObjectListScreen';
 import type { ObjectSummary } from '../configure/ObjectRow';
 import { useOpenEditor } from '../navigation/useAppNavigation';
@@ -65,7 +65,7 @@ function summariseOperation(id: number, config: IpSlaConfig | undefined): Object
       t(`routingAreas.ipSla.types.${type}`),
       port !== null && t('routingAreas.ipSla.port', { port }),
       t('routingAreas.ipSla.frequency', { frequencySeconds }),
-      vrfName !== DEFAULT_VRF_NAME && t('routingAreas.vrfName', { vrfName }),
+      formatVrfDetail(vrfName),
     ),
   };
 }

@@ -52,7 +52,7 @@ export function ProbeFields<Output>({ control }: { control: Control<IpSlaFormVal
         control={control}
         name="sourceAddress"
         label={t('routingAreas.ipSla.form.source')}
-        placeholder={t('routingAreas.ipSla.form.automatic')}
+        placeholder={t('configure.automatic')}
         keyboard="address"
       />
     </>

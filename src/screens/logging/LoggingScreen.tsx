@@ -81,7 +81,7 @@ function SettingsSection({
       : t('managementAreas.logging.messageCount', { count: historySize });
   return (
     <Section
-      title={t('managementAreas.settings')}
+      title={t('configure.settings')}
       action={{ label: t('common.edit'), onPress: onEdit }}
       footnote={context.isHistoryLogSource ? t('managementAreas.logging.historyFootnote') : undefined}
     >
@@ -94,7 +94,7 @@ function SettingsSection({
         )}
         <KeyValueRow
           label={t('managementAreas.source')}
-          value={sourceInterface ?? t('managementAreas.automatic')}
+          value={sourceInterface ?? t('configure.automatic')}
           isMono={sourceInterface !== null}
         />
         <KeyValueRow

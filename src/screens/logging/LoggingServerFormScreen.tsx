@@ -6,7 +6,8 @@ import { createLoggingServerFormSchema, type LoggingConfig } from '../../lib/con
 import { getObject } from '../../lib/config/objectChanges';
 import { setServer, suggestVrfName } from '../../lib/config/shared/remoteServers';
 import { formatUnmodelledOptions } from '../../lib/config/shared/unmodelledOptions';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -15,13 +16,17 @@ import { SeverityField } from './SeverityField';
 export function LoggingServerFormScreen({ route: { params } }: RouteProps<'LoggingServerForm'>) {
   const { t } = useTranslation();
   const title = params.host ?? t('managementAreas.logging.newServer');
-  return <ObjectFormLoader area={loggingArea} title={title} objectKey={params.serverKey} Form={ServerForm} />;
+  return (
+    <AreaFormLoader area={loggingArea} title={title}>
+      {(formProps) => <ServerForm {...formProps} serverKey={params.serverKey} />}
+    </AreaFormLoader>
+  );
 }
 
-function ServerForm(props: LoadedFormProps<LoggingConfig>) {
-  const { config, objectKey = '' } = props;
+function ServerForm({ serverKey = '', ...formProps }: AreaFormProps<LoggingConfig> & { serverKey?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
-  const server = getObject(config.servers, objectKey);
+  const server = getObject(config.servers, serverKey);
   const hasOwnSeverity = config.settings.serverSeverity === null;
   const form = useForm({
     resolver: zodResolver(createLoggingServerFormSchema(config, server)),
@@ -33,10 +38,11 @@ function ServerForm(props: LoadedFormProps<LoggingConfig>) {
   });
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
-      buildDesiredConfig={(values) => setServer(config, values, objectKey)}
+      buildDesiredConfig={(values) => setServer(config, values, serverKey)}
       section="servers"
+      objectKey={serverKey}
       deleteLabel={t('managementAreas.deleteServer')}
     >
       {!server && <HostField control={form.control} name="host" autoFocus />}

@@ -9,19 +9,23 @@ import {
   type LoggingConfig,
   MIN_BUFFER_BYTES,
 } from '../../lib/config/logging/schema';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import { ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 import { SourceInterfaceField } from '../configure/ServerFields';
 import { SeverityField } from './SeverityField';
 
 export function LoggingSettingsFormScreen() {
   const { t } = useTranslation();
   const title = t('managementAreas.logging.settingsTitle');
-  return <ObjectFormLoader area={loggingArea} title={title} Form={SettingsForm} />;
+  return (
+    <AreaFormLoader area={loggingArea} title={title}>
+      {(formProps) => <SettingsForm {...formProps} />}
+    </AreaFormLoader>
+  );
 }
 
-function SettingsForm(props: LoadedFormProps<LoggingConfig>) {
-  const { config } = props;
+function SettingsForm(formProps: AreaFormProps<LoggingConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { settings, context } = config;
   const form = useForm({
@@ -35,7 +39,7 @@ function SettingsForm(props: LoadedFormProps<LoggingConfig>) {
   const { control } = form;
   const isBufferEnabled = useWatch({ control, name: 'isBufferEnabled' });
   return (
-    <ChangeForm {...props} form={form} buildDesiredConfig={(values) => ({ ...config, settings: values })}>
+    <ChangeForm {...formProps} form={form} buildDesiredConfig={(values) => ({ ...config, settings: values })}>
       {settings.serverSeverity && (
         <SeverityField
           control={control}

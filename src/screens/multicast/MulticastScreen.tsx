@@ -61,7 +61,7 @@ function SettingsSections({ config }: { config: MulticastConfig }) {
             {[...new Set([DEFAULT_VRF_NAME, ...listPimVrfNames(config)])].map((vrfName) => (
               <ListRow
                 key={vrfName}
-                title={t('fabricAreas.multicast.vrfName', { vrfName })}
+                title={t('configure.vrfName', { vrfName })}
                 subtitle={formatSsmRange(vrfName)}
                 hasChevron
                 onPress={() => openEditor('SsmRangeForm', { vrfName })}

@@ -5,7 +5,7 @@ import { SwitchField } from '../../components/form/SwitchField';
 import { RowGroup } from '../../components/RowGroup';
 import { multicastArea } from '../../lib/config/multicast/area';
 import { type MulticastConfig, settingsFormSchema } from '../../lib/config/multicast/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 
 export function MulticastSettingsFormScreen() {
@@ -13,22 +13,17 @@ export function MulticastSettingsFormScreen() {
   const title = t('fabricAreas.multicast.settingsTitle');
   return (
     <AreaFormLoader area={multicastArea} title={title}>
-      {(config) => <SettingsForm title={title} config={config} />}
+      {(formProps) => <SettingsForm {...formProps} />}
     </AreaFormLoader>
   );
 }
 
-function SettingsForm({ title, config }: { title: string; config: MulticastConfig }) {
+function SettingsForm(formProps: AreaFormProps<MulticastConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(settingsFormSchema), defaultValues: config.settings });
   return (
-    <ChangeForm
-      area={multicastArea}
-      title={title}
-      config={config}
-      form={form}
-      buildDesiredConfig={(settings) => ({ ...config, settings })}
-    >
+    <ChangeForm {...formProps} form={form} buildDesiredConfig={(settings) => ({ ...config, settings })}>
       <RowGroup>
         <SwitchField
           control={form.control}

@@ -12,7 +12,7 @@ import {
   setPimInterface,
 } from '../../lib/config/multicast/schema';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
 import { useNamedInterfaceOptions } from '../configure/pickerOptions';
 import type { RouteProps } from '../navigation/routeParams';
@@ -25,18 +25,16 @@ export function PimInterfaceFormScreen({ route }: RouteProps<'PimInterfaceForm'>
     : t('fabricAreas.multicast.form.newInterface');
   return (
     <AreaFormLoader area={multicastArea} title={title}>
-      {(config) => <PimInterfaceForm title={title} config={config} interfaceName={interfaceName} />}
+      {(formProps) => <PimInterfaceForm {...formProps} interfaceName={interfaceName} />}
     </AreaFormLoader>
   );
 }
 
-interface PimInterfaceFormProps {
-  title: string;
-  config: MulticastConfig;
-  interfaceName: string;
-}
-
-function PimInterfaceForm({ title, config, interfaceName }: PimInterfaceFormProps) {
+function PimInterfaceForm({
+  interfaceName,
+  ...formProps
+}: AreaFormProps<MulticastConfig> & { interfaceName: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const pimInterface = config.interfaces[interfaceName];
   const { mode = 'sparse', drPriority } = pimInterface ?? {};
@@ -50,9 +48,7 @@ function PimInterfaceForm({ title, config, interfaceName }: PimInterfaceFormProp
 
   return (
     <ObjectForm
-      area={multicastArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setPimInterface(config, values)}
       section="interfaces"
@@ -63,7 +59,7 @@ function PimInterfaceForm({ title, config, interfaceName }: PimInterfaceFormProp
         <SelectField
           control={form.control}
           name="interfaceName"
-          label={t('fabricAreas.multicast.form.interface')}
+          label={t('configure.interface')}
           hint={t('fabricAreas.multicast.form.interfaceHint')}
           options={interfaceOptions}
           isMono

@@ -7,9 +7,9 @@ import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { sortNaturally } from '../../lib/model/naturalSort';
 import { AreaSection } from '../configure/AreaSection';
+import { formatVrfDetail } from '../configure/formatVrfDetail';
 import { useOpenEditor } from '../navigation/useAppNavigation';
 import { getUpDownPill } from '../shared/getUpDownPill';
-import { formatVrfDetail } from './formatVrfDetail';
 
 interface PimInterfaceSectionProps {
   /** Undefined when the account may not read it. */

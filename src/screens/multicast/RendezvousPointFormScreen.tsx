@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { multicastArea } from '../../lib/config/multicast/area';
 import {
@@ -10,9 +9,9 @@ import {
   setRendezvousPoint,
 } from '../../lib/config/multicast/schema';
 import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
-import { useVrfOptions } from '../configure/pickerOptions';
+import { VrfField } from '../configure/VrfField';
 import type { RouteProps } from '../navigation/routeParams';
 import { GroupsField } from './GroupsField';
 
@@ -22,23 +21,15 @@ export function RendezvousPointFormScreen({ route }: RouteProps<'RendezvousPoint
   const title = t(pointKey ? 'fabricAreas.multicast.form.editPoint' : 'fabricAreas.multicast.form.newPoint');
   return (
     <AreaFormLoader area={multicastArea} title={title}>
-      {(config) => <PointForm title={title} config={config} pointKey={pointKey} />}
+      {(formProps) => <PointForm {...formProps} pointKey={pointKey} />}
     </AreaFormLoader>
   );
 }
 
-function PointForm({
-  title,
-  config,
-  pointKey,
-}: {
-  title: string;
-  config: MulticastConfig;
-  pointKey: string;
-}) {
+function PointForm({ pointKey, ...formProps }: AreaFormProps<MulticastConfig> & { pointKey: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const point = config.rendezvousPoints[pointKey];
-  const vrfOptions = useVrfOptions();
   const form = useForm({
     resolver: zodResolver(createRendezvousPointFormSchema(config)),
     defaultValues: {
@@ -50,9 +41,7 @@ function PointForm({
 
   return (
     <ObjectForm
-      area={multicastArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setRendezvousPoint(config, values, pointKey)}
       section="rendezvousPoints"
@@ -72,13 +61,7 @@ function PointForm({
         context={config.context}
         hint={t(`fabricAreas.multicast.form.pointGroupsHint.${config.context.groupSyntax}`)}
       />
-      <SelectField
-        control={form.control}
-        name="vrfName"
-        label={t('fabricAreas.multicast.form.vrf')}
-        options={vrfOptions}
-        isMono
-      />
+      <VrfField control={form.control} name="vrfName" isMono />
     </ObjectForm>
   );
 }

@@ -5,8 +5,8 @@ import type { MulticastConfig } from '../../lib/config/multicast/schema';
 import type { RendezvousPointStatus } from '../../lib/config/multicast/status';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { AreaSection } from '../configure/AreaSection';
+import { formatVrfDetail } from '../configure/formatVrfDetail';
 import { useOpenEditor } from '../navigation/useAppNavigation';
-import { formatVrfDetail } from './formatVrfDetail';
 
 interface RendezvousPointSectionProps {
   /** Undefined when the account may not read it. */

@@ -10,7 +10,7 @@ import {
   SSM_MODES,
 } from '../../lib/config/multicast/schema';
 import { getObject } from '../../lib/config/objectChanges';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { GroupsField } from './GroupsField';
@@ -19,12 +19,13 @@ export function SsmRangeFormScreen({ route }: RouteProps<'SsmRangeForm'>) {
   const { t } = useTranslation();
   return (
     <AreaFormLoader area={multicastArea} title={t('fabricAreas.multicast.ssmRange')}>
-      {(config) => <SsmRangeForm config={config} vrfName={route.params.vrfName} />}
+      {(formProps) => <SsmRangeForm {...formProps} vrfName={route.params.vrfName} />}
     </AreaFormLoader>
   );
 }
 
-function SsmRangeForm({ config, vrfName }: { config: MulticastConfig; vrfName: string }) {
+function SsmRangeForm({ vrfName, ...formProps }: AreaFormProps<MulticastConfig> & { vrfName: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const range = getObject(config.ssmRanges, vrfName);
   const form = useForm({
@@ -38,9 +39,7 @@ function SsmRangeForm({ config, vrfName }: { config: MulticastConfig; vrfName: s
 
   return (
     <ChangeForm
-      area={multicastArea}
-      title={t('fabricAreas.multicast.ssmRange')}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setSsmRange(config, vrfName, values)}
     >

@@ -13,6 +13,7 @@ import { ntpArea } from '../../lib/config/ntp/area';
 import type { NtpServer } from '../../lib/config/ntp/schema';
 import { findSelectedPeer, findServerPeer, listNtpProblems, type NtpPeer } from '../../lib/config/ntp/status';
 import { joinDetails } from '../../lib/format/joinDetails';
+import { AreaProblems } from '../configure/AreaProblems';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
@@ -52,11 +53,11 @@ export function NtpScreen() {
               />
             ))}
           </AreaSection>
-          <Section title={t('managementAreas.settings')}>
+          <Section title={t('configure.settings')}>
             <RowGroup>
               <KeyValueRow
                 label={t('managementAreas.source')}
-                value={settings.sourceInterface ?? t('managementAreas.automatic')}
+                value={settings.sourceInterface ?? t('configure.automatic')}
                 isMono={settings.sourceInterface !== null}
                 onPress={() => openEditor('NtpSourceForm')}
               />
@@ -84,9 +85,8 @@ function ClockStatus({ peers }: { peers: NtpPeer[] }) {
       />
     );
   }
-  const [problem] = listNtpProblems(peers);
-  if (problem)
-    return <Callout tone="warning" icon={TriangleAlert} title={problem.title} detail={problem.evidence} />;
+  const problems = listNtpProblems(peers);
+  if (problems.length > 0) return <AreaProblems problems={problems} />;
   return (
     <Callout
       tone="muted"

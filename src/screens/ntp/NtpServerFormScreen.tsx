@@ -7,7 +7,8 @@ import { createNtpServerFormSchema, type NtpConfig } from '../../lib/config/ntp/
 import { getObject } from '../../lib/config/objectChanges';
 import { setServer, suggestVrfName } from '../../lib/config/shared/remoteServers';
 import { formatUnmodelledOptions } from '../../lib/config/shared/unmodelledOptions';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -15,23 +16,28 @@ import type { RouteProps } from '../navigation/routeParams';
 export function NtpServerFormScreen({ route: { params } }: RouteProps<'NtpServerForm'>) {
   const { t } = useTranslation();
   const title = params.host ?? t('managementAreas.ntp.newServer');
-  return <ObjectFormLoader area={ntpArea} title={title} objectKey={params.serverKey} Form={ServerForm} />;
+  return (
+    <AreaFormLoader area={ntpArea} title={title}>
+      {(formProps) => <ServerForm {...formProps} serverKey={params.serverKey} />}
+    </AreaFormLoader>
+  );
 }
 
-function ServerForm(props: LoadedFormProps<NtpConfig>) {
-  const { config, objectKey = '' } = props;
+function ServerForm({ serverKey = '', ...formProps }: AreaFormProps<NtpConfig> & { serverKey?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
-  const server = getObject(config.servers, objectKey);
+  const server = getObject(config.servers, serverKey);
   const form = useForm({
     resolver: zodResolver(createNtpServerFormSchema(config, server)),
     defaultValues: server ?? { host: '', vrfName: suggestVrfName(config.servers), isPreferred: false },
   });
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
-      buildDesiredConfig={(values) => setServer(config, values, objectKey)}
+      buildDesiredConfig={(values) => setServer(config, values, serverKey)}
       section="servers"
+      objectKey={serverKey}
       deleteLabel={t('managementAreas.deleteServer')}
     >
       {!server && <HostField control={form.control} name="host" autoFocus />}

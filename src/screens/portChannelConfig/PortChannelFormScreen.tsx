@@ -9,7 +9,7 @@ import { RadioCardField } from '../../components/form/RadioCardField';
 import { TextField } from '../../components/form/TextField';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { portChannelArea } from '../../lib/config/portchannel/area';
 import { describeMismatch, listChannelChanges } from '../../lib/config/portchannel/channelChanges';
 import {
@@ -20,8 +20,8 @@ import {
   getChannelMode,
   type PortChannelConfig,
 } from '../../lib/config/portchannel/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useInterfaceOptions } from '../configure/pickerOptions';
 import type { RouteProps } from '../navigation/routeParams';
 import { useOpenEditor } from '../navigation/useAppNavigation';
@@ -29,12 +29,6 @@ import { useOpenEditor } from '../navigation/useAppNavigation';
 const STANDARD_MODES = ['active', 'passive', 'on'] as const;
 /** Offered only to a channel that already uses one. */
 const PAGP_MODES = ['desirable', 'auto'] as const;
-
-interface PortChannelFormProps {
-  title: string;
-  config: PortChannelConfig;
-  channelId: number | undefined;
-}
 
 export function PortChannelFormScreen({ route }: RouteProps<'PortChannelForm'>) {
   const { t } = useTranslation();
@@ -45,12 +39,16 @@ export function PortChannelFormScreen({ route }: RouteProps<'PortChannelForm'>) 
       : t('portAreas.channel.form.editTitle', { channelId });
   return (
     <AreaFormLoader area={portChannelArea} title={title}>
-      {(config) => <PortChannelForm title={title} config={config} channelId={channelId} />}
+      {(formProps) => <PortChannelForm {...formProps} channelId={channelId} />}
     </AreaFormLoader>
   );
 }
 
-function PortChannelForm({ title, config, channelId }: PortChannelFormProps) {
+function PortChannelForm({
+  channelId,
+  ...formProps
+}: AreaFormProps<PortChannelConfig> & { channelId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   const initialId = String(channelId ?? findUnusedChannelId(config));
@@ -75,18 +73,13 @@ function PortChannelForm({ title, config, channelId }: PortChannelFormProps) {
   });
 
   return (
-    <ChangeForm
-      area={portChannelArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...formProps}
       form={form}
       buildDesiredConfig={({ id, memberNames, mode }) => setMembers(String(id), memberNames, mode)}
-      deletion={
-        channel && {
-          label: t('portAreas.channel.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'channels', initialId),
-        }
-      }
+      section="channels"
+      objectKey={initialId}
+      deleteLabel={t('portAreas.channel.form.delete')}
     >
       {!channel && (
         <TextField
@@ -129,6 +122,6 @@ function PortChannelForm({ title, config, channelId }: PortChannelFormProps) {
           />
         </RowGroup>
       )}
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -14,18 +14,11 @@ import {
   setPrefixListEntry,
 } from '../../lib/config/prefixlist/schema';
 import { getNextSequence } from '../../lib/config/shared/policyEntries';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { PolicyActionField } from '../routingPolicy/PolicyActionField';
 import { formatEntryTitle } from '../routingPolicy/policySummaries';
-
-interface EntryFormProps {
-  title: string;
-  config: PrefixListConfig;
-  list: PrefixList | undefined;
-  sequence: number | undefined;
-}
 
 export function PrefixListEntryFormScreen({ route }: RouteProps<'PrefixListEntryForm'>) {
   const { t } = useTranslation();
@@ -33,11 +26,10 @@ export function PrefixListEntryFormScreen({ route }: RouteProps<'PrefixListEntry
   const title = list ? formatEntryTitle(list.name, sequence) : t('routingAreas.prefixList.form.newTitle');
   return (
     <AreaFormLoader area={prefixListArea} title={title}>
-      {(config) => (
+      {(formProps) => (
         <EntryForm
-          title={title}
-          config={config}
-          list={list && config.prefixLists[getPrefixListKey(list.family, list.name)]}
+          {...formProps}
+          list={list && formProps.config.prefixLists[getPrefixListKey(list.family, list.name)]}
           sequence={sequence}
         />
       )}
@@ -45,7 +37,12 @@ export function PrefixListEntryFormScreen({ route }: RouteProps<'PrefixListEntry
   );
 }
 
-function EntryForm({ title, config, list, sequence }: EntryFormProps) {
+function EntryForm({
+  list,
+  sequence,
+  ...formProps
+}: AreaFormProps<PrefixListConfig> & { list?: PrefixList; sequence?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const isEdit = list !== undefined && sequence !== undefined;
   const entry = isEdit ? list.entries[sequence] : undefined;
@@ -64,9 +61,7 @@ function EntryForm({ title, config, list, sequence }: EntryFormProps) {
 
   return (
     <ChangeForm
-      area={prefixListArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setPrefixListEntry(config, values, sequence)}
       deletion={

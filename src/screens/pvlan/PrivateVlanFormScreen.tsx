@@ -12,16 +12,10 @@ import {
   privateVlanFormSchema,
   removePrivateVlan,
 } from '../../lib/config/pvlan/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { useVlanOptions } from '../configure/pickerOptions';
 import type { RouteProps } from '../navigation/routeParams';
-
-interface PrivateVlanFormProps {
-  title: string;
-  config: PrivateVlanConfig;
-  vlanId: number | undefined;
-}
 
 export function PrivateVlanFormScreen({ route }: RouteProps<'PrivateVlanForm'>) {
   const { t } = useTranslation();
@@ -29,12 +23,13 @@ export function PrivateVlanFormScreen({ route }: RouteProps<'PrivateVlanForm'>) 
   const title = vlanId ? t('layer2Areas.pvlan.form.title', { vlanId }) : t('layer2Areas.pvlan.form.newTitle');
   return (
     <AreaFormLoader area={privateVlanArea} title={title}>
-      {(config) => <PrivateVlanForm title={title} config={config} vlanId={vlanId} />}
+      {(formProps) => <PrivateVlanForm {...formProps} vlanId={vlanId} />}
     </AreaFormLoader>
   );
 }
 
-function PrivateVlanForm({ title, config, vlanId }: PrivateVlanFormProps) {
+function PrivateVlanForm({ vlanId, ...formProps }: AreaFormProps<PrivateVlanConfig> & { vlanId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const isNew = vlanId === undefined;
   const secondaryVlanIds = isNew ? [] : (config.vlans[vlanId]?.secondaryVlanIds ?? []);
@@ -51,9 +46,7 @@ function PrivateVlanForm({ title, config, vlanId }: PrivateVlanFormProps) {
 
   return (
     <ChangeForm
-      area={privateVlanArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => applyPrivateVlanForm(config, values)}
       deletion={

@@ -5,7 +5,6 @@ import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { SelectField } from '../../components/form/SelectField';
 import { getOptionLabel, type Option } from '../../components/option';
-import { removeObject } from '../../lib/config/objectChanges';
 import { privateVlanArea } from '../../lib/config/pvlan/area';
 import {
   createPrivatePortFormSchema,
@@ -14,25 +13,31 @@ import {
   type PrivateVlanConfig,
 } from '../../lib/config/pvlan/schema';
 import { setPorts } from '../../lib/config/shared/layer2Ports';
-import { ChangeForm } from '../configure/ChangeForm';
+import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { useVlanOptions } from '../configure/pickerOptions';
-import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';
 import { PortsField } from '../configure/PortsField';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function PrivateVlanPortFormScreen({ route }: RouteProps<'PrivateVlanPortForm'>) {
   const { t } = useTranslation();
+  const { interfaceName } = route.params;
+  const title = interfaceName
+    ? abbreviateInterfaceName(interfaceName)
+    : t('layer2Areas.pvlan.form.portTitle');
   return (
-    <PortFormLoader
-      area={privateVlanArea}
-      title={t('layer2Areas.pvlan.form.portTitle')}
-      Form={PrivatePortForm}
-      {...route.params}
-    />
+    <AreaFormLoader area={privateVlanArea} title={title}>
+      {(formProps) => <PrivatePortForm {...formProps} interfaceName={interfaceName} />}
+    </AreaFormLoader>
   );
 }
 
-function PrivatePortForm({ config, interfaceName, ...formProps }: PortFormProps<PrivateVlanConfig>) {
+function PrivatePortForm({
+  interfaceName,
+  ...formProps
+}: AreaFormProps<PrivateVlanConfig> & { interfaceName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const vlanOptions = useVlanOptions();
   const isNew = interfaceName === undefined;
@@ -63,17 +68,13 @@ function PrivatePortForm({ config, interfaceName, ...formProps }: PortFormProps<
   }
 
   return (
-    <ChangeForm
+    <ObjectForm
       {...formProps}
-      config={config}
       form={form}
       buildDesiredConfig={({ interfaceNames, port }) => setPorts(config, interfaceNames, port)}
-      deletion={
-        !isNew && {
-          label: t('layer2Areas.pvlan.form.removePort'),
-          buildDesiredConfig: () => removeObject(config, 'ports', interfaceName),
-        }
-      }
+      section="ports"
+      objectKey={interfaceName}
+      deleteLabel={t('layer2Areas.pvlan.form.removePort')}
     >
       {isNew && (
         <PortsField
@@ -111,6 +112,6 @@ function PrivatePortForm({ config, interfaceName, ...formProps }: PortFormProps<
           options={secondaryVlanIds.map(createVlanOption)}
         />
       )}
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { TextField } from '../../components/form/TextField';
-import { getObject, removeObject, setObject } from '../../lib/config/objectChanges';
+import { getObject, setObject } from '../../lib/config/objectChanges';
 import { qosArea } from '../../lib/config/qos/area';
 import { createClassMapFormSchema } from '../../lib/config/qos/formSchemas';
 import { createClassMap, type QosConfig } from '../../lib/config/qos/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 import { COS_OPTIONS, DSCP_OPTIONS } from './qosText';
@@ -20,20 +20,13 @@ export function ClassMapFormScreen({ route }: RouteProps<'ClassMapForm'>) {
   const title = className ?? t('policyAreas.qos.classMaps.newTitle');
   return (
     <AreaFormLoader area={qosArea} title={title}>
-      {(config) => <ClassMapForm title={title} config={config} className={className} />}
+      {(formProps) => <ClassMapForm {...formProps} className={className} />}
     </AreaFormLoader>
   );
 }
 
-function ClassMapForm({
-  title,
-  config,
-  className,
-}: {
-  title: string;
-  config: QosConfig;
-  className: string | undefined;
-}) {
+function ClassMapForm({ className, ...formProps }: AreaFormProps<QosConfig> & { className?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const isNew = className === undefined;
   const classMap = getObject(config.classMaps, className ?? '') ?? createClassMap();
@@ -44,18 +37,13 @@ function ClassMapForm({
   const pickerProps = { control: form.control, placeholder: t('common.none') };
 
   return (
-    <ChangeForm
-      area={qosArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'classMaps', values.name, createClassMap(values))}
-      deletion={
-        !isNew && {
-          label: t('policyAreas.qos.classMaps.delete'),
-          buildDesiredConfig: () => removeObject(config, 'classMaps', className),
-        }
-      }
+      section="classMaps"
+      objectKey={className}
+      deleteLabel={t('policyAreas.qos.classMaps.delete')}
     >
       {isNew && (
         <TextField
@@ -96,6 +84,6 @@ function ClassMapForm({
         isMono
       />
       <UnmodelledConfig lines={classMap.unmodelledLines} />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

@@ -14,7 +14,7 @@ import {
   setPolicyMap,
 } from '../../lib/config/qos/schema';
 import { DIRECTIONS, groupByDirection } from '../../lib/config/shared/direction';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { DirectionField } from '../configure/DirectionField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
@@ -27,20 +27,13 @@ export function PolicyMapFormScreen({ route }: RouteProps<'PolicyMapForm'>) {
   const title = policyName ?? t('policyAreas.qos.policyMaps.newTitle');
   return (
     <AreaFormLoader area={qosArea} title={title}>
-      {(config) => <PolicyMapForm title={title} config={config} policyName={policyName} />}
+      {(formProps) => <PolicyMapForm {...formProps} policyName={policyName} />}
     </AreaFormLoader>
   );
 }
 
-function PolicyMapForm({
-  title,
-  config,
-  policyName,
-}: {
-  title: string;
-  config: QosConfig;
-  policyName: string | undefined;
-}) {
+function PolicyMapForm({ policyName, ...formProps }: AreaFormProps<QosConfig> & { policyName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const isNew = policyName === undefined;
   const name = policyName ?? '';
@@ -56,9 +49,7 @@ function PolicyMapForm({
 
   return (
     <ChangeForm
-      area={qosArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) =>
         setPolicyMap(

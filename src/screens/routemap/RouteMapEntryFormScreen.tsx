@@ -7,9 +7,8 @@ import { getObject } from '../../lib/config/objectChanges';
 import { routeMapArea } from '../../lib/config/routemap/area';
 import { createRouteMapFormSchema, getRouteMapFormValues } from '../../lib/config/routemap/formSchema';
 import { removeRouteMapEntry, type RouteMapConfig, setRouteMapEntry } from '../../lib/config/routemap/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import type { ObjectFormProps } from '../configure/ObjectFormProps';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 import { PolicyActionField } from '../routingPolicy/PolicyActionField';
@@ -22,17 +21,17 @@ export function RouteMapEntryFormScreen({ route }: RouteProps<'RouteMapEntryForm
   const title = name ? formatEntryTitle(name, sequence) : t('routingAreas.routeMap.form.newTitle');
   return (
     <AreaFormLoader area={routeMapArea} title={title}>
-      {(config) => <EntryForm title={title} config={config} objectKey={name} sequence={sequence} />}
+      {(formProps) => <EntryForm {...formProps} name={name} sequence={sequence} />}
     </AreaFormLoader>
   );
 }
 
 function EntryForm({
-  title,
-  config,
-  objectKey: name,
+  name,
   sequence,
-}: ObjectFormProps<RouteMapConfig> & { sequence?: number }) {
+  ...formProps
+}: AreaFormProps<RouteMapConfig> & { name?: string; sequence?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const routeMap = name ? getObject(config.routeMaps, name) : undefined;
   const isEdit = routeMap !== undefined && sequence !== undefined;
@@ -45,9 +44,7 @@ function EntryForm({
 
   return (
     <ChangeForm
-      area={routeMapArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setRouteMapEntry(config, values)}
       deletion={

@@ -10,7 +10,7 @@ import { snmpArea } from '../../lib/config/snmp/area';
 import { type CommunityReference, editCommunity } from '../../lib/config/snmp/communities';
 import { createCommunityFormSchema } from '../../lib/config/snmp/formSchemas';
 import type { SnmpConfig } from '../../lib/config/snmp/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -24,20 +24,16 @@ export function CommunityFormScreen({ route }: RouteProps<'CommunityForm'>) {
     : t('managementAreas.snmp.newCommunity');
   return (
     <AreaFormLoader area={snmpArea} title={title}>
-      {(config) => <CommunityForm title={title} config={config} reference={reference} />}
+      {(formProps) => <CommunityForm {...formProps} reference={reference} />}
     </AreaFormLoader>
   );
 }
 
 function CommunityForm({
-  title,
-  config,
   reference,
-}: {
-  title: string;
-  config: SnmpConfig;
-  reference?: CommunityReference;
-}) {
+  ...formProps
+}: AreaFormProps<SnmpConfig> & { reference?: CommunityReference }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const community = reference && config.communities.byNumber[reference.number];
   const { access = 'ro', aclName = null } = community ?? {};
@@ -47,9 +43,7 @@ function CommunityForm({
   });
   return (
     <ChangeForm
-      area={snmpArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => editCommunity(config, reference, values)}
       deletion={

@@ -5,24 +5,28 @@ import { TextField } from '../../components/form/TextField';
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createSnmpSettingsFormSchema } from '../../lib/config/snmp/formSchemas';
 import type { SnmpConfig } from '../../lib/config/snmp/schema';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import { ObjectFormLoader, type LoadedFormProps } from '../configure/ObjectForm';
 
 export function SnmpSettingsFormScreen() {
   const { t } = useTranslation();
   const title = t('managementAreas.snmp.settingsName');
-  return <ObjectFormLoader area={snmpArea} title={title} Form={SettingsForm} />;
+  return (
+    <AreaFormLoader area={snmpArea} title={title}>
+      {(formProps) => <SettingsForm {...formProps} />}
+    </AreaFormLoader>
+  );
 }
 
-function SettingsForm(props: LoadedFormProps<SnmpConfig>) {
-  const { config } = props;
+function SettingsForm(formProps: AreaFormProps<SnmpConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(createSnmpSettingsFormSchema(config)),
     defaultValues: { location: config.settings.location ?? '', contact: config.settings.contact ?? '' },
   });
   return (
-    <ChangeForm {...props} form={form} buildDesiredConfig={(settings) => ({ ...config, settings })}>
+    <ChangeForm {...formProps} form={form} buildDesiredConfig={(settings) => ({ ...config, settings })}>
       <TextField
         control={form.control}
         name="location"

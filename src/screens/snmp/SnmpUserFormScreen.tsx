@@ -11,7 +11,8 @@ import { formatUnmodelledOptions } from '../../lib/config/shared/unmodelledOptio
 import { snmpArea } from '../../lib/config/snmp/area';
 import { createSnmpUserFormSchema } from '../../lib/config/snmp/formSchemas';
 import { AUTH_ALGORITHMS, type SnmpConfig } from '../../lib/config/snmp/schema';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 
@@ -27,19 +28,26 @@ function selectAlgorithm(algorithms: string[], currentAlgorithm: string | null |
 export function SnmpUserFormScreen({ route: { params } }: RouteProps<'SnmpUserForm'>) {
   const { t } = useTranslation();
   const title = params.username ?? t('managementAreas.snmp.newUser');
-  return <ObjectFormLoader area={snmpArea} title={title} objectKey={params.username} Form={UserForm} />;
+  return (
+    <AreaFormLoader area={snmpArea} title={title}>
+      {(formProps) => <UserForm {...formProps} editedUsername={params.username} />}
+    </AreaFormLoader>
+  );
 }
 
-function UserForm(props: LoadedFormProps<SnmpConfig>) {
-  const { config, objectKey = '' } = props;
+function UserForm({
+  editedUsername = '',
+  ...formProps
+}: AreaFormProps<SnmpConfig> & { editedUsername?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { groups, privacyAlgorithms } = config.context;
-  const user = getObject(config.users, objectKey);
+  const user = getObject(config.users, editedUsername);
   const authAlgorithm = user?.authAlgorithm ?? 'sha';
   const form = useForm({
-    resolver: zodResolver(createSnmpUserFormSchema(config, user && objectKey)),
+    resolver: zodResolver(createSnmpUserFormSchema(config, user && editedUsername)),
     defaultValues: {
-      username: objectKey,
+      username: editedUsername,
       groupName: user ? user.groupName : (groups[0]?.name ?? null),
       authAlgorithm,
       authPassword: '',
@@ -52,12 +60,13 @@ function UserForm(props: LoadedFormProps<SnmpConfig>) {
   const privacyAlgorithm = useWatch({ control, name: 'privacyAlgorithm' });
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ username, ...values }) =>
         setObject(config, 'users', username, { ...user, ...values })
       }
       section="users"
+      objectKey={editedUsername}
       deleteLabel={t('managementAreas.deleteUser')}
     >
       {!user && (

@@ -17,7 +17,8 @@ import {
   SNMP_VERSIONS,
   type SnmpConfig,
 } from '../../lib/config/snmp/schema';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { HostField, ServerVrfField } from '../configure/ServerFields';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
@@ -25,17 +26,21 @@ import type { RouteProps } from '../navigation/routeParams';
 export function TrapHostFormScreen({ route: { params } }: RouteProps<'TrapHostForm'>) {
   const { t } = useTranslation();
   const title = params.host ?? t('managementAreas.snmp.newHost');
-  return <ObjectFormLoader area={snmpArea} title={title} objectKey={params.host} Form={HostForm} />;
+  return (
+    <AreaFormLoader area={snmpArea} title={title}>
+      {(formProps) => <HostForm {...formProps} editedHost={params.host} />}
+    </AreaFormLoader>
+  );
 }
 
-function HostForm(props: LoadedFormProps<SnmpConfig>) {
-  const { config, objectKey = '' } = props;
+function HostForm({ editedHost = '', ...formProps }: AreaFormProps<SnmpConfig> & { editedHost?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
-  const trapHost = getObject(config.hosts, objectKey);
+  const trapHost = getObject(config.hosts, editedHost);
   const form = useForm({
-    resolver: zodResolver(createTrapHostFormSchema(config, trapHost && objectKey)),
+    resolver: zodResolver(createTrapHostFormSchema(config, trapHost && editedHost)),
     defaultValues: {
-      host: objectKey,
+      host: editedHost,
       port: String(trapHost?.port ?? DEFAULT_TRAP_PORT),
       vrfName: trapHost?.vrfName ?? suggestVrfName(config.hosts),
       version: trapHost?.version ?? '2c',
@@ -49,12 +54,13 @@ function HostForm(props: LoadedFormProps<SnmpConfig>) {
   const version = useWatch({ control, name: 'version' });
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ host, ...values }) =>
         setObject(config, 'hosts', host, { ...trapHost, ...values })
       }
       section="hosts"
+      objectKey={editedHost}
       deleteLabel={t('managementAreas.snmp.deleteHost')}
     >
       {!trapHost && <HostField control={control} name="host" autoFocus />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { spanArea } from '../../lib/config/span/area';
 import { setRemoteVlanIds, type SpanConfig } from '../../lib/config/span/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { useRemoteVlanOptions } from './useRemoteVlanOptions';
 
@@ -11,20 +11,19 @@ export function RspanVlansFormScreen() {
   const { t } = useTranslation();
   return (
     <AreaFormLoader area={spanArea} title={t('layer2Areas.span.remoteVlans')}>
-      {(config) => <RspanVlansForm config={config} />}
+      {(formProps) => <RspanVlansForm {...formProps} />}
     </AreaFormLoader>
   );
 }
 
-function RspanVlansForm({ config }: { config: SpanConfig }) {
+function RspanVlansForm(formProps: AreaFormProps<SpanConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const options = useRemoteVlanOptions();
   const form = useForm({ defaultValues: { vlanIds: config.settings.remoteVlanIds } });
   return (
     <ChangeForm
-      area={spanArea}
-      title={t('layer2Areas.span.remoteVlans')}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ vlanIds }) => setRemoteVlanIds(config, vlanIds)}
     >

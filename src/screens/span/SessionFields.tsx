@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/form/FieldRow';
 import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SegmentedField } from '../../components/form/SegmentedField';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import type { SessionFormOutput, SessionFormValues } from '../../lib/config/span/formSchema';
 import { DIRECTIONS } from '../../lib/config/span/schema';
-import { useInterfaceOptions, useVlanOptions, useVrfOptions } from '../configure/pickerOptions';
+import { useInterfaceOptions, useVlanOptions } from '../configure/pickerOptions';
+import { VrfField } from '../configure/VrfField';
 
 interface SessionFieldsProps {
   control: Control<SessionFormValues, unknown, SessionFormOutput>;
@@ -52,7 +52,6 @@ export function SourceFields({
 
 export function ErspanFields({ control }: SessionFieldsProps) {
   const { t } = useTranslation();
-  const vrfOptions = useVrfOptions();
   return (
     <>
       <TextField
@@ -69,12 +68,7 @@ export function ErspanFields({ control }: SessionFieldsProps) {
         keyboard="address"
       />
       <FieldRow>
-        <SelectField
-          control={control}
-          name="vrfName"
-          label={t('layer2Areas.span.form.vrf')}
-          options={vrfOptions}
-        />
+        <VrfField control={control} name="vrfName" />
         <TextField
           control={control}
           name="erspanId"

@@ -5,7 +5,6 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { removeObject } from '../../lib/config/objectChanges';
 import { spanArea } from '../../lib/config/span/area';
 import {
   applySessionForm,
@@ -13,19 +12,13 @@ import {
   createSessionFormValues,
 } from '../../lib/config/span/formSchema';
 import type { SpanConfig } from '../../lib/config/span/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { PortsField } from '../configure/PortsField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 import { ErspanFields, SourceFields } from './SessionFields';
 import { useRemoteVlanOptions } from './useRemoteVlanOptions';
-
-interface SessionFormProps {
-  title: string;
-  config: SpanConfig;
-  sessionId: number | undefined;
-}
 
 export function SpanSessionFormScreen({ route }: RouteProps<'SpanSessionForm'>) {
   const { t } = useTranslation();
@@ -35,12 +28,13 @@ export function SpanSessionFormScreen({ route }: RouteProps<'SpanSessionForm'>) 
     : t('layer2Areas.span.form.newTitle');
   return (
     <AreaFormLoader area={spanArea} title={title}>
-      {(config) => <SessionForm title={title} config={config} sessionId={sessionId} />}
+      {(formProps) => <SessionForm {...formProps} sessionId={sessionId} />}
     </AreaFormLoader>
   );
 }
 
-function SessionForm({ title, config, sessionId }: SessionFormProps) {
+function SessionForm({ sessionId, ...formProps }: AreaFormProps<SpanConfig> & { sessionId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const remoteVlanOptions = useRemoteVlanOptions();
   const { context } = config;
@@ -59,18 +53,13 @@ function SessionForm({ title, config, sessionId }: SessionFormProps) {
   }));
 
   return (
-    <ChangeForm
-      area={spanArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => applySessionForm(config, values)}
-      deletion={
-        !isNew && {
-          label: t('layer2Areas.span.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'sessions', String(sessionId)),
-        }
-      }
+      section="sessions"
+      objectKey={sessionId}
+      deleteLabel={t('layer2Areas.span.form.delete')}
     >
       {isNew && (
         <FieldRow weights={[3, 1]}>
@@ -119,6 +108,6 @@ function SessionForm({ title, config, sessionId }: SessionFormProps) {
         />
       )}
       {!isNew && <UnmodelledConfig lines={context.unmodelledLines[sessionId] ?? []} />}
-    </ChangeForm>
+    </ObjectForm>
   );
 }

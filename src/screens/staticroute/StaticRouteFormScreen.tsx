@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
 import { FieldRow } from '../../components/form/FieldRow';
-import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { useIpInterfaces } from '../../hooks/useIpInterfaces';
 import { staticRouteArea } from '../../lib/config/staticroute/area';
@@ -16,10 +15,11 @@ import {
   type StaticRouteConfig,
 } from '../../lib/config/staticroute/schema';
 import { DEFAULT_VRF_NAME } from '../../lib/model/layer3';
-import { type LoadedFormProps, ObjectForm, ObjectFormLoader } from '../configure/ObjectForm';
-import { useVrfOptions } from '../configure/pickerOptions';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import { RoutedInterfaceField } from '../configure/RoutedInterfaceField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
+import { VrfField } from '../configure/VrfField';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function StaticRouteFormScreen({ route }: RouteProps<'StaticRouteForm'>) {
@@ -27,12 +27,17 @@ export function StaticRouteFormScreen({ route }: RouteProps<'StaticRouteForm'>) 
   const { routeKey } = route.params;
   const title = t(`routingAreas.staticRoute.form.${routeKey ? 'editTitle' : 'newTitle'}`);
   return (
-    <ObjectFormLoader area={staticRouteArea} title={title} objectKey={routeKey} Form={StaticRouteForm} />
+    <AreaFormLoader area={staticRouteArea} title={title}>
+      {(formProps) => <StaticRouteForm {...formProps} routeKey={routeKey} />}
+    </AreaFormLoader>
   );
 }
 
-function StaticRouteForm(props: LoadedFormProps<StaticRouteConfig>) {
-  const { config, objectKey: routeKey } = props;
+function StaticRouteForm({
+  routeKey,
+  ...formProps
+}: AreaFormProps<StaticRouteConfig> & { routeKey?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const route = routeKey ? config.routes[routeKey] : undefined;
   const form = useForm({
@@ -49,17 +54,17 @@ function StaticRouteForm(props: LoadedFormProps<StaticRouteConfig>) {
   });
   const { control } = form;
   const selectedVrfName = useWatch({ control, name: 'vrfName' });
-  const vrfOptions = useVrfOptions();
   const vrfInterfaces = useIpInterfaces().data?.filter(({ vrfName }) => vrfName === selectedVrfName) ?? [];
   const unmodelledLines = route?.unmodelledLines ?? [];
   const pathProps = { control, isDisabled: unmodelledLines.length > 0 };
 
   return (
     <ObjectForm
-      {...props}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setStaticRoute(config, values, routeKey)}
       section="routes"
+      objectKey={routeKey}
       deleteLabel={t('routingAreas.staticRoute.form.delete')}
     >
       <TextField
@@ -72,7 +77,7 @@ function StaticRouteForm(props: LoadedFormProps<StaticRouteConfig>) {
       />
       <TextField {...pathProps} name="nextHop" label={t('routingAreas.nextHop')} keyboard="address" />
       <FieldRow>
-        <SelectField {...pathProps} name="vrfName" label={t('routingAreas.vrf')} options={vrfOptions} />
+        <VrfField {...pathProps} name="vrfName" />
         <RoutedInterfaceField
           {...pathProps}
           name="interfaceName"

@@ -11,25 +11,26 @@ import {
   GUARDS,
   type StpConfig,
 } from '../../lib/config/stp/schema';
+import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
-import { PortFormLoader, type PortFormProps } from '../configure/PortFormLoader';
 import { PortsField } from '../configure/PortsField';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function StpPortFormScreen({ route }: RouteProps<'StpPortForm'>) {
   const { t } = useTranslation();
+  const { interfaceName } = route.params;
+  const title = interfaceName ? abbreviateInterfaceName(interfaceName) : t('layer2Areas.stp.form.portTitle');
   return (
-    <PortFormLoader
-      area={stpArea}
-      title={t('layer2Areas.stp.form.portTitle')}
-      Form={StpPortForm}
-      {...route.params}
-    />
+    <AreaFormLoader area={stpArea} title={title}>
+      {(formProps) => <StpPortForm {...formProps} interfaceName={interfaceName} />}
+    </AreaFormLoader>
   );
 }
 
-function StpPortForm({ config, interfaceName, ...formProps }: PortFormProps<StpConfig>) {
+function StpPortForm({ interfaceName, ...formProps }: AreaFormProps<StpConfig> & { interfaceName?: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const port = interfaceName ? config.ports[interfaceName] : undefined;
   const editedNames = interfaceName ? [interfaceName] : [];
@@ -45,7 +46,6 @@ function StpPortForm({ config, interfaceName, ...formProps }: PortFormProps<StpC
   return (
     <ChangeForm
       {...formProps}
-      config={config}
       form={form}
       buildDesiredConfig={({ interfaceNames, ...settings }) => setPorts(config, interfaceNames, settings)}
       deletion={
@@ -67,7 +67,7 @@ function StpPortForm({ config, interfaceName, ...formProps }: PortFormProps<StpC
         control={form.control}
         name="cost"
         label={t('layer2Areas.stp.form.cost')}
-        placeholder={t('layer2Areas.stp.form.automatic')}
+        placeholder={t('configure.automatic')}
         hint={t('layer2Areas.stp.form.costHint')}
         keyboard="number"
       />

@@ -13,7 +13,7 @@ import {
   PRIORITIES,
   type StpConfig,
 } from '../../lib/config/stp/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';
 
@@ -21,12 +21,16 @@ export function StpPriorityFormScreen({ route }: RouteProps<'StpPriorityForm'>) 
   const { t } = useTranslation();
   return (
     <AreaFormLoader area={stpArea} title={t('layer2Areas.stp.priorities')}>
-      {(config) => <PriorityForm config={config} editedPriority={route.params.priority} />}
+      {(formProps) => <PriorityForm {...formProps} editedPriority={route.params.priority} />}
     </AreaFormLoader>
   );
 }
 
-function PriorityForm({ config, editedPriority }: { config: StpConfig; editedPriority: number | undefined }) {
+function PriorityForm({
+  editedPriority,
+  ...formProps
+}: AreaFormProps<StpConfig> & { editedPriority?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { treeKind } = config.context;
   const group = groupByPriority(config.priorities).find(({ priority }) => priority === editedPriority);
@@ -46,9 +50,7 @@ function PriorityForm({ config, editedPriority }: { config: StpConfig; editedPri
 
   return (
     <ChangeForm
-      area={stpArea}
-      title={t('layer2Areas.stp.priorities')}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ treeIds, priority }) => setPriority(treeIds, priority)}
       deletion={

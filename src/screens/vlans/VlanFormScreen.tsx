@@ -3,11 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SegmentedField } from '../../components/form/SegmentedField';
 import { TextField } from '../../components/form/TextField';
-import { removeObject, setObject } from '../../lib/config/objectChanges';
+import { setObject } from '../../lib/config/objectChanges';
 import { vlanArea } from '../../lib/config/vlan/area';
 import { createVlanFormSchema, createVlanSettings, type VlanConfig } from '../../lib/config/vlan/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
-import { ChangeForm } from '../configure/ChangeForm';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
+import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 
 export function VlanFormScreen({ route }: RouteProps<'VlanForm'>) {
@@ -16,20 +16,13 @@ export function VlanFormScreen({ route }: RouteProps<'VlanForm'>) {
   const title = vlanId === undefined ? t('vlans.form.newTitle') : t('vlans.objectName', { vlanId });
   return (
     <AreaFormLoader area={vlanArea} title={title}>
-      {(config) => <VlanForm title={title} config={config} vlanId={vlanId} />}
+      {(formProps) => <VlanForm {...formProps} vlanId={vlanId} />}
     </AreaFormLoader>
   );
 }
 
-function VlanForm({
-  title,
-  config,
-  vlanId,
-}: {
-  title: string;
-  config: VlanConfig;
-  vlanId: number | undefined;
-}) {
+function VlanForm({ vlanId, ...formProps }: AreaFormProps<VlanConfig> & { vlanId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const isNew = vlanId === undefined;
   const vlan = isNew ? undefined : config.vlans[vlanId];
@@ -40,20 +33,15 @@ function VlanForm({
   const states = [...new Set(['active', 'suspended', vlan?.state ?? 'active'] as const)];
 
   return (
-    <ChangeForm
-      area={vlanArea}
-      title={title}
-      config={config}
+    <ObjectForm
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) =>
         setObject(config, 'vlans', String(values.id), createVlanSettings(values))
       }
-      deletion={
-        !isNew && {
-          label: t('vlans.form.delete'),
-          buildDesiredConfig: () => removeObject(config, 'vlans', String(vlanId)),
-        }
-      }
+      section="vlans"
+      objectKey={vlanId}
+      deleteLabel={t('vlans.form.delete')}
     >
       {isNew && (
         <TextField
@@ -80,6 +68,6 @@ function VlanForm({
         hint={t('vlans.form.stateHint')}
         options={states.map((state) => ({ value: state, label: t(`vlans.states.${state}`) }))}
       />
-    </ChangeForm>
+    </ObjectForm>
   );
 }

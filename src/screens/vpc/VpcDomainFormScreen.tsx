@@ -13,7 +13,7 @@ import {
   setDomain,
   type VpcConfig,
 } from '../../lib/config/vpc/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
 import { useVrfOptions } from '../configure/pickerOptions';
 import { useFreeChannelOptions } from './useFreeChannelOptions';
@@ -22,12 +22,13 @@ export function VpcDomainFormScreen() {
   const { t } = useTranslation();
   return (
     <AreaFormLoader area={vpcArea} title={t('fabricAreas.vpc.title')}>
-      {(config) => <DomainForm config={config} />}
+      {(formProps) => <DomainForm {...formProps} />}
     </AreaFormLoader>
   );
 }
 
-function DomainForm({ config }: { config: VpcConfig }) {
+function DomainForm(formProps: AreaFormProps<VpcConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const [domainId, domain] = Object.entries(config.domains)[0] ?? [];
   const channelOptions = useFreeChannelOptions(config, domain?.peerLinkName);
@@ -49,9 +50,8 @@ function DomainForm({ config }: { config: VpcConfig }) {
 
   return (
     <ObjectForm
-      area={vpcArea}
+      {...formProps}
       title={domainId ? t('fabricAreas.vpc.domainName', { domainId }) : t('fabricAreas.vpc.form.newDomain')}
-      config={config}
       form={form}
       buildDesiredConfig={(values) => setDomain(config, values)}
       section="domains"

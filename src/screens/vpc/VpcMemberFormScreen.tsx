@@ -8,7 +8,7 @@ import { TextField } from '../../components/form/TextField';
 import { setObject } from '../../lib/config/objectChanges';
 import { vpcArea } from '../../lib/config/vpc/area';
 import { createMemberFormSchema, type VpcConfig } from '../../lib/config/vpc/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -21,12 +21,13 @@ export function VpcMemberFormScreen({ route }: RouteProps<'VpcMemberForm'>) {
     vpcId === undefined ? t('fabricAreas.vpc.form.newMember') : t('fabricAreas.vpc.memberName', { vpcId });
   return (
     <AreaFormLoader area={vpcArea} title={title}>
-      {(config) => <MemberForm title={title} config={config} vpcId={vpcId} />}
+      {(formProps) => <MemberForm {...formProps} vpcId={vpcId} />}
     </AreaFormLoader>
   );
 }
 
-function MemberForm({ title, config, vpcId }: { title: string; config: VpcConfig; vpcId?: number }) {
+function MemberForm({ vpcId, ...formProps }: AreaFormProps<VpcConfig> & { vpcId?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const member = config.members[String(vpcId)];
@@ -38,15 +39,13 @@ function MemberForm({ title, config, vpcId }: { title: string; config: VpcConfig
 
   return (
     <ObjectForm
-      area={vpcArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) =>
         setObject(config, 'members', String(values.vpcId), { interfaceName: values.interfaceName })
       }
       section="members"
-      objectKey={String(vpcId)}
+      objectKey={vpcId}
       deleteLabel={t('fabricAreas.vpc.form.deleteMember')}
     >
       {channelOptions.length === 0 && (

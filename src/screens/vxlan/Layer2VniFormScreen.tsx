@@ -7,7 +7,7 @@ import { setObject } from '../../lib/config/objectChanges';
 import { vxlanArea } from '../../lib/config/vxlan/area';
 import { createLayer2FormSchema, getEvpnFormValues } from '../../lib/config/vxlan/formSchemas';
 import { AUTO_VALUE, NO_EVPN_SETTINGS, NVE_NAME, type VxlanConfig } from '../../lib/config/vxlan/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { EvpnFields } from './EvpnFields';
@@ -20,12 +20,13 @@ export function Layer2VniFormScreen({ route }: RouteProps<'Layer2VniForm'>) {
     vni === undefined ? t('fabricAreas.vxlan.form.newLayer2') : t('fabricAreas.vxlan.vniName', { vni });
   return (
     <AreaFormLoader area={vxlanArea} title={title}>
-      {(config) => <Layer2VniForm title={title} config={config} vni={vni} />}
+      {(formProps) => <Layer2VniForm {...formProps} vni={vni} />}
     </AreaFormLoader>
   );
 }
 
-function Layer2VniForm({ title, config, vni }: { title: string; config: VxlanConfig; vni?: number }) {
+function Layer2VniForm({ vni, ...formProps }: AreaFormProps<VxlanConfig> & { vni?: number }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { hasAutoValue } = config.context;
   const layer2Vni = config.layer2Vnis[String(vni)];
@@ -54,15 +55,13 @@ function Layer2VniForm({ title, config, vni }: { title: string; config: VxlanCon
 
   return (
     <ObjectForm
-      area={vxlanArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={({ vni: enteredVni, ...settings }) =>
         setObject(config, 'layer2Vnis', String(enteredVni), settings)
       }
       section="layer2Vnis"
-      objectKey={String(vni)}
+      objectKey={vni}
       deleteLabel={t('fabricAreas.vxlan.form.deleteVni')}
     >
       <FormProvider {...form}>

@@ -9,7 +9,7 @@ import {
   removeLayer3Vni,
 } from '../../lib/config/vxlan/formSchemas';
 import { AUTO_VALUE, NO_EVPN_SETTINGS, type VxlanConfig } from '../../lib/config/vxlan/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import type { RouteProps } from '../navigation/routeParams';
 import { EvpnFields } from './EvpnFields';
@@ -21,12 +21,13 @@ export function Layer3VniFormScreen({ route }: RouteProps<'Layer3VniForm'>) {
   const title = t('fabricAreas.vxlan.form.layer3Title', { vrfName });
   return (
     <AreaFormLoader area={vxlanArea} title={title}>
-      {(config) => <Layer3VniForm title={title} config={config} vrfName={vrfName} />}
+      {(formProps) => <Layer3VniForm {...formProps} vrfName={vrfName} />}
     </AreaFormLoader>
   );
 }
 
-function Layer3VniForm({ title, config, vrfName }: { title: string; config: VxlanConfig; vrfName: string }) {
+function Layer3VniForm({ vrfName, ...formProps }: AreaFormProps<VxlanConfig> & { vrfName: string }) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const { hasAutoValue, canChangeVrfDistinguisher, addressedVlanIds } = config.context;
   const vrf = getObject(config.vrfs, vrfName) ?? { layer3Vni: null, evpn: NO_EVPN_SETTINGS };
@@ -42,9 +43,7 @@ function Layer3VniForm({ title, config, vrfName }: { title: string; config: Vxla
 
   return (
     <ChangeForm
-      area={vxlanArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'vrfs', vrfName, values)}
       deletion={

@@ -9,7 +9,7 @@ import { setObject } from '../../lib/config/objectChanges';
 import { vxlanArea } from '../../lib/config/vxlan/area';
 import { nveFormSchema } from '../../lib/config/vxlan/formSchemas';
 import { NVE_NAME, type VxlanConfig } from '../../lib/config/vxlan/schema';
-import { AreaFormLoader } from '../configure/AreaFormLoader';
+import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ObjectForm } from '../configure/ObjectForm';
 import { useInterfaceOptions } from '../configure/pickerOptions';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
@@ -19,12 +19,13 @@ export function NveFormScreen() {
   const title = t('fabricAreas.vxlan.form.nveTitle');
   return (
     <AreaFormLoader area={vxlanArea} title={title}>
-      {(config) => <NveForm title={title} config={config} />}
+      {(formProps) => <NveForm {...formProps} />}
     </AreaFormLoader>
   );
 }
 
-function NveForm({ title, config }: { title: string; config: VxlanConfig }) {
+function NveForm(formProps: AreaFormProps<VxlanConfig>) {
+  const { config } = formProps;
   const { t } = useTranslation();
   const nve = config.endpoints[NVE_NAME];
   const canUseEvpn = config.context.isEvpnRunning || nve?.usesEvpn === true;
@@ -40,9 +41,7 @@ function NveForm({ title, config }: { title: string; config: VxlanConfig }) {
 
   return (
     <ObjectForm
-      area={vxlanArea}
-      title={title}
-      config={config}
+      {...formProps}
       form={form}
       buildDesiredConfig={(values) => setObject(config, 'endpoints', NVE_NAME, values)}
       section="endpoints"

@@ -13,7 +13,7 @@ export interface VxlanRow {
 }
 
 function describeOwner(vlanId: number | null, vrfName: string | null): string {
-  if (vrfName) return joinDetails(t('fabricAreas.vxlan.vrfName', { vrfName }), t('fabricAreas.vxlan.layer3'));
+  if (vrfName) return joinDetails(t('configure.vrfName', { vrfName }), t('fabricAreas.vxlan.layer3'));
   return vlanId ? t('vlans.objectName', { vlanId }) : t('fabricAreas.vxlan.noVlan');
 }
 

@@ -40,7 +40,7 @@ function createNameSchema(
   const lowerCaseNames = existingNames.map((name) => name.toLowerCase());
   return createWordSchema(maxLength)
     .regex(/^\w[\w.+@-]*$/, t('managementAreas.aaa.invalidName'))
-    .refine((name) => !lowerCaseNames.includes(name.toLowerCase()), t('managementAreas.aaa.nameExists'));
+    .refine((name) => !lowerCaseNames.includes(name.toLowerCase()), t('configure.nameExists'));
 }
 
 export function createUsernameSchema(existingUsernames: string[], editedUsername?: string) {

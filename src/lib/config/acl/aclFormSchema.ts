@@ -19,7 +19,7 @@ export function createAclFormSchema({ lists, context }: AclConfig, editedName: s
     .object({
       name: createWordSchema(MAX_NAME_LENGTH)
         .refine((name) => name === editedName || /^[a-z\d]/i.test(name), t('policyAreas.acl.form.nameStart'))
-        .refine((name) => name === editedName || !Object.hasOwn(lists, name), t('policyAreas.nameExists')),
+        .refine((name) => name === editedName || !Object.hasOwn(lists, name), t('configure.nameExists')),
       kind: z.enum(ACL_KINDS),
       hasStatistics: z.boolean(),
       interfaceNames: interfacesByDirectionSchema,

@@ -29,7 +29,7 @@ export function createBfdTemplateFormSchema(config: BfdConfig, editedName: strin
   return createBfdTimersFormSchema(config).extend({
     name: createWordSchema(32).refine(
       (name) => name === editedName || !Object.hasOwn(config.templates, name),
-      t('routingAreas.policy.nameExists'),
+      t('configure.nameExists'),
     ),
   });
 }

@@ -140,7 +140,7 @@ export function createPrefixListFormSchema(
         name:
           !list &&
           getPrefixListKey(getAddressFamily(values.prefix), values.name) in prefixLists &&
-          t('routingAreas.policy.nameExists'),
+          t('configure.nameExists'),
         ...findDuplicateErrors(values, otherEntries),
         ...findLengthErrors(values),
       })),

@@ -16,7 +16,7 @@ function createNameSchema(existingNames: string[], editedName: string | undefine
     .regex(/^[a-z\d][\w-]*$/i, t('policyAreas.qos.form.nameCharacters'))
     .refine(
       (name) => name !== DEFAULT_CLASS_NAME && !existingNames.includes(name),
-      t('policyAreas.nameExists'),
+      t('configure.nameExists'),
     );
 }
 

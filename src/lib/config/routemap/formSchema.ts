@@ -55,7 +55,7 @@ export function createRouteMapFormSchema(
     .object({
       name: policyNameSchema.refine(
         (name) => routeMap ?? !getObject(routeMaps, name),
-        t('routingAreas.policy.nameExists'),
+        t('configure.nameExists'),
       ),
       sequence: createIntegerSchema(0, MAX_UINT16).refine(
         (sequence) => sequence === editedSequence || !routeMap?.entries[sequence],

@@ -4,7 +4,6 @@ import { ntp } from './areas/ntp';
 import { snmp } from './areas/snmp';
 
 export const managementAreas = {
-  settings: 'Settings',
   servers: 'Servers',
   addServer: 'Add server',
   deleteServer: 'Delete server',
@@ -14,13 +13,11 @@ export const managementAreas = {
   host: 'Address or host name',
   hostExists: 'This host is already configured.',
   port: 'Port',
-  vrf: 'VRF',
   vrfHint: 'The routing table through which the switch reaches it.',
   vrfDetail: 'VRF\u00a0{{vrfName}}',
   portDetail: 'port {{port}}',
   source: 'Source interface',
   sourceHint: 'Servers see this interface’s address as the sender.',
-  automatic: 'Automatic',
   automaticSourceDetail: 'The interface that faces the server',
   keepSecretHint: 'Leave it empty to keep the present one.',
   snmp,

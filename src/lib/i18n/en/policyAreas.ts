@@ -4,7 +4,6 @@ import { qos } from './areas/qos';
 export const policyAreas = {
   acl,
   qos,
-  nameExists: 'This name is already in use.',
   appliedOn: { in: 'inbound on {{interfaceNames}}', out: 'outbound on {{interfaceNames}}' },
   directions: { in: 'Inbound on', out: 'Outbound on' },
   replaces: 'Replaces {{name}}',

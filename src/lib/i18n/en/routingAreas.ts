@@ -5,10 +5,7 @@ import { policy, prefixList, routeMap } from './areas/routingPolicies';
 import { staticRoute } from './areas/staticRoute';
 
 export const routingAreas = {
-  interface: 'Interface',
   chooseInterface: 'Choose an interface that has an IP address.',
-  vrf: 'VRF',
-  vrfName: 'VRF {{vrfName}}',
   nextHop: 'Next hop',
   optional: 'Optional',
   families: { ipv4: 'IPv4', ipv6: 'IPv6' },

@@ -9,8 +9,6 @@ import { spanArea } from '../../../lib/config/span/area';
 import { stpArea } from '../../../lib/config/stp/area';
 import { vlanArea } from '../../../lib/config/vlan/area';
 import { t } from '../../../lib/i18n/i18n';
-import type { BootImageSet } from '../../../lib/model/system';
-import { BootFormScreen } from '../../boot/BootFormScreen';
 import { DhcpSnoopingFormScreen } from '../../dhcpsnoop/DhcpSnoopingFormScreen';
 import { DhcpSnoopingPortFormScreen } from '../../dhcpsnoop/DhcpSnoopingPortFormScreen';
 import { DhcpSnoopingScreen } from '../../dhcpsnoop/DhcpSnoopingScreen';
@@ -39,7 +37,6 @@ export type Layer2RouteParams = {
   PrivateVlanPortForm: PortFormParams;
   DhcpSnoopingForm: undefined;
   DhcpSnoopingPortForm: PortFormParams;
-  BootForm: Partial<BootImageSet>;
 };
 
 export const layer2Group: AreaGroup = {
@@ -91,6 +88,5 @@ export const layer2Group: AreaGroup = {
     PrivateVlanPortForm: PrivateVlanPortFormScreen,
     DhcpSnoopingForm: DhcpSnoopingFormScreen,
     DhcpSnoopingPortForm: DhcpSnoopingPortFormScreen,
-    BootForm: BootFormScreen,
   },
 };

@@ -10,11 +10,13 @@ import { ntpArea } from '../../../lib/config/ntp/area';
 import { snmpArea } from '../../../lib/config/snmp/area';
 import type { CommunityReference } from '../../../lib/config/snmp/communities';
 import { t } from '../../../lib/i18n/i18n';
+import type { BootImageSet } from '../../../lib/model/system';
 import { AaaScreen } from '../../aaa/AaaScreen';
 import { AaaServerFormScreen } from '../../aaa/AaaServerFormScreen';
 import { LocalUserFormScreen } from '../../aaa/LocalUserFormScreen';
 import { MethodListFormScreen } from '../../aaa/MethodListFormScreen';
 import { ServerGroupFormScreen } from '../../aaa/ServerGroupFormScreen';
+import { BootFormScreen } from '../../boot/BootFormScreen';
 import { BootScreen } from '../../boot/BootScreen';
 import { LoggingScreen } from '../../logging/LoggingScreen';
 import { LoggingServerFormScreen } from '../../logging/LoggingServerFormScreen';
@@ -44,6 +46,7 @@ export type ManagementRouteParams = {
   NtpSourceForm: undefined;
   LoggingServerForm: { serverKey?: string; host?: string };
   LoggingSettingsForm: undefined;
+  BootForm: Partial<BootImageSet>;
 };
 
 export const managementGroup: AreaGroup = {
@@ -99,5 +102,6 @@ export const managementGroup: AreaGroup = {
     NtpSourceForm: NtpSourceFormScreen,
     LoggingServerForm: LoggingServerFormScreen,
     LoggingSettingsForm: LoggingSettingsFormScreen,
+    BootForm: BootFormScreen,
   },
 };

@@ -47,24 +47,51 @@ export type RoutingRouteParams = {
   IpSlaForm: { operationId?: number };
 };
 
-function getEntryTexts(name: 'staticRoute' | 'prefixList' | 'routeMap' | 'fhrp' | 'bfd' | 'ipSla') {
-  return { title: t(`routingAreas.${name}.title`), summary: t(`routingAreas.${name}.summary`) };
-}
-
 export const routingGroup: AreaGroup = {
   title: t('configure.groups.routing'),
   entries: [
     {
       area: staticRouteArea,
-      ...getEntryTexts('staticRoute'),
+      title: t('routingAreas.staticRoute.title'),
+      summary: t('routingAreas.staticRoute.summary'),
       icon: Signpost,
       ListScreen: StaticRoutesScreen,
     },
-    { area: prefixListArea, ...getEntryTexts('prefixList'), icon: ListFilter, ListScreen: PrefixListsScreen },
-    { area: routeMapArea, ...getEntryTexts('routeMap'), icon: Split, ListScreen: RouteMapsScreen },
-    { area: fhrpArea, ...getEntryTexts('fhrp'), icon: ArrowLeftRight, ListScreen: FhrpScreen },
-    { area: bfdArea, ...getEntryTexts('bfd'), icon: HeartPulse, ListScreen: BfdScreen },
-    { area: ipSlaArea, ...getEntryTexts('ipSla'), icon: Timer, ListScreen: IpSlaScreen },
+    {
+      area: prefixListArea,
+      title: t('routingAreas.prefixList.title'),
+      summary: t('routingAreas.prefixList.summary'),
+      icon: ListFilter,
+      ListScreen: PrefixListsScreen,
+    },
+    {
+      area: routeMapArea,
+      title: t('routingAreas.routeMap.title'),
+      summary: t('routingAreas.routeMap.summary'),
+      icon: Split,
+      ListScreen: RouteMapsScreen,
+    },
+    {
+      area: fhrpArea,
+      title: t('routingAreas.fhrp.title'),
+      summary: t('routingAreas.fhrp.summary'),
+      icon: ArrowLeftRight,
+      ListScreen: FhrpScreen,
+    },
+    {
+      area: bfdArea,
+      title: t('routingAreas.bfd.title'),
+      summary: t('routingAreas.bfd.summary'),
+      icon: HeartPulse,
+      ListScreen: BfdScreen,
+    },
+    {
+      area: ipSlaArea,
+      title: t('routingAreas.ipSla.title'),
+      summary: t('routingAreas.ipSla.summary'),
+      icon: Timer,
+      ListScreen: IpSlaScreen,
+    },
   ],
   formScreens: {
     StaticRouteForm: StaticRouteFormScreen,

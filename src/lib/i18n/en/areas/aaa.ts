@@ -7,7 +7,6 @@ export const aaa = {
   listName: '{{name}} login',
   protocols: { tacacs: 'TACACS+', radius: 'RADIUS' },
   invalidName: 'Start with a letter or digit, and use only letters, digits and . _ - + @.',
-  nameExists: 'This name is already in use on the switch.',
 
   users: 'Local users',
   noUsers: 'No local users, so logins depend on the servers',

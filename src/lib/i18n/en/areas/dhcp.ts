@@ -2,7 +2,6 @@ export const dhcp = {
   title: 'DHCP snooping',
   summary: 'Trusted ports, option 82, rate limits',
   portChangeTitle: 'Edit DHCP snooping on {{objectName}}',
-  settings: 'Settings',
   editSettings: 'Edit settings',
   settingsFootnote: 'In a snooped VLAN, the switch accepts DHCP server replies on trusted ports only.',
   snooping: 'Snooping',

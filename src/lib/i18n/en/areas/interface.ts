@@ -56,7 +56,6 @@ export const interfaceArea = {
     lostVlans: 'Removed',
     vlanListPlaceholder: 'IDs and ranges',
     allVlans: 'All VLANs',
-    vrf: 'VRF',
     ipv4Address: 'IPv4 address',
     secondaryAddresses: 'Secondary IPv4 addresses',
     ipv6Addresses: 'IPv6 addresses',

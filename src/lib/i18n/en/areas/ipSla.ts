@@ -32,7 +32,6 @@ export const ipSla = {
     frequency: 'Frequency (seconds)',
     timeout: 'Timeout (ms)',
     threshold: 'Threshold (ms)',
-    automatic: 'Automatic',
     schedule: 'Schedule',
     schedules: { forever: 'Always', limited: 'For a time', stopped: 'Stopped', custom: 'Custom' },
     life: 'Run for (seconds)',

@@ -3,7 +3,6 @@ export const multicast = {
   summary: 'PIM, rendezvous points, SSM and IGMP snooping',
   interfaceName: 'PIM on {{interfaceName}}',
   pointName: 'RP {{address}}',
-  vrfName: 'VRF {{vrfName}}',
   interfaces: 'PIM interfaces',
   noInterfaces: 'No interface routes multicast.',
   addInterface: 'Add interface',
@@ -28,7 +27,6 @@ export const multicast = {
     routingHint: 'Forwards multicast between subnets with PIM.',
     snoopingHint: 'Sends each group only to the ports that asked for it.',
     newInterface: 'New PIM interface',
-    interface: 'Interface',
     interfaceHint: 'Only interfaces with an IPv4 address are listed.',
     interfaceRequired: 'Choose an interface.',
     mode: 'Mode',
@@ -41,7 +39,6 @@ export const multicast = {
     editPoint: 'Rendezvous point',
     address: 'RP address',
     unicastRequired: 'Enter the router’s own address, not a multicast group.',
-    vrf: 'VRF',
     groups: { prefix: 'Groups', accessList: 'Group access list' },
     pointGroupsHint: {
       prefix: 'A range such as 239.1.0.0/16. Leave empty for all groups.',

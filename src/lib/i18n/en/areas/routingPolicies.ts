@@ -15,7 +15,6 @@ export const policy = {
   unused: 'No route-map, routing protocol, VRF or interface uses it.',
   missingTitle: '{{name}} no longer exists',
   missingDetail: 'It has been removed from this switch.',
-  nameExists: 'This name is in use already.',
   sequenceExists: 'Another entry has this number.',
   inUse: 'Used by {{locations}}',
   inUseDetail: 'The change can alter which routes are accepted, advertised or preferred there.',

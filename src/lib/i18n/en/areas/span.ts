@@ -54,7 +54,6 @@ export const span = {
     originAddress: 'Origin address',
     originHint: 'An address of this switch, shared by all its ERSPAN sessions.',
     erspanId: 'ERSPAN ID',
-    vrf: 'VRF',
   },
   refusal: {
     sharedDestination: '{{portName}} is already the destination of another session.',

@@ -32,7 +32,6 @@ export const stp = {
     secondaryRoot: 'Usual for the backup root',
     resetPriority: 'Remove this priority',
     cost: 'Port cost',
-    automatic: 'Automatic',
     costHint: 'Traffic takes the path with the lowest cost. Leave it empty to follow the port’s speed.',
     guard: 'Guard',
     guardDetails: {

@@ -2,7 +2,6 @@ export const vxlan = {
   title: 'VXLAN',
   summary: 'NVE interface, VNIs, EVPN route targets and peers',
   vniName: 'VNI {{vni}}',
-  vrfName: 'VRF {{vrfName}}',
   noVlan: 'No VLAN',
   licenceRequired: 'VXLAN needs the Network Advantage licence. This switch is set to Network Essentials.',
   searchPlaceholder: 'VNI, VLAN, VRF or peer',
