@@ -1,19 +1,25 @@
 import type { Clock } from '../src/lib/services/AppServices';
-import { systemClock } from '../src/lib/services/systemClock';
 
-/** Runs with the system clock and can be moved ahead. */
+const timerClock: Clock = {
+  getCurrentTime: () => Date.now(),
+  waitForDelay: (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs)),
+};
+
+/** Runs with `baseClock` and can be moved ahead. */
 export class AdjustableClock implements Clock {
   private offsetMs = 0;
+
+  constructor(private readonly baseClock = timerClock) {}
 
   advanceTime(durationMs: number): void {
     this.offsetMs += durationMs;
   }
 
   getCurrentTime(): number {
-    return systemClock.getCurrentTime() + this.offsetMs;
+    return this.baseClock.getCurrentTime() + this.offsetMs;
   }
 
   waitForDelay(delayMs: number): Promise<void> {
-    return systemClock.waitForDelay(delayMs);
+    return this.baseClock.waitForDelay(delayMs);
   }
 }

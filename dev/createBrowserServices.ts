@@ -43,5 +43,6 @@ export function createBrowserServices() {
     deviceAuthenticator: new FakeDeviceAuthenticator(),
     deviceName: 'Browser',
     createUuid: randomUUID,
+    runUninterrupted: <Result>(runTask: () => Promise<Result>) => runTask(),
   };
 }

@@ -31,9 +31,9 @@ function createRoutingTransport(
 }
 
 export function createDevEnvironment() {
-  const clock = new AdjustableClock();
-  const network = createSimulatedNetwork({ getCurrentTime: () => clock.getCurrentTime() });
   const phoneServices = Platform.OS === 'web' ? null : createPhoneServices();
+  const clock = new AdjustableClock(phoneServices?.clock);
+  const network = createSimulatedNetwork({ getCurrentTime: () => clock.getCurrentTime() });
   const deviceServices = phoneServices ?? createBrowserServices();
   const services = {
     ...deviceServices,

@@ -49,6 +49,7 @@ export function createTestEnvironment({ definitions, isSubscriber = true }: Test
     deviceName: 'Test phone',
     clock,
     createUuid: (): string => randomUUID(),
+    runUninterrupted: (runTask) => runTask(),
   } satisfies AppServices;
   const runtime = createAppRuntime(services);
   if (isSubscriber) runtime.store.dispatch(cacheEntitlement(services.entitlementStore.setExpiry(365)));

@@ -92,7 +92,9 @@ describe('the iOS project', () => {
     const podNames = runAutolinking('resolve', 'apple').modules.flatMap(({ pods }) =>
       pods.map(({ podName }) => podName),
     );
-    expect(podNames).toEqual(expect.arrayContaining(['SwitchTransport', 'TrunklineStoreKit']));
+    expect(podNames).toEqual(
+      expect.arrayContaining(['SwitchTransport', 'TrunklineBackgroundTask', 'TrunklineStoreKit']),
+    );
   });
 });
 
@@ -119,6 +121,7 @@ describe('the Android project', () => {
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
     ]);
   });
 
@@ -144,8 +147,8 @@ describe('the Android project', () => {
     expect(Object.keys(icon)).toEqual(expect.arrayContaining(['background', 'foreground', 'monochrome']));
   });
 
-  it('links the switch transport', () => {
+  it('links the local modules', () => {
     const packageNames = runAutolinking('resolve', 'android').modules.map(({ packageName }) => packageName);
-    expect(packageNames).toContain('switch-transport');
+    expect(packageNames).toEqual(expect.arrayContaining(['background-task', 'switch-transport']));
   });
 });

@@ -27,6 +27,7 @@ export interface NetworkMonitor {
 export interface Clock {
   /** Epoch milliseconds. */
   getCurrentTime(): number;
+  /** Also completes in the background, where Android stops JavaScript timers. */
   waitForDelay(delayMs: number): Promise<void>;
 }
 
@@ -68,4 +69,6 @@ export interface AppServices {
   deviceName: string;
   clock: Clock;
   createUuid(): string;
+  /** Keeps the screen on, and the app running in the background, until `runTask` settles. */
+  runUninterrupted<Result>(runTask: () => Promise<Result>): Promise<Result>;
 }
