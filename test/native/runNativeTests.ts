@@ -8,7 +8,7 @@ const CLIENT_SOURCE_DIRECTORY = path.join(
   __dirname,
   '../../modules/switch-transport/android/src/main/java/app/trunkline/switchtransport',
 );
-const EXPO_BINDING_FILE = 'SwitchTransportModule.kt';
+const ANDROID_ONLY_FILES = ['SwitchTransportModule.kt', 'LocalNetwork.kt'];
 const DEBIAN_OKHTTP_JARS = ['/usr/share/java/okhttp.jar', '/usr/share/java/okio.jar'];
 
 function assertPrerequisites(okHttpJars: string[]): void {
@@ -23,7 +23,7 @@ function assertPrerequisites(okHttpJars: string[]): void {
 
 function compileBridge(okHttpJars: string[], bridgeJar: string): void {
   const sourceFiles = readdirSync(CLIENT_SOURCE_DIRECTORY)
-    .filter((fileName) => fileName !== EXPO_BINDING_FILE)
+    .filter((fileName) => !ANDROID_ONLY_FILES.includes(fileName))
     .map((fileName) => path.join(CLIENT_SOURCE_DIRECTORY, fileName))
     .concat(path.join(__dirname, 'StdioBridge.kt'));
   const options = ['-classpath', okHttpJars.join(path.delimiter), '-include-runtime', '-d', bridgeJar];
