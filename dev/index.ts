@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../src/App';
+import './browser.css';
 import { createDevEnvironment } from './createDevEnvironment';
 import { DevMenu } from './menu/DevMenu';
 
