@@ -39,7 +39,52 @@ const importZones = [
   })),
 ];
 
-const hermesMessage = 'Hermes does not implement this API; it passes in Node and throws on a phone.';
+const hermesMessage = 'This API passes in Node, but Hermes or React Native may lack it on a phone.';
+
+/** What Node and Chromium have, and Hermes with the polyfills of React Native and Expo cannot be relied on for. */
+const missingGlobals = ['Buffer', 'crypto', 'FinalizationRegistry', 'Iterator', 'Temporal', 'WebAssembly'];
+const missingMethods = [
+  'isDisjointFrom',
+  'isSubsetOf',
+  'isSupersetOf',
+  'symmetricDifference',
+  'throwIfAborted',
+  'toBase64',
+  'toHex',
+  'toSorted',
+];
+const missingStaticMembers = {
+  Array: ['fromAsync'],
+  Error: ['isError'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ],
+  JSON: ['rawJSON'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+  AbortSignal: ['abort'],
+};
+const missingApiSelectors = [
+  // Iterator helpers.
+  'CallExpression[callee.property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/]:matches([callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0], [callee.object.callee.property.name="matchAll"])',
+  // Set operations, whose names zod shares.
+  'CallExpression[callee.property.name=/^(union|intersection|difference)$/]:not([callee.object.name="z"])',
+  // React Native's AbortController drops the reason.
+  'CallExpression[callee.property.name="abort"][arguments.length>0]',
+  'MemberExpression[object.name="signal"][property.name="reason"]',
+  // Expo's TextDecoder decodes UTF-8 only.
+  'NewExpression[callee.name="TextDecoder"][arguments.length>0]',
+  'Literal[regex.flags=/v/]',
+];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', '**/*.generated.*']),
@@ -69,19 +114,14 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: hermesMessage },
-        { object: 'Object', property: 'groupBy', message: hermesMessage },
-        { object: 'Map', property: 'groupBy', message: hermesMessage },
-        { object: 'Array', property: 'fromAsync', message: hermesMessage },
-        { property: 'throwIfAborted', message: hermesMessage },
+        ...missingMethods.map((property) => ({ property, message: hermesMessage })),
+        ...Object.entries(missingStaticMembers).flatMap(([object, properties]) =>
+          properties.map((property) => ({ object, property, message: hermesMessage })),
+        ),
       ],
       'no-restricted-syntax': [
         'error',
-        {
-          selector:
-            'CallExpression[callee.property.name=/^(map|filter|find|some|every|reduce|flatMap|forEach|take|drop|toArray)$/][callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]',
-          message: hermesMessage,
-        },
+        ...missingApiSelectors.map((selector) => ({ selector, message: hermesMessage })),
       ],
       'no-restricted-imports': [
         'error',
@@ -91,6 +131,13 @@ module.exports = defineConfig([
           allowTypeImports: true,
         },
       ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-globals': ['error', ...missingGlobals.map((name) => ({ name, message: hermesMessage }))],
     },
   },
   {
