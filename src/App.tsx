@@ -6,13 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { ToastProvider } from './components/Toast';
 import { createQueryClient } from './hooks/createQueryClient';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { RuntimeContext } from './hooks/useRuntime';
-import { createAppRuntime } from './lib/createAppRuntime';
+import { type AppRuntime, createAppRuntime } from './lib/createAppRuntime';
 import { i18n } from './lib/i18n/i18n';
 import type { AppServices } from './lib/services/AppServices';
 import { AppLockGate } from './screens/appLock/AppLockGate';
@@ -27,6 +27,18 @@ interface AppProps {
   children?: ReactNode;
 }
 
+const runtimesByServices = new WeakMap<AppServices, AppRuntime>();
+
+/**
+ * Android mounts the app again in the same process when it recreates the activity, as after a change of text size.
+ * A second runtime would ignore the write lock of a running change and overwrite what the first one stores.
+ */
+function getAppRuntime(services: AppServices): AppRuntime {
+  const runtime = runtimesByServices.get(services) ?? createAppRuntime(services);
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}
+
 export function App(props: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // The native splash screen stays up until something renders.
@@ -34,7 +46,7 @@ export function App(props: AppProps) {
 
   return (
     <GestureHandlerRootView>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <StatusBar />
@@ -51,7 +63,7 @@ export function App(props: AppProps) {
 }
 
 function RunningApp({ services, children }: AppProps) {
-  const [runtime] = useState(() => createAppRuntime(services));
+  const runtime = getAppRuntime(services);
   const [queryClient] = useState(createQueryClient);
   const navigationTheme = useNavigationTheme();
   useAppLifecycle(runtime);
@@ -61,7 +73,7 @@ function RunningApp({ services, children }: AppProps) {
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={queryClient}>
           <AppLockGate>
-            {/* This inner boundary keeps the runtime, and any change in progress, alive after a rendering error. */}
+            {/* This inner boundary keeps the app lock and the lifecycle listeners in place after a rendering error. */}
             <AppErrorBoundary>
               <NavigationContainer theme={navigationTheme}>
                 <RootNavigator />

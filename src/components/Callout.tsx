@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
+import { useLiveAnnouncement } from './useLiveAnnouncement';
 
 interface CalloutProps {
   title: string;
@@ -30,12 +31,15 @@ export function Callout({
   children,
 }: CalloutProps) {
   const backgroundColor = useToneTint(tone);
+  const isUrgent = tone === 'danger' || (tone === 'warning' && isProminent);
+  const liveRegion = isUrgent ? 'polite' : undefined;
+  useLiveAnnouncement(isUrgent ? title : undefined);
   const actionLink = action && <TextLink variant="body" {...action} />;
   const actionRow = action && <HStack style={styles.actionRow}>{actionLink}</HStack>;
 
   if (isProminent) {
     return (
-      <VStack role="alert" gap="sm" style={[styles.prominent, { backgroundColor }]}>
+      <VStack role="alert" aria-live={liveRegion} gap="sm" style={[styles.prominent, { backgroundColor }]}>
         {icon && <Icon icon={icon} tone={tone} size={36} />}
         <Text role="heading" variant="title" tone={tone}>
           {title}
@@ -48,6 +52,7 @@ export function Callout({
   }
   return (
     <HStack
+      aria-live={liveRegion}
       gap="md"
       align={detail || children ? 'flex-start' : 'center'}
       style={[styles.regular, { backgroundColor }]}

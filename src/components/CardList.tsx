@@ -6,6 +6,7 @@ import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { Divider } from './Divider';
 import { VStack } from './Stack';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useRefreshControl } from './useRefreshControl';
 
 /** `rows` share one card with dividers, `lines` share one without, and `cards` draw their own. */
@@ -57,7 +58,12 @@ export function CardList<Item>({
           />
         )}
         ListHeaderComponent={header ? <VStack style={styles.header}>{header}</VStack> : null}
-        ListFooterComponent={footer ? <VStack style={styles.footer}>{footer}</VStack> : null}
+        ListFooterComponent={
+          <>
+            {footer ? <VStack style={styles.footer}>{footer}</VStack> : null}
+            <KeyboardSpacer />
+          </>
+        }
         ListEmptyComponent={<>{emptyState}</>}
         // Following the first visible row would scroll the list after a sort or a cleared search.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -68,6 +74,11 @@ export function CardList<Item>({
       />
     </View>
   );
+}
+
+/** An edge-to-edge window is not resized for the keyboard, so the last rows need room to scroll above it. */
+function KeyboardSpacer() {
+  return <View style={{ height: useKeyboardHeight() }} />;
 }
 
 interface CellProps<Item> {

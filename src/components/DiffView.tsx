@@ -32,7 +32,16 @@ export function DiffView({ lines, hasMarkers = true }: DiffViewProps) {
   return (
     <View style={styles.card}>
       {lines.slice(0, visibleLineCount).map(({ kind, text }, index) => (
-        <View key={index} style={[styles.line, kind !== 'context' && styles[kind]]}>
+        <View
+          key={index}
+          style={[styles.line, kind !== 'context' && styles[kind]]}
+          // A screen reader would otherwise read the marker apart from its line, or skip it as punctuation.
+          {...(kind !== 'context' && {
+            accessible: true,
+            role: 'group',
+            'aria-label': t(`components.diffLines.${kind}`, { text }),
+          })}
+        >
           {hasMarkers && (
             <Text variant="footnote" isMono tone={LINE_TONES[kind]} style={styles.marker}>
               {LINE_MARKERS[kind]}

@@ -54,7 +54,11 @@ export function Screen({
   const heightBelowContent = insets.bottom - scrolledInset + (isInsideTabBar ? TAB_BAR_HEIGHT : 0);
 
   return (
-    <View style={[styles.screen, safeAreaPadding]}>
+    <View
+      collapsable={false}
+      onAccessibilityEscape={headerProps.onClose ?? headerProps.onBack}
+      style={[styles.screen, safeAreaPadding]}
+    >
       {banners}
       <ScreenHeader {...headerProps} />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}

@@ -9,6 +9,7 @@ import { radii } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useSheetModality } from './SheetHost';
+import { useLiveAnnouncement } from './useLiveAnnouncement';
 
 const ANIMATION_MS = 250;
 
@@ -61,6 +62,7 @@ function SheetOverlay({ onClose, onHidden, ...contentProps }: SheetProps & { onH
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
   const { isInFront } = useSheetModality(isOpen, onClose);
+  useLiveAnnouncement(isInFront ? title : undefined);
 
   const reportHidden = useEffectEvent(onHidden);
   useEffect(() => {
@@ -77,6 +79,8 @@ function SheetOverlay({ onClose, onHidden, ...contentProps }: SheetProps & { onH
       aria-label={title}
       aria-modal={isInFront}
       aria-hidden={!isInFront}
+      // A flattened view is not the native parent of its children, and would miss VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >

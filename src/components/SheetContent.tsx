@@ -2,11 +2,12 @@ import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 /** The handle, plus enough backdrop to tap. */
 const TOP_CLEARANCE = 72;
@@ -35,7 +36,7 @@ function SheetLayout({
 }: SheetContentProps) {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = frame.height - insets.top - TOP_CLEARANCE;
   // The sheet is sized by its content, so this padding lifts the fields and the footer above the keyboard.
   const paddingBottom = Math.max(keyboardHeight, insets.bottom);

@@ -3,7 +3,6 @@ import {
   createContext,
   useContext,
   useEffect,
-  useEffectEvent,
   useId,
   useMemo,
   useState,
@@ -11,8 +10,8 @@ import {
   type ReactNode,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from './useAndroidBack';
 
 interface SheetHostState {
   isFocused: boolean;
@@ -29,36 +28,41 @@ interface SheetHostProps {
   children: ReactNode;
 }
 
-/**
- * Renders the sheets of one stack screen. A native modal screen covers the root view and has insets of its
- * own, so each screen needs a host. Sheet content sees only the contexts above its host.
- */
+/** Renders the sheets of one stack screen, so that they leave with it. Their content sees only the contexts above. */
 export function SheetHost({ isFocused, children }: SheetHostProps) {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const hostState = useMemo(() => ({ isFocused, openSheetIds, setOpenSheetIds }), [isFocused, openSheetIds]);
+  const hasOpenSheet = openSheetIds.length > 0;
   return (
-    <SafeAreaProvider>
-      <SheetHostContext value={hostState}>
-        <PortalProvider>
-          {/* TalkBack ignores aria-modal. Without collapsable, toggling this would re-parent the native views. */}
-          <View
-            collapsable={false}
-            importantForAccessibility={openSheetIds.length > 0 ? 'no-hide-descendants' : 'auto'}
-            style={styles.screen}
-          >
-            {children}
-          </View>
-        </PortalProvider>
-      </SheetHostContext>
-    </SafeAreaProvider>
+    <SheetHostContext value={hostState}>
+      <PortalProvider>
+        {/* Without collapsable, toggling these would re-parent the native views. */}
+        <View
+          collapsable={false}
+          accessibilityElementsHidden={hasOpenSheet}
+          importantForAccessibility={hasOpenSheet ? 'no-hide-descendants' : 'auto'}
+          style={styles.screen}
+        >
+          {children}
+        </View>
+      </PortalProvider>
+    </SheetHostContext>
   );
+}
+
+function useHostState(): SheetHostState {
+  const hostState = useContext(SheetHostContext);
+  if (!hostState) throw new Error('Sheet must be rendered inside SheetHost');
+  return hostState;
+}
+
+export function useHasOpenSheet(): boolean {
+  return useHostState().openSheetIds.length > 0;
 }
 
 /** While `isOpen`, hides the host's screen from screen readers and routes Android back to `onClose`. */
 export function useSheetModality(isOpen: boolean, onClose: () => void): { isInFront: boolean } {
-  const hostState = useContext(SheetHostContext);
-  if (!hostState) throw new Error('Sheet must be rendered inside SheetHost');
-  const { isFocused, openSheetIds, setOpenSheetIds } = hostState;
+  const { isFocused, openSheetIds, setOpenSheetIds } = useHostState();
   const sheetId = useId();
   const isInFront = isOpen && !openSheetIds.slice(0, -1).includes(sheetId);
 
@@ -68,15 +72,7 @@ export function useSheetModality(isOpen: boolean, onClose: () => void): { isInFr
     return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, [isOpen, sheetId, setOpenSheetIds]);
 
-  const closeSheet = useEffectEvent(onClose);
-  useEffect(() => {
-    if (!isInFront || !isFocused || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isInFront, isFocused]);
+  useAndroidBack(isInFront && isFocused, onClose);
 
   return { isInFront };
 }

@@ -1,10 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { Icon } from './Icon';
@@ -57,7 +56,7 @@ function Toast({ message, tone }: ToastProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const content = (
+  return (
     <View style={[styles.container, { top: insets.top + spacing.sm }]}>
       <Animated.View role="status" entering={FadeIn.duration(150)} style={[styles.toast, styles[tone]]}>
         <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={colors.background} size={18} />
@@ -66,12 +65,6 @@ function Toast({ message, tone }: ToastProps) {
         </Text>
       </Animated.View>
     </View>
-  );
-  // iOS presents modal screens above the root view, where they would cover the toast.
-  return Platform.OS === 'ios' ? (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{content}</FullWindowOverlay>
-  ) : (
-    content
   );
 }
 

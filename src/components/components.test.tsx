@@ -15,10 +15,12 @@ import { CardList } from './CardList';
 import { PortMap } from './charts/PortMap';
 import { CodeBlock } from './CodeBlock';
 import { ConfirmSheet } from './ConfirmSheet';
+import { DiffView } from './DiffView';
 import { ErrorState } from './ErrorState';
 import { MultiSelectField } from './form/MultiSelectField';
 import { SelectField } from './form/SelectField';
 import { SwitchField } from './form/SwitchField';
+import { SwitchRow } from './form/SwitchRow';
 import { TextField } from './form/TextField';
 import { KeyValueRow } from './KeyValueRow';
 import { ListRow } from './ListRow';
@@ -162,6 +164,23 @@ describe('Sheet', () => {
     await pressControl('button', 'More');
     await pressControl('button', 'Edit');
     expect(onEdit).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('screen readers', () => {
+  it('cannot reach the screen behind a sheet with VoiceOver', () => {
+    renderComponent(<Sheet isOpen title="Eth1/7" onClose={jest.fn()} />);
+    expect(screen.UNSAFE_getByProps({ accessibilityElementsHidden: true })).toBeDefined();
+  });
+
+  it('get a native label for a switch', () => {
+    renderComponent(<SwitchRow label="App lock" value onChange={jest.fn()} />);
+    expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'App lock');
+  });
+
+  it('hear whether a line is added or removed', () => {
+    renderComponent(<DiffView lines={[{ kind: 'removed', text: 'shutdown' }]} />);
+    expect(screen.getByLabelText('Removed: shutdown')).toBeVisible();
   });
 });
 

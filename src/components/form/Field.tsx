@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/metrics';
 import { Footnote } from '../Footnote';
 import { Text } from '../Text';
+import { useLiveAnnouncement } from '../useLiveAnnouncement';
 
 /** `Output` is what the form's schema produces, which differs from `Values` when the schema transforms. */
 export interface BoundFieldProps<Values extends FieldValues, Output> {
@@ -25,6 +26,7 @@ interface FieldProps {
 
 /** The label, hint and error around a control. */
 export function Field({ label, hint, errorMessage, children }: FieldProps) {
+  useLiveAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {label ? (

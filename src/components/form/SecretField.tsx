@@ -14,6 +14,8 @@ export function SecretField<Values extends FieldValues, Output>(
   return (
     <TextField
       {...props}
+      // While the secret is revealed, the default iOS keyboard replaces its quotes and double hyphens.
+      keyboard="name"
       secureTextEntry={!isRevealed}
       trailing={
         <IconButton

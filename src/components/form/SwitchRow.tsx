@@ -27,7 +27,8 @@ export function SwitchRow({ label, detail, icon, value, onChange, isDisabled }: 
       isDisabled={isDisabled}
       trailing={
         <Switch
-          aria-label={label}
+          // Unlike View, Switch does not translate aria-label for the native side.
+          accessibilityLabel={label}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -1,10 +1,11 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { IsBackBlockedContext, useAndroidBack } from '../../components/useAndroidBack';
 import { AuthenticateUserContext, useAppLock } from '../../hooks/useAppLock';
 
 /** Covers the app while it is locked. The screens stay mounted, so a form or a running change is not lost. */
@@ -13,7 +14,7 @@ export function AppLockGate({ children }: { children: ReactNode }) {
   return (
     <AuthenticateUserContext value={authenticateUser}>
       <View aria-hidden={isLocked} collapsable={false} style={StyleSheet.absoluteFill}>
-        {children}
+        <IsBackBlockedContext value={isLocked}>{children}</IsBackBlockedContext>
       </View>
       {isLocked && <LockScreen onUnlock={requestUnlock} />}
     </AuthenticateUserContext>
@@ -22,16 +23,8 @@ export function AppLockGate({ children }: { children: ReactNode }) {
 
 function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useTranslation();
-
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    // Android back leaves the app instead of navigating behind the lock.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  // Android back leaves the app instead of navigating behind the lock.
+  useAndroidBack(true, () => BackHandler.exitApp());
 
   return (
     <View role="dialog" aria-modal aria-label={t('appLock.locked')} style={StyleSheet.absoluteFill}>

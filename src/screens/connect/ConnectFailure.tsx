@@ -1,6 +1,8 @@
 import { openSettings } from 'expo-linking';
 import Unplug from 'lucide-react-native/icons/unplug';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Callout } from '../../components/Callout';
@@ -20,6 +22,17 @@ export function ConnectFailure({ profile, error, onRetry, onCancel }: ConnectSte
   const { title, detail } = describeError(error);
   const isApiMissing = hasErrorKind(error, 'apiUnavailable', 'connectionRefused');
   const failedStage = getFailedStage(error);
+  const isLocalNetworkDenied = hasErrorKind(error, 'localNetworkDenied');
+
+  // iOS fails the first request while it asks for access. The app is active again after that prompt, or Settings.
+  useEffect(() => {
+    if (!isLocalNetworkDenied) return;
+    const subscription = AppState.addEventListener(
+      'change',
+      (appState) => appState === 'active' && onRetry(),
+    );
+    return () => subscription.remove();
+  }, [isLocalNetworkDenied, onRetry]);
 
   return (
     <ConnectFrame
@@ -43,7 +56,7 @@ export function ConnectFailure({ profile, error, onRetry, onCancel }: ConnectSte
         title={isApiMissing ? t('errors.apiUnavailable.title') : title}
         detail={detail}
       />
-      {hasErrorKind(error, 'localNetworkDenied') && (
+      {isLocalNetworkDenied && (
         <Button variant="secondary" label={t('connect.openSettings')} onPress={() => void openSettings()} />
       )}
       <RowGroup>

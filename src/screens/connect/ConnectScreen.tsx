@@ -1,6 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { useAndroidBack } from '../../components/useAndroidBack';
 import { useProfile } from '../../hooks/useProfiles';
 import type { ConnectStep } from '../../hooks/useSwitchConnector';
 import { useAppNavigation } from '../navigation/useAppNavigation';
@@ -20,19 +21,15 @@ export function ConnectScreen({ profileId, step, onRetry }: ConnectScreenProps) 
   const navigation = useAppNavigation();
   const profile = useProfile(profileId);
   const isProfileDeleted = !profile;
+  const isFocused = useIsFocused();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isProfileDeleted) navigation.goBack();
-      if (Platform.OS !== 'android') return;
-      // Android back would otherwise pop one of the switch's screens behind this prompt.
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        navigation.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [navigation, isProfileDeleted]),
-  );
+  // A focused field behind this prompt would receive the password that the user types.
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    if (isFocused && isProfileDeleted) navigation.goBack();
+  }, [navigation, isFocused, isProfileDeleted]);
+  // Android back would otherwise pop one of the switch's screens behind this prompt.
+  useAndroidBack(isFocused, () => navigation.goBack());
 
   if (!profile) return null;
   const stepProps = { profile, onRetry, onCancel: () => navigation.goBack() };

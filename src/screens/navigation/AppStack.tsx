@@ -1,20 +1,45 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
-import { SheetHost } from '../../components/SheetHost';
+import { type ComponentType, type ReactNode, useEffect } from 'react';
+import { SheetHost, useHasOpenSheet } from '../../components/SheetHost';
 import type { RouteName, ScreenComponents } from './routeParams';
+import { useAppNavigation } from './useAppNavigation';
 
 const Stack = createNativeStackNavigator();
 
 /** A native modal presentation would cover toasts, the app lock and any screen that is opened from it. */
-const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom', gestureEnabled: false };
+const MODAL_OPTIONS: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
 const MODAL_ROUTES: string[] = ['Paywall', 'ChangePreview'] satisfies RouteName[];
 
-function ScreenSheetHost({ children }: { children: ReactNode }) {
-  return <SheetHost isFocused={useIsFocused()}>{children}</SheetHost>;
+/**
+ * Turns the iOS back swipe off on a modal screen and under an open sheet. A swipe that a nested stack refuses goes
+ * to its parent, where it would close the whole session, so the focused screen decides for both.
+ */
+function BackSwipeControl() {
+  const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const isModal = MODAL_ROUTES.includes(useRoute().name);
+  const gestureEnabled = !useHasOpenSheet() && !isModal;
+
+  useEffect(() => {
+    if (!isFocused) return;
+    navigation.setOptions({ gestureEnabled });
+    navigation.getParent()?.setOptions({ gestureEnabled });
+  }, [navigation, isFocused, gestureEnabled]);
+  return null;
+}
+
+function ScreenLayout({ children }: { children: ReactNode }) {
+  return (
+    <SheetHost isFocused={useIsFocused()}>
+      {/* Before the children, so that the effect of a nested stack's screen runs last. */}
+      <BackSwipeControl />
+      {children}
+    </SheetHost>
+  );
 }
 
 export function AppStack({
@@ -28,7 +53,7 @@ export function AppStack({
     <Stack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenSheetHost>{children}</ScreenSheetHost>}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
     >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen

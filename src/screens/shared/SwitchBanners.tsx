@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
+import { useLiveAnnouncement } from '../../components/useLiveAnnouncement';
 import { useConnectionStatus, useSwitchSession } from '../../hooks/useSwitchSession';
 
 export function UnverifiedTlsBanner() {
@@ -23,6 +25,7 @@ export function SwitchBanners({ dataAge, isStale, onRetry }: SwitchBannersProps)
   const isDisconnected = useConnectionStatus() !== 'connected';
   const detail = dataAge ? t('session.dataAge', { dataAge }) : undefined;
   const retryAction = { label: t('common.retry'), onPress: onRetry };
+  useLiveAnnouncement(useIsFocused() && isDisconnected ? t('session.disconnected') : undefined);
   return (
     <>
       {profile.trustMode === 'lab' && <UnverifiedTlsBanner />}

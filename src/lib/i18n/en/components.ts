@@ -4,6 +4,7 @@ export const components = {
   clearSearch: 'Clear search',
   typeToConfirm: 'To confirm, type',
   confirmationMatches: 'The text matches',
+  diffLines: { added: 'Added: {{text}}', removed: 'Removed: {{text}}' },
   showMoreLines_one: 'Show more ({{count}} line left)',
   showMoreLines_other: 'Show more ({{count}} lines left)',
   noResults: {
