@@ -71,6 +71,7 @@ test('port actions', async ({ app }) => {
   await app.openSwitch('hq-floor2');
   await app.openTab('Interfaces');
   await app.pressButton(/^Gi1\/0\/1\b/);
+  await app.pressButton('More');
   await app.pressButton(/^Bounce/);
   await app.expectText(/is up and in use/);
   await app.captureScreen('interface-preview-bounce');

@@ -42,6 +42,14 @@ async function openPortSheet({ switchName, portName }, { selectRequestFault = nu
   return testSwitch;
 }
 
+async function shutDownPort(scenario) {
+  await openPortSheet(scenario);
+  await pressButton('Shut down');
+  await fillField(`To confirm, type ${scenario.portName}`, scenario.portName);
+  await pressButton('Apply');
+  await pressButton('Done');
+}
+
 async function runPoll({ services }) {
   services.clock.advanceTime(POLL_INTERVAL_MS);
   await advanceTime(POLL_INTERVAL_MS);
@@ -74,8 +82,15 @@ describe.each(SCENARIOS)('interfaces on $platform', (scenario) => {
 
   it('previews a bounce of the port', async () => {
     await openPortSheet(scenario);
+    await pressButton('More');
     await pressButton('Bounce port');
     expect(await screen.findByText(`Bounce ${scenario.portName}`)).toBeOnTheScreen();
+  });
+
+  it('offers to enable the port after shutting it down', async () => {
+    await shutDownPort(scenario);
+    await pressButton('Enable port');
+    expect(await screen.findByText(`Enable ${scenario.portName}`)).toBeOnTheScreen();
   });
 
   it('explains the err-disabled port of an alarm', async () => {
@@ -91,6 +106,11 @@ describe('the port sheet on NX-OS', () => {
     await screen.findByText('MAC in VLAN 20');
     const macCommands = simulatedSwitch.requestLog.flatMap(({ body }) => body.match(/show mac[^"]*/) ?? []);
     expect(macCommands).toEqual(['show mac address-table interface Ethernet1/3']);
+  });
+
+  it('shows no traffic once the port is shut down', async () => {
+    await shutDownPort(SCENARIOS[0]);
+    expect(await screen.findAllByText('0 bps')).toHaveLength(2);
   });
 
   it('opens the Paywall when a viewer bounces the port', async () => {

@@ -9,6 +9,7 @@ import { formatChangeTitle, listObjectChanges } from '../objectChanges';
 import { createImpact } from '../shared/findings';
 import { mergeAllowedVlans } from './allowedVlans';
 import { formatInterface } from './formatConfig';
+import { formatInterfaceTitle } from './formatInterfaceTitle';
 import { assessInterruption, assessLostVlans } from './impactRules';
 import { changesAnyField, type InterfaceChange, listInterfaceChanges } from './interfaceChanges';
 import { iosxeInterfacePlanner } from './iosxe';
@@ -71,10 +72,9 @@ export const interfaceArea: ConfigArea<InterfaceConfig> = {
     const subject =
       (changes.length === 1 && changes[0]?.name) || t('portAreas.interface.count', { count: changes.length });
     return {
-      title: formatChangeTitle(
-        listObjectChanges(currentConfig.interfaces, desiredConfig.interfaces),
-        subject,
-      ),
+      title:
+        formatInterfaceTitle(changes) ??
+        formatChangeTitle(listObjectChanges(currentConfig.interfaces, desiredConfig.interfaces), subject),
       objectName: abbreviateInterfaceName(subject),
       isDestructive: changes.some((change) => isDestructiveChange(change, currentConfig)),
       scope: {

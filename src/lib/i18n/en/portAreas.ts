@@ -108,7 +108,7 @@ export const portAreas = {
       restore: 'Enable {{name}}',
     },
     cyclePoe: {
-      title: 'Cycle power on {{name}}',
+      title: 'Cycle PoE on {{name}}',
       unsupported: '{{name}} does not supply power.',
       alreadyOff: 'Power is turned off on {{name}}. Edit the port to turn it on.',
       onPath: 'A power cycle could cut you off with the power still off.',

@@ -2,6 +2,7 @@ export const portDetail = {
   notFoundTitle: 'Interface not found',
   notFoundDetail: 'The switch does not list {{name}}. It may have been removed.',
   accessVlanSummary: 'access VLAN {{vlanId}}',
+  trunkSummary: 'trunk {{allowedVlans}}',
   duplexModes: { full: 'full', half: 'half' },
   loading: 'Loading…',
   traffic: { in: 'In', out: 'Out', chart: 'Traffic in and out' },
@@ -102,6 +103,10 @@ export const portDetail = {
     limited: 'The switch keeps little or no log history. Open logs to see which setting is missing.',
   },
   actions: {
+    enablePort: 'Enable port',
+    shutDownPort: 'Shut down',
+    changeVlan: 'Change VLAN',
+    addVlan: 'Add VLAN',
     bouncePort: 'Bounce port',
     clearCounters: 'Clear counters',
     cyclePoe: 'Cycle PoE',
@@ -113,7 +118,7 @@ export const portDetail = {
     downAdvice: 'It is enabled but has no link. Check the other end and the log.',
     disabled: {
       cause: 'Shut down in the configuration',
-      advice: 'To bring it up, choose Edit and enable it.',
+      advice: 'It carries no traffic until you enable it.',
     },
     halfDuplex: {
       cause: 'The link is at half duplex',

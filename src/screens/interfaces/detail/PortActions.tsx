@@ -1,6 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eraser from 'lucide-react-native/icons/eraser';
+import Power from 'lucide-react-native/icons/power';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
@@ -13,12 +14,32 @@ import { HStack } from '../../../components/Stack';
 import { Touchable } from '../../../components/Touchable';
 import { usePoePorts } from '../../../hooks/usePoePorts';
 import { useConnectionStatus } from '../../../hooks/useSwitchSession';
+import type { ChangeRequest } from '../../../lib/changes/ChangeRequest';
+import { createInterfaceRequest } from '../../../lib/changes/createInterfaceRequest';
 import type { SwitchInterface } from '../../../lib/model/interfaces';
 import { findByInterfaceName } from '../../../lib/ports/portRelations';
+import { type PortActionType, selectPortActions } from '../../../lib/ports/selectPortActions';
 import { radii } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
-import { ChangeVlanButton } from '../../interfaceConfig/ChangeVlanButton';
 import { useOpenEditor } from '../../navigation/useAppNavigation';
+import { useVlanShortcut } from './useVlanShortcut';
+import { VlanButton } from './VlanButton';
+
+const ACTION_ICONS = {
+  enablePort: Power,
+  shutDownPort: Power,
+  bouncePort: RotateCw,
+  cyclePoe: Zap,
+  clearCounters: Eraser,
+};
+
+function createPortRequest(type: PortActionType, interfaceName: string): ChangeRequest {
+  if (type === 'enablePort')
+    return createInterfaceRequest(interfaceName, { adminState: 'shutdown' }, { adminState: 'enabled' });
+  if (type === 'shutDownPort')
+    return createInterfaceRequest(interfaceName, { adminState: 'enabled' }, { adminState: 'shutdown' });
+  return { type, interfaceName };
+}
 
 /** "More" expands in place, because the actions are usually inside a sheet already. */
 export function PortActions({ switchInterface }: { switchInterface: SwitchInterface }) {
@@ -26,29 +47,39 @@ export function PortActions({ switchInterface }: { switchInterface: SwitchInterf
   const styles = useStyles();
   const openEditor = useOpenEditor();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { name: interfaceName, kind, status } = switchInterface;
+  const { name: interfaceName, kind } = switchInterface;
   const poePort = findByInterfaceName(usePoePorts({ isEnabled: kind === 'physical' }).data, interfaceName);
+  const vlanShortcut = useVlanShortcut(interfaceName);
   const isConnected = useConnectionStatus() === 'connected';
-  const isShutDown = status === 'disabled';
+  const { mainAction, isMainActionAdvised, moreActions, canShutDown } = selectPortActions(
+    switchInterface,
+    poePort,
+  );
 
-  function getActionProps(type: 'bouncePort' | 'clearCounters' | 'cyclePoe') {
+  function getActionProps(type: PortActionType) {
     return {
-      variant: 'secondary',
+      icon: ACTION_ICONS[type],
       label: t(`portDetail.actions.${type}`),
       isDisabled: !isConnected,
-      onPress: () => openEditor('ChangePreview', { request: { type, interfaceName } }),
-    } as const;
+      onPress: () => openEditor('ChangePreview', { request: createPortRequest(type, interfaceName) }),
+    };
   }
 
   return (
     <>
       {isExpanded && (
         <ButtonRow>
-          <Button icon={Eraser} {...getActionProps('clearCounters')} />
-          {poePort && !isShutDown && <Button icon={Zap} {...getActionProps('cyclePoe')} />}
+          {moreActions.map((type) => (
+            <Button key={type} variant="secondary" {...getActionProps(type)} />
+          ))}
         </ButtonRow>
       )}
-      <ChangeVlanButton interfaceName={interfaceName} />
+      {(vlanShortcut || canShutDown) && (
+        <ButtonRow>
+          {vlanShortcut && <VlanButton shortcut={vlanShortcut} />}
+          {canShutDown && <Button variant="secondaryDanger" {...getActionProps('shutDownPort')} />}
+        </ButtonRow>
+      )}
       <HStack align="stretch" canWrap>
         <Touchable
           aria-label={t('common.more')}
@@ -58,13 +89,12 @@ export function PortActions({ switchInterface }: { switchInterface: SwitchInterf
         >
           <Icon icon={isExpanded ? ChevronDown : Ellipsis} tone="default" />
         </Touchable>
-        {!isShutDown && (
-          <View style={styles.bounceCell}>
-            <Button icon={RotateCw} {...getActionProps('bouncePort')} />
-          </View>
-        )}
-        <View style={styles.editCell}>
+        <View style={isMainActionAdvised ? styles.primaryCell : styles.secondaryCell}>
+          <Button variant={isMainActionAdvised ? 'primary' : 'secondary'} {...getActionProps(mainAction)} />
+        </View>
+        <View style={isMainActionAdvised ? styles.secondaryCell : styles.primaryCell}>
           <Button
+            variant={isMainActionAdvised ? 'secondary' : 'primary'}
             label={t('common.edit')}
             onPress={() => openEditor('InterfaceForm', { interfaceNames: [interfaceName] })}
           />
@@ -83,6 +113,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.button,
     backgroundColor: colors.surfaceRaised,
   },
-  bounceCell: { flexGrow: 1 },
-  editCell: { flexGrow: 4 },
+  secondaryCell: { flexGrow: 1 },
+  primaryCell: { flexGrow: 3 },
 }));

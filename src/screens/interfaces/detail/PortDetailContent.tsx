@@ -30,8 +30,9 @@ interface PortDetailContentProps {
 export function PortDetailContent({ switchInterface, activities }: PortDetailContentProps) {
   const detail = usePortDetail(switchInterface);
   const activity = activities.at(-1);
+  const isLinkUp = switchInterface.status === 'up';
   const hasTraffic =
-    switchInterface.status === 'up' ||
+    isLinkUp ||
     activities.some(({ inBitsPerSecond, outBitsPerSecond }) => inBitsPerSecond || outBitsPerSecond);
   // A port whose mode could not be read may be routed.
   const mayHaveAddresses = !detail.switchport && (detail.switchportQuery?.isFetched ?? true);
@@ -41,7 +42,7 @@ export function PortDetailContent({ switchInterface, activities }: PortDetailCon
       {diagnosePort({ ...detail, activity }).map(({ severity, cause, advice }) => (
         <Callout key={cause} {...VERDICT_APPEARANCES[severity]} title={cause} detail={advice} />
       ))}
-      {hasTraffic && <TrafficCard activities={activities} />}
+      {hasTraffic && <TrafficCard activities={activities} isLinkUp={isLinkUp} />}
       <ErrorCounters counters={switchInterface.counters} activities={activities} />
       <ConnectionRows detail={detail} />
       {detail.switchportQuery && <SwitchingSection detail={detail} />}

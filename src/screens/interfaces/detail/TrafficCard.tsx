@@ -14,7 +14,13 @@ const DIRECTIONS = [
   { direction: 'out', rateName: 'outBitsPerSecond', tone: 'success' },
 ] as const;
 
-export function TrafficCard({ activities }: { activities: readonly InterfaceActivity[] }) {
+interface TrafficCardProps {
+  activities: readonly InterfaceActivity[];
+  /** The latest rate is an average, which stays above zero for a while after the link goes down. */
+  isLinkUp: boolean;
+}
+
+export function TrafficCard({ activities, isLinkUp }: TrafficCardProps) {
   const { t } = useTranslation();
   const spanSeconds = computeSpanSeconds(activities);
   const series = DIRECTIONS.map(({ direction, rateName, tone }) => ({
@@ -31,7 +37,7 @@ export function TrafficCard({ activities }: { activities: readonly InterfaceActi
               <Text variant="footnote" tone={tone}>
                 {t(`portDetail.traffic.${direction}`)}
               </Text>
-              <Text variant="title">{formatBitRate(values.at(-1) ?? null)}</Text>
+              <Text variant="title">{formatBitRate(isLinkUp ? (values.at(-1) ?? null) : 0)}</Text>
             </View>
           ))}
         </HStack>

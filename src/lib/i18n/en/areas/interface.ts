@@ -3,7 +3,13 @@ export const interfaceArea = {
   summary: 'VLANs, trunks, speed, PoE, addresses, SVIs and loopbacks',
   count_one: '{{count}} interface',
   count_other: '{{count}} interfaces',
-  changeVlan: 'Change VLAN',
+  titles: {
+    shutdown: 'Shut down {{name}}',
+    enabled: 'Enable {{name}}',
+    moveToVlan: 'Move {{name}} to VLAN {{vlanId}}',
+    addVlan: 'Add VLAN {{vlanId}} to {{name}}',
+    removeVlan: 'Remove VLAN {{vlanId}} from {{name}}',
+  },
   list: {
     emptyTitle: 'No interfaces of this kind',
     emptyDetail: 'Use + to add an SVI or a loopback.',
