@@ -16,6 +16,8 @@ import { getResultKey, resolveAddressResults, resolveTextResults } from './resol
 /** What the switches have reported so far. */
 export interface HostSearch {
   query: HostQuery;
+  /** Epoch milliseconds. */
+  startedAt: number;
   profiles: readonly SwitchProfile[];
   progress: FleetProgress;
   portObservations: PortObservation[];
@@ -37,6 +39,7 @@ export async function searchHost(
   query: HostQuery,
   { signal, onProgress }: HostSearchOptions = {},
 ): Promise<HostSearch> {
+  const startedAt = context.services.clock.getCurrentTime();
   const portObservations = query.type === 'ipAddress' ? observeSavedAddress(query.value, profiles) : [];
   const arpObservations: ArpObservation[] = [];
 
@@ -66,6 +69,7 @@ export async function searchHost(
   function createSnapshot(progress: FleetProgress): HostSearch {
     return {
       query,
+      startedAt,
       profiles,
       progress,
       portObservations: [...portObservations],

@@ -9,6 +9,7 @@ import { formatSearchText } from '../../lib/hostSearch/describeSearch';
 import type { HostResult } from '../../lib/hostSearch/HostResult';
 import type { HostSearch } from '../../lib/hostSearch/searchHost';
 import { ShareTextButton } from '../shared/ShareTextButton';
+import { LaterChangeNote } from './LaterChangeNote';
 import { PathSection } from './PathSection';
 import { PortPosition } from './PortPosition';
 import { ResultAction } from './ResultAction';
@@ -17,7 +18,7 @@ import { RESULT_APPEARANCES } from './resultAppearances';
 export function ResultCard({ result, search }: { result: HostResult; search: HostSearch }) {
   const { t } = useTranslation();
   const { title, portName, subtitle, note } = describeResult(result, search);
-  const { details, interfaceName } = result.observation;
+  const { details, interfaceName, profile } = result.observation;
 
   return (
     <VStack>
@@ -46,6 +47,7 @@ export function ResultCard({ result, search }: { result: HostResult; search: Hos
         </View>
         {note && <Text>{note}</Text>}
         {details && <PortPosition panelPortNames={details.panelPortNames} portName={interfaceName} />}
+        <LaterChangeNote profileId={profile.id} searchedAt={search.startedAt} />
         <ResultAction result={result} />
       </Card>
       <PathSection result={result} />

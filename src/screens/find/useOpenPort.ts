@@ -1,7 +1,7 @@
 import type { PortObservation } from '../../lib/hostSearch/observations';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
-/** `initial: false` keeps the switch's tabs below the port, so that Back leads to its Dashboard. */
+/** The port is the switch's first screen, so that Back returns to the results. */
 export function useOpenPort({ profile, interfaceName }: PortObservation): () => void {
   const navigation = useAppNavigation();
   return () =>
@@ -9,6 +9,5 @@ export function useOpenPort({ profile, interfaceName }: PortObservation): () => 
       profileId: profile.id,
       screen: 'InterfaceDetail',
       params: { interfaceName },
-      initial: false,
     });
 }

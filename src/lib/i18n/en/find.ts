@@ -56,6 +56,7 @@ export const find = {
     unknownPort: 'Nothing says what is plugged into this port. It could be another switch.',
     conflict: 'Another switch also lists this address on a port of its own. The device may have moved.',
   },
+  laterChange: 'Changed since this search: {{title}}',
   actions: { openPort: 'Open port', openSwitch: 'Open {{name}}', addSwitch: 'Add {{name}}' },
   trace: {
     title: 'How it was traced',
