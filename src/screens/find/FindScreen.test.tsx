@@ -48,7 +48,9 @@ describe('Find', () => {
   });
 
   it('marks a result whose switch was changed after the search', async () => {
-    await renderFleet();
+    const fleet = await createTestFleet();
+    fleet.services.entitlementStore.setExpiry(365);
+    await renderApp(fleet);
     await findDevice(PRINTER_ADDRESS);
     for (const name of ['Open port', 'Shut down']) await pressButton(name);
     await fillField('To confirm, type Gi1/0/14', 'Gi1/0/14');
