@@ -55,6 +55,22 @@ test('Find results', async ({ app }) => {
   await app.captureScreen('find-not-searched');
 });
 
+test('a found port that is then shut down', async ({ app }) => {
+  await app.loadSwitches();
+  await app.openTab('Find');
+  await submitQuery(app, '198.51.100.87', 'Search again');
+  await app.pressButton('Open port');
+  await app.captureScreen('port-found');
+  await app.pressButton('Shut down');
+  await app.fillField('To confirm, type Gi1/0/14', 'Gi1/0/14');
+  await app.pressButton('Apply');
+  await app.pressButton('Done');
+  await app.expectText('Enable port');
+  await app.captureScreen('port-shut-down');
+  await app.pressButton('Back');
+  await app.captureScreen('find-changed-since');
+});
+
 test('Switch List health', async ({ app }) => {
   await app.loadSwitches({ isSubscriber: false });
   await injectFaults(app, 'lab-9300', { latencyMs: 4900 });

@@ -69,6 +69,14 @@ test('a port-channel and a routed port', async ({ app }) => {
   await app.captureScreen('port-sheet-routed');
 });
 
+test('adding a VLAN to a trunk', async ({ app }) => {
+  await app.openSwitch('dc1-leaf-01');
+  await app.openTab('Interfaces');
+  await app.pressButton(/^Eth1\/1 /);
+  await app.pressButton('Add VLAN');
+  await app.captureScreen('port-add-vlan');
+});
+
 test('the front panel', async ({ app }) => {
   await app.openSwitch('hq-floor2');
   await app.pressButton('Status');

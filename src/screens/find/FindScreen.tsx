@@ -1,13 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Footnote } from '../../components/Footnote';
+import { Field } from '../../components/form/Field';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -137,9 +136,5 @@ function QueryErrorNote({ text }: { text: string }) {
   const { t } = useTranslation();
   const query = parseHostQuery(text);
   if (!('error' in query)) return null;
-  return (
-    <View role="alert">
-      <Footnote tone="danger" icon={CircleAlert} text={t(`find.queryErrors.${query.error}`)} />
-    </View>
-  );
+  return <Field errorMessage={t(`find.queryErrors.${query.error}`)} />;
 }
