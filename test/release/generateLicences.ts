@@ -12,7 +12,8 @@ function readLicence(name: string, directory: string) {
   return {
     name,
     licence: String(JSON.parse(readPackageFile('package.json')).license),
-    text: paragraphs.join('\n\n').trim(),
+    // Kept separate because Hermes stores equal strings once, and most licences share most paragraphs.
+    paragraphs: paragraphs.filter(Boolean),
   };
 }
 

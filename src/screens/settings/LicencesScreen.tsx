@@ -45,7 +45,7 @@ export function LicencesScreen({ navigation }: RouteProps<'Licences'>) {
       >
         <Card>
           <Text variant="footnote" selectable>
-            {selectedPackage?.text || t('settings.noLicenceText')}
+            {selectedPackage?.paragraphs.join('\n\n') || t('settings.noLicenceText')}
           </Text>
         </Card>
       </Sheet>
