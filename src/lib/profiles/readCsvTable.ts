@@ -3,7 +3,7 @@ import { t } from '../i18n/i18n';
 import { findColumnIndexes } from './profileCsvColumns';
 
 export const MAX_CSV_BYTE_COUNT = 5 * 1024 * 1024;
-export const MAX_CSV_ROW_COUNT = 5000;
+const MAX_CSV_ROW_COUNT = 5000;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
