@@ -12,7 +12,16 @@ export const PLAYBOOK_TIMEOUT_MS = 240_000;
 type TaskResult = Record<string, unknown>;
 
 interface PlaybookReport {
-  plays: { tasks: { hosts: Record<string, TaskResult> }[] }[];
+  plays: {
+    tasks: { task: { duration: { start: string; end: string } }; hosts: Record<string, TaskResult> }[];
+  }[];
+}
+
+interface TimedTaskResult {
+  result: TaskResult;
+  /** Epoch milliseconds. */
+  startTime: number;
+  endTime: number;
 }
 
 const NETWORK_OS_NAMES = { nxos: 'cisco.nxos.nxos', iosxe: 'ansible.netcommon.restconf' };
@@ -35,10 +44,10 @@ function executePlaybook(playbookPath: string, homeDirectory: string): Promise<s
 }
 
 /** Runs `tasks` in one playbook against the switch over loopback HTTPS, and returns each task's result. */
-export async function runAnsibleTasks(
+export async function runTimedAnsibleTasks(
   simulatedSwitch: SimulatedSwitch,
   tasks: object[],
-): Promise<TaskResult[]> {
+): Promise<TimedTaskResult[]> {
   const homeDirectory = await mkdtemp(join(tmpdir(), 'ansible-'));
   const server = await serveOverHttps(simulatedSwitch, 0);
   const vars = {
@@ -56,9 +65,24 @@ export async function runAnsibleTasks(
     const playbookPath = join(homeDirectory, 'playbook.json');
     await writeFile(playbookPath, JSON.stringify([{ hosts: 'all', gather_facts: false, vars, tasks }]));
     const report: PlaybookReport = JSON.parse(await executePlaybook(playbookPath, homeDirectory));
-    return report.plays.flatMap((play) => play.tasks.flatMap(({ hosts }) => Object.values(hosts)));
+    return report.plays
+      .flatMap((play) => play.tasks)
+      .flatMap(({ task: { duration }, hosts }) =>
+        Object.values(hosts).map((result) => ({
+          result,
+          startTime: Date.parse(duration.start),
+          endTime: Date.parse(duration.end),
+        })),
+      );
   } finally {
     server.closeServer();
     await rm(homeDirectory, { recursive: true, force: true });
   }
+}
+
+export async function runAnsibleTasks(
+  simulatedSwitch: SimulatedSwitch,
+  tasks: object[],
+): Promise<TaskResult[]> {
+  return (await runTimedAnsibleTasks(simulatedSwitch, tasks)).map(({ result }) => result);
 }
