@@ -2,6 +2,7 @@ import type { ReadResult } from '../../model/readResult';
 import { hasErrorKind } from '../../model/switchError';
 import type { DriverOptions } from '../SwitchDriver';
 import { createNxapiSession } from './createNxapiSession';
+import { createReadCoalescer, type ResultByCommand } from './createReadCoalescer';
 import { parseRpcReply, parseShowReply, readBodyText, type RpcOutcome } from './nxapiReplies';
 import {
   createRpcRequest,
@@ -33,36 +34,42 @@ function requireBody(result: ReadResult<unknown> | undefined): unknown {
 export function createNxapiClient(options: DriverOptions): NxapiClient {
   const session = createNxapiSession(options);
 
-  async function readCommands(
-    commands: string[],
-    type: ShowType,
-    onFailure: 'throw' | 'continue',
-  ): Promise<BodyGetter> {
-    const resultByCommand = new Map<string, ReadResult<unknown>>();
-    let pendingCommands = commands;
-    while (pendingCommands.length > 0) {
-      const batch = pendingCommands.slice(0, MAX_SHOW_COMMAND_COUNT);
-      const reply = await session.sendRequest(createShowRequest(batch, type));
-      for (const [command, result] of parseShowReply(reply, batch)) {
-        if (result.error && onFailure === 'throw') throw result.error;
-        resultByCommand.set(command, result);
-      }
-      pendingCommands = pendingCommands.filter((command) => !resultByCommand.has(command));
-    }
-    return (command) => requireBody(resultByCommand.get(command));
+  async function readBatch(batch: string[], type: ShowType): Promise<ResultByCommand> {
+    const results = parseShowReply(await session.sendRequest(createShowRequest(batch, type)), batch);
+    const skippedCommands = batch.filter((command) => !results.has(command));
+    if (skippedCommands.length === 0) return results;
+    return new Map([...results, ...(await readBatch(skippedCommands, type))]);
+  }
+
+  async function readInBatches(commands: string[], type: ShowType): Promise<ResultByCommand> {
+    const batches: string[][] = [];
+    for (let index = 0; index < commands.length; index += MAX_SHOW_COMMAND_COUNT)
+      batches.push(commands.slice(index, index + MAX_SHOW_COMMAND_COUNT));
+    const batchResults = await Promise.all(batches.map((batch) => readBatch(batch, type)));
+    return new Map(batchResults.flatMap((results) => [...results]));
+  }
+
+  const readerByType = {
+    cli_show: createReadCoalescer((commands) => readInBatches(commands, 'cli_show')),
+    cli_show_ascii: createReadCoalescer((commands) => readInBatches(commands, 'cli_show_ascii')),
+  };
+
+  async function readCommands(commands: string[], type: ShowType): Promise<BodyGetter> {
+    const results = await readerByType[type](commands);
+    return (command) => requireBody(results.get(command));
   }
 
   async function readStructured(commands: string[]): Promise<unknown[]> {
-    return commands.map(await readCommands(commands, 'cli_show', 'throw'));
+    return commands.map(await readCommands(commands, 'cli_show'));
   }
 
   return {
     readStructured,
     readBody: async (command) => (await readStructured([command]))[0],
-    readIndependently: (commands) => readCommands(commands, 'cli_show', 'continue'),
+    readIndependently: (commands) => readCommands(commands, 'cli_show'),
 
     async readText(commands) {
-      const getBody = await readCommands(commands, 'cli_show_ascii', 'throw');
+      const getBody = await readCommands(commands, 'cli_show_ascii');
       return commands.map((command) => readBodyText(getBody(command)));
     },
 

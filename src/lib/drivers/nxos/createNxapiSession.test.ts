@@ -30,7 +30,7 @@ afterEach(() => jest.restoreAllMocks());
 describe('the session cookie', () => {
   it('accompanies later requests', async () => {
     const { driver, listCookies } = createSession(createLoginResponse());
-    await Promise.all([driver.getVlans(), driver.getVlans()]);
+    await Promise.all([driver.getVlans(), driver.getCheckpoints()]);
     expect(listCookies()).toEqual([undefined, 'nxapi_auth=admin:1']);
   });
 
@@ -56,7 +56,7 @@ describe('the session cookie', () => {
   it('is renewed by one login however many reads were refused', async () => {
     const { driver, listCookies } = createSession(createLoginResponse(), LOGIN_REFUSAL);
     await driver.getVlans();
-    await Promise.allSettled([driver.getVlans(), driver.getVlans(), driver.getVlans()]);
+    await Promise.allSettled([driver.getVlans(), driver.getCheckpoints()]);
     expect(
       listCookies()
         .slice(1)
