@@ -12,7 +12,7 @@ export function createScriptedSwitch(handleRequest: RequestHandler, overrides: P
     trustPolicy: { mode: 'strict' },
     credential: adminCredential,
     assertWriteAllowed: () => {},
-    getCurrentTime: Date.now,
+    getCurrentTime: () => Date.now(),
     waitForDelay: async () => {},
     transport: {
       async sendRequest(request) {

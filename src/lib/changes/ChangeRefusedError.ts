@@ -1,7 +1,8 @@
 import { describeError, type ErrorDescription } from '../format/describeError';
 import { t } from '../i18n/i18n';
 
-type RefusalReason = 'notAllowed' | 'nothingToChange' | 'checkpointTableFull' | 'busy' | 'storageFailed';
+type RefusalReason =
+  'notAllowed' | 'nothingToChange' | 'checkpointTableFull' | 'busy' | 'expired' | 'storageFailed';
 
 /** The app declined a change and sent no write. Unlike that of other errors, `message` is written for users. */
 export class ChangeRefusedError extends Error {

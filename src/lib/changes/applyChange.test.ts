@@ -158,6 +158,15 @@ describe.each(PLATFORM_SWITCHES)('applyChange on $platform', ({ platform, switch
     expect(listWriteKinds()).toEqual(['checkpoint']);
   });
 
+  it('sends no configuration when the app resumes long after the drift check', async () => {
+    faults.selectRequestFault = ({ kind }) => {
+      if (kind === 'checkpoint') context.services.clock.advanceTime(3_600_000);
+      return null;
+    };
+    expect(await applyVlanChange(context, { 300: 'USERS' })).toMatchObject({ state: 'failed', reply: null });
+    expect(listWriteKinds()).toEqual(['checkpoint']);
+  });
+
   it('records the accepted operations and the switch’s message after a partial failure', async () => {
     faults.failAfterOperationCount = 1;
 

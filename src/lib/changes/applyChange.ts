@@ -4,7 +4,7 @@ import type { AppRuntime } from '../createAppRuntime';
 import { isUnappliedWriteError } from '../drivers/isUnappliedWriteError';
 import { t } from '../i18n/i18n';
 import type { SwitchCheckpoint } from '../model/system';
-import { WRITE_TIMEOUT_MS } from '../transport/timeouts';
+import { MAX_WRITE_DELAY_MS, WRITE_TIMEOUT_MS } from '../transport/timeouts';
 import type { ChangeContext, ChangeDraft, ChangePlan } from './ChangeDefinition';
 import { getChangeDefinition } from './changeDefinitions';
 import { ChangeRefusedError } from './ChangeRefusedError';
@@ -100,7 +100,7 @@ async function runSteps(
   context: ChangeContext,
   plan: ChangePlan,
   pendingCheckpoints: Promise<SwitchCheckpoint[]> | null,
-  { onProgress, note = '' }: ApplyOptions,
+  { onProgress, note = '', sendDeadline }: ApplyOptions & { sendDeadline: number },
 ): Promise<ChangeRecord> {
   const { changeStore, services } = context.runtime;
   let record = createChangeRecord(context, plan, note);
@@ -119,6 +119,8 @@ async function runSteps(
         checkpointName: await createCheckpoint(context, await pendingCheckpoints, label),
       };
     }
+    if (services.clock.getCurrentTime() > sendDeadline)
+      throw new ChangeRefusedError(t('changes.refusal.expired'), 'expired');
     const sendingRecord: ChangeRecord = {
       ...record,
       state: 'applying',
@@ -159,6 +161,7 @@ export function applyChange(
   if (earlierResult) return earlierResult;
 
   const context = { runtime, connection };
+  const sendDeadline = runtime.services.clock.getCurrentTime() + MAX_WRITE_DELAY_MS;
   const result = runtime.writeLock.runExclusively(connection, async (): Promise<ApplyResult> => {
     // This change would hide what an interrupted one did.
     await resolveUnknownOutcomes(context);
@@ -166,7 +169,8 @@ export function applyChange(
     const pendingCheckpoints = plan.needsCheckpoint ? connection.driver.getCheckpoints() : null;
     const [isDrifted] = await Promise.all([hasDrifted(context, plan), pendingCheckpoints?.catch(() => null)]);
     if (isDrifted) return { outcome: 'drifted' };
-    return { outcome: 'finished', record: await runSteps(context, plan, pendingCheckpoints, options) };
+    const record = await runSteps(context, plan, pendingCheckpoints, { ...options, sendDeadline });
+    return { outcome: 'finished', record };
   });
   resultsByPlan.set(plan, result);
   result.catch(() => resultsByPlan.delete(plan));

@@ -3,7 +3,7 @@ import { formatInterfaceNames } from '../config/impactText';
 import type { SwitchDriver } from '../drivers/SwitchDriver';
 import { t } from '../i18n/i18n';
 import type { VpcStatus } from '../model/layer2';
-import { readOptional } from './readLiveState';
+import { readOptional } from './readOptional';
 
 type HealthSnapshot = Pick<LiveState, 'interfaces' | 'portChannels' | 'spanningTree' | 'vpcStatus'>;
 

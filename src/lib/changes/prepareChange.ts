@@ -1,4 +1,4 @@
-import type { Impact } from '../config/impact';
+import type { ChangeScope, Impact, LiveState } from '../config/impact';
 import type { SwitchConnection } from '../connection/createSwitchConnection';
 import type { AppRuntime } from '../createAppRuntime';
 import { t } from '../i18n/i18n';
@@ -9,11 +9,14 @@ import { selectObsoleteCheckpoints } from './checkpoints/retention';
 import { attachSecrets } from './config/detachedSecrets';
 import { formatOperation } from './formatOperation';
 import { isAwaitingReadBack } from './history/ChangeRecord';
-import type { PathAssessment } from './managementPath/assessManagementPath';
+import { affectsForwarding, type PathAssessment } from './managementPath/assessManagementPath';
 import { readManagementPath } from './managementPath/readManagementPath';
-import { readLiveState, readOptional, UNREAD_LIVE_STATE } from './readLiveState';
+import { readLiveState, UNREAD_LIVE_STATE } from './readLiveState';
+import { readOptional } from './readOptional';
 
 const SEVERITY_ORDER: Impact['severity'][] = ['danger', 'warning', 'info'];
+/** Every switch has these, so a null one could not be read. */
+const UNIVERSAL_TABLES = ['interfaces', 'switchports', 'portChannels', 'spanningTree'] as const;
 
 /** Reports a full table before the user has typed a confirmation. Apply checks again. */
 async function assertCheckpointSlot(context: ChangeContext): Promise<void> {
@@ -24,6 +27,20 @@ async function assertCheckpointSlot(context: ChangeContext): Promise<void> {
 
 function assessLockout({ status, detail }: PathAssessment): Impact[] {
   return status === 'onPath' ? [{ severity: 'danger', title: t('changes.pathStatus.onPath'), detail }] : [];
+}
+
+/** The impact rules find nothing in an unread table, which would look like a harmless change. */
+function assessUnreadTables(scope: ChangeScope, liveState: LiveState): Impact[] {
+  const unreadTables = UNIVERSAL_TABLES.filter((table) => liveState[table] === null);
+  if (unreadTables.length === 0 || !affectsForwarding(scope)) return [];
+  const tableNames = unreadTables.map((table) => t(`changes.impact.tables.${table}`)).join(', ');
+  return [
+    {
+      severity: 'warning',
+      title: t('changes.impact.incomplete'),
+      detail: t('changes.impact.incompleteDetail', { tableNames }),
+    },
+  ];
 }
 
 function assessUnresolvedChange({ runtime, connection }: ChangeContext): Impact[] {
@@ -62,6 +79,7 @@ export async function prepareChange(
   const impacts = [
     ...assessLockout(managementPath),
     ...(draft.assessImpact?.(liveState, managementPath) ?? []),
+    ...assessUnreadTables(scope, liveState),
     ...assessUnresolvedChange(context),
   ];
   const isDestructive = draft.isDestructive || impacts.some(({ severity }) => severity === 'danger');

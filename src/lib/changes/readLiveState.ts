@@ -1,7 +1,7 @@
 import type { ChangeScope, LiveState } from '../config/impact';
 import type { SwitchDriver } from '../drivers/SwitchDriver';
 import type { MacEntry } from '../model/layer2';
-import { SwitchError } from '../model/switchError';
+import { readOptional } from './readOptional';
 
 /** Past this many filtered reads, one read of the whole MAC table is cheaper. */
 const MAX_MAC_FILTER_COUNT = 3;
@@ -16,16 +16,6 @@ export const UNREAD_LIVE_STATE: LiveState = {
   vpcStatus: null,
   macEntries: null,
 };
-
-/** Resolves with null when the switch cannot supply the data. */
-export async function readOptional<Data>(pendingRead: Promise<Data>): Promise<Data | null> {
-  try {
-    return await pendingRead;
-  } catch (error) {
-    if (error instanceof SwitchError) return null;
-    throw error;
-  }
-}
 
 async function readScopeMacEntries(driver: SwitchDriver, scope: ChangeScope): Promise<MacEntry[]> {
   const { vlanIds = [], interfaceNames = [], trunkVlans = [] } = scope;

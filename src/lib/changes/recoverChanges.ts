@@ -4,7 +4,7 @@ import type { AppRuntime } from '../createAppRuntime';
 import type { ChangeContext } from './ChangeDefinition';
 import { getEndpointKey } from './createWriteLock';
 import { type ChangeRecord, isAwaitingReadBack, type ReadBack } from './history/ChangeRecord';
-import { readOptional } from './readLiveState';
+import { readOptional } from './readOptional';
 import { concludeChange, readBackUntil } from './verifyChange';
 
 /** After a change of address, the record's checkpoint shows that the switch is still the same one. */

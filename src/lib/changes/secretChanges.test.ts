@@ -94,6 +94,16 @@ describe.each(PLATFORM_SWITCHES)('a change with a secret on $platform', ({ switc
     expect(plan).toMatchObject({ managementPath: { status: 'onPath' }, confirmationText: 'users' });
   });
 
+  it('recognises the user’s own account in another letter case', async () => {
+    const { username } = context.connection;
+    context.connection.username = username.toUpperCase();
+    const plan = await prepareConfigChange(context, passwordArea, setPassword(username));
+    expect(plan).toMatchObject({
+      managementPath: { status: 'onPath' },
+      draft: { newLoginPassword: TYPED_PASSWORD },
+    });
+  });
+
   it('continues with the user’s own new password once it logs in', async () => {
     const { runtime, connection, profile } = context;
 

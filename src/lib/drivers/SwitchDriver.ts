@@ -103,6 +103,8 @@ export interface DriverCapabilities {
   maxCheckpointCount: number | null;
   /** false where LLDP and flash listings (and so checkpoints) may be read only on a user action. */
   canPollLldpAndFlash: boolean;
+  /** false where getRollbackPatch always returns null. */
+  hasRollbackPatch: boolean;
 }
 
 export type SwitchDriver = SwitchReads &

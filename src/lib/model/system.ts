@@ -56,4 +56,6 @@ export interface BootInfo {
   /** In IOS-XE install mode the boot variable does not select the version. */
   isInstallMode: boolean;
   activePackages: string[];
+  /** The running version, where the switch does not confirm which file it booted; otherwise null. */
+  unconfirmedImageVersion: string | null;
 }

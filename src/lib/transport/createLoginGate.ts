@@ -8,8 +8,9 @@ const MAX_CONCURRENT_REQUESTS = 4;
 /**
  * Repeated failed logins lock a TACACS+ account. The gate sends one request at a time until one has
  * succeeded, and sends nothing after an `unauthorized` error. A new credential gets a new gate.
+ * A password can change between polls, so an idle gate starts with one request again once `hasProofExpired`.
  */
-export function createLoginGate(): LoginGate {
+export function createLoginGate(hasProofExpired = () => false): LoginGate {
   const queue: { resolve(): void; reject(error: SwitchError): void }[] = [];
   let activeCount = 0;
   let isLoginProven = false;
@@ -28,6 +29,7 @@ export function createLoginGate(): LoginGate {
 
   return async function passLoginGate(sendAuthenticatedRequest) {
     if (loginError) throw loginError;
+    if (activeCount === 0 && hasProofExpired()) isLoginProven = false;
     await new Promise<void>((resolve, reject) => {
       queue.push({ resolve, reject });
       startQueuedRequests();

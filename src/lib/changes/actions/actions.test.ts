@@ -1,5 +1,10 @@
 import { applyRequest } from '../../../../test/applyConfigChange';
 import { createTestConnection, PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
+import {
+  createDataResponse,
+  createScriptedIosxeDriver,
+  respondByPath,
+} from '../../../../test/fakes/scriptedRestconf';
 import { applyVlanChange, listRecords, readVlanName } from '../../../../test/vlanChanges';
 import { createManualCheckpoint, deleteCheckpoint } from '../checkpoints/checkpointCommands';
 import { prepareChange } from '../prepareChange';
@@ -175,6 +180,7 @@ describe('findFileProtection', () => {
     nextReload: { systemImage: 'next.bin', kickstartImage: null },
     isInstallMode: true,
     activePackages: ['active.pkg'],
+    unconfirmedImageVersion: null,
   };
 
   it.each(['running.bin', 'kickstart.bin', 'configured.bin', 'next.bin', 'packages.conf', 'active.pkg'])(
@@ -192,6 +198,31 @@ describe('findFileProtection', () => {
     expect(findFileProtection('old.pkg', { ...bootInfo, activePackages: [] })).toContain('may be in use');
   });
 });
+
+describe.each(['bundle', 'unknown'])(
+  'on IOS-XE 17.15.1 in boot mode %s, about to boot packages.conf',
+  (bootMode) => {
+    async function findProtection(fileName) {
+      const location = { 'oper-state': { 'boot-mode': `install-boot-mode-${bootMode}` } };
+      const bootConfig = { 'Cisco-IOS-XE-switch:switch': { all: { flash: 'flash:packages.conf' } } };
+      const { driver } = createScriptedIosxeDriver(
+        respondByPath({
+          'install-oper': createDataResponse('install-location-information', [location]),
+          'boot/system': createDataResponse('system', bootConfig),
+        }),
+      );
+      return findFileProtection(fileName, await driver.getBootInfo());
+    }
+
+    it.each(['cat9k_iosxe.17.15.01.SPA.bin', 'renamed.BIN'])('protects %s', async (fileName) => {
+      expect(await findProtection(fileName)).toContain('may be in use');
+    });
+
+    it('allows an image of another version', async () => {
+      expect(await findProtection('cat9k_iosxe.17.12.04.SPA.bin')).toBeNull();
+    });
+  },
+);
 
 it('reads an edited line of a context diff as a removal and an addition', () => {
   const diffText = [

@@ -1,9 +1,18 @@
+import { getImageVersion } from '../../config/boot/imageFiles';
+import { isSameRelease, parseRelease } from '../../drivers/iosxe/release';
 import { t } from '../../i18n/i18n';
 import type { BootImageSet, BootInfo } from '../../model/system';
 import type { ChangeDefinition } from '../ChangeDefinition';
 import { ChangeRefusedError } from '../ChangeRefusedError';
 import type { RequestOfType } from '../ChangeRequest';
 import { sendAction } from './sendAction';
+
+/** Only a name with another version rules an image out. */
+function mayBeRunningImage(fileName: string, { unconfirmedImageVersion }: BootInfo): boolean {
+  if (unconfirmedImageVersion === null || !/\.bin$/i.test(fileName)) return false;
+  const fileRelease = parseRelease(getImageVersion(fileName) ?? '');
+  return fileRelease === null || isSameRelease(fileRelease, parseRelease(unconfirmedImageVersion));
+}
 
 /** Why the file must not be deleted, in the user's words, or null. */
 export function findFileProtection(fileName: string, bootInfo: BootInfo): string | null {
@@ -12,14 +21,15 @@ export function findFileProtection(fileName: string, bootInfo: BootInfo): string
     [systemImage, kickstartImage].includes(fileName);
   // Where the switch does not name what it runs, any file of that type could be in use.
   const mayBeActivePackage = isInstallMode && activePackages.length === 0 && fileName.endsWith('.pkg');
-  const mayBeRunningImage = !isInstallMode && running.systemImage === null && fileName.endsWith('.bin');
 
   if (fileName === 'packages.conf' || activePackages.includes(fileName))
     return t('changes.deleteFile.activePackage', { fileName });
   if (includesFile(running)) return t('changes.deleteFile.runningImage', { fileName });
   if (includesFile(configured) || includesFile(nextReload))
     return t('changes.deleteFile.nextImage', { fileName });
-  return mayBeActivePackage || mayBeRunningImage ? t('changes.deleteFile.possiblyInUse', { fileName }) : null;
+  return mayBeActivePackage || mayBeRunningImage(fileName, bootInfo)
+    ? t('changes.deleteFile.possiblyInUse', { fileName })
+    : null;
 }
 
 export const deleteFileAction: ChangeDefinition<RequestOfType<'deleteFile'>> = {

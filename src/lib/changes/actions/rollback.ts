@@ -1,10 +1,10 @@
 import { t } from '../../i18n/i18n';
-import { captureReadResult } from '../../model/readResult';
 import { ROLLBACK_TIMEOUT_MS } from '../../transport/timeouts';
 import type { ChangeDefinition } from '../ChangeDefinition';
 import { ChangeRefusedError } from '../ChangeRefusedError';
 import type { RequestOfType } from '../ChangeRequest';
 import { readBackEdits } from '../config/readBackEdits';
+import { readOptional } from '../readOptional';
 import { planVtpOperations, predictRollbackEdits } from './rollbackEdits';
 import { findRollbackEffect, markRecordsByLabel, markRecordsByReading } from './rollbackHistory';
 import { assessRollback, formatPatchLines, isLimitedToRecentChange } from './rollbackPreview';
@@ -30,7 +30,7 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
     // A rollback is the way out of a bad change, so a part of the preview that cannot be read does not prevent it.
     const [checkpoints, patch, predictions] = await Promise.all([
       driver.getCheckpoints(),
-      captureReadResult(() => driver.getRollbackPatch(checkpointName)),
+      readOptional(driver.getRollbackPatch(checkpointName)),
       effect ? predictRollbackEdits(driver, effect) : [],
     ]);
     if (!checkpoints.some(({ name }) => name === checkpointName)) {
@@ -52,18 +52,18 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
       isConfirmationWaived:
         isResultOffer &&
         effect !== null &&
-        !patch.error &&
-        isLimitedToRecentChange(effect, patch.data, currentTime),
+        (patch !== null || !driver.capabilities.hasRollbackPatch) &&
+        isLimitedToRecentChange(effect, patch, currentTime),
       scope: {},
       managementPath: { status: 'undetermined', detail: t('changes.path.rollback') },
       operations,
-      diffLines: patch.data ? formatPatchLines(patch.data, predictedLines) : predictedLines,
+      diffLines: patch ? formatPatchLines(patch, predictedLines) : predictedLines,
       expectedEdits,
       assessImpact: () =>
         assessRollback({
           checkpointName,
           effect,
-          hasPatch: patch.data !== null,
+          hasPatch: patch !== null,
           hasVlanOperations: hasVtpOperations(operations),
         }),
     };
@@ -84,8 +84,8 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
     { checkpointName },
     { reply, expectedEdits, operationTexts },
   ) {
-    const [{ data: patch }, readBack] = await Promise.all([
-      captureReadResult(() => driver.getRollbackPatch(checkpointName)),
+    const [patch, readBack] = await Promise.all([
+      readOptional(driver.getRollbackPatch(checkpointName)),
       readBackEdits(driver, expectedEdits),
     ]);
     if (hasVtpOperations(operationTexts) && readBack !== 'matches') return readBack;

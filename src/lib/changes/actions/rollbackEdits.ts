@@ -5,12 +5,12 @@ import { listConfigEdits } from '../../config/configEdits';
 import { vlanArea } from '../../config/vlan/area';
 import type { Operation } from '../../drivers/operation';
 import type { SwitchDriver } from '../../drivers/SwitchDriver';
-import { captureReadResult } from '../../model/readResult';
 import { maskSecrets } from '../../model/secret';
 import type { AreaEdits } from '../ChangeRequest';
 import { diffConfigLines } from '../config/diffConfigLines';
 import { getConfigObject, rebaseEdits } from '../config/rebaseEdits';
 import type { DiffLine } from '../history/ChangeRecord';
+import { readOptional } from '../readOptional';
 import { getObjectPath, listAreaEdits, listAreaIds, type RollbackEffect } from './rollbackHistory';
 
 type AreaPrediction = AreaEdits & { diffLines: DiffLine[] };
@@ -45,9 +45,9 @@ export async function predictRollbackEdits(
 ): Promise<AreaPrediction[]> {
   const areaIds = listAreaIds([...effect.revertedRecords, ...effect.restoredRecords]);
   const predictions = await Promise.all(
-    areaIds.map((areaId) => captureReadResult(() => predictAreaEdits(driver, effect, areaId))),
+    areaIds.map((areaId) => readOptional(predictAreaEdits(driver, effect, areaId))),
   );
-  return predictions.flatMap(({ data }) => (data?.edits.length ? [data] : []));
+  return predictions.flatMap((prediction) => (prediction?.edits.length ? [prediction] : []));
 }
 
 /** A VTP server keeps its VLANs in vlan.dat, which a checkpoint does not contain. */

@@ -1,3 +1,4 @@
+import { isSameUsername } from '../../config/aaa/accountRules';
 import { getAreaSupport, planAreaChange, readAreaConfig } from '../../config/areaAccess';
 import { getConfigArea } from '../../config/configAreas';
 import { type ConfigEdit, listConfigEdits } from '../../config/configEdits';
@@ -14,7 +15,7 @@ import { collectReadableSecrets, planMaskedOperations } from './secretMasking';
 
 /** An account is an object keyed by its username, and a secret typed into it is its password. */
 function findTypedPassword(edits: ConfigEdit[], username: string): string | undefined {
-  return collectReadableSecrets(edits.find(({ key }) => key === username)?.after)[0];
+  return collectReadableSecrets(edits.find(({ key }) => isSameUsername(key, username))?.after)[0];
 }
 
 function createConflictImpact(): Impact {
@@ -59,7 +60,7 @@ export const configChange: ChangeDefinition<ConfigChangeRequest> = {
       ),
       expectedEdits: [{ areaId, edits: maskSecrets(listConfigEdits(currentConfig, desiredConfig)) }],
       secrets: collectReadableSecrets([currentConfig, desiredConfig]),
-      newLoginPassword: summary.scope.usernames?.includes(username)
+      newLoginPassword: summary.scope.usernames?.some((name) => isSameUsername(name, username))
         ? findTypedPassword(edits, username)
         : undefined,
       assessImpact: (liveState) => [

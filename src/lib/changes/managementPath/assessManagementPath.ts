@@ -1,3 +1,4 @@
+import { isSameUsername } from '../../config/aaa/accountRules';
 import type { ChangeScope } from '../../config/impact';
 import { formatInterfaceNames } from '../../config/impactText';
 import { t } from '../../i18n/i18n';
@@ -15,7 +16,7 @@ export interface PathAssessment {
 const UNCERTAIN_ROLES: PathSegment['role'][] = ['sameVrf', 'sameVlan', 'accessPoint'];
 
 export function affectsOwnLogin({ affectsLogin, usernames }: ChangeScope, username: string): boolean {
-  return Boolean(affectsLogin || usernames?.includes(username));
+  return Boolean(affectsLogin || usernames?.some((name) => isSameUsername(name, username)));
 }
 
 export function affectsForwarding({ interfaceNames, vlanIds, trunkVlans, routes }: ChangeScope): boolean {

@@ -2,7 +2,7 @@ import type { ChangeScope, LiveState } from '../../config/impact';
 import type { SwitchConnection } from '../../connection/createSwitchConnection';
 import { t } from '../../i18n/i18n';
 import { getAddressFamily } from '../../model/ipAddress';
-import { readOptional } from '../readLiveState';
+import { readOptional } from '../readOptional';
 import {
   affectsForwarding,
   affectsOwnLogin,

@@ -4,13 +4,24 @@ import type { SwitchResponse } from '../../transport/SwitchTransport';
 import type { DriverOptions } from '../SwitchDriver';
 import { createLoginError, createRequestSender, type RequestSender } from './createRequestSender';
 import { probeRestconf } from './probeRestconf';
+import { DEVICE_HARDWARE_PATH } from './readPaths';
 import { describeRequest, type RestconfRequest } from './requestText';
-import { isRestconfReply } from './restconfReply';
+import { isRestconfReply, parseRestconfReply } from './restconfReply';
 
-/** Resolves only with replies that prove the login. It sends nothing more after a failed login. */
-export function createAuthenticatedSender(options: DriverOptions): RequestSender {
+/** Shorter than the shortest poll interval. */
+const LOGIN_PROOF_LIFETIME_MS = 5000;
+
+interface AuthenticatedSender {
+  /** Resolves only with replies that prove the login. It sends nothing more after a failed login. */
+  sendAuthenticatedRequest: RequestSender;
+  /** Bypasses the login gate, which would block the rollback that follows a refusal. */
+  verifyLogin(): Promise<boolean>;
+}
+
+export function createAuthenticatedSender(options: DriverOptions): AuthenticatedSender {
   const sendRequest = createRequestSender(options);
-  const passLoginGate = createLoginGate();
+  let proofExpiresAt = 0;
+  const passLoginGate = createLoginGate(() => options.getCurrentTime() >= proofExpiresAt);
   const readablePaths = new Set<string>();
   let isApiProven = false;
   let pendingLoginCheck: Promise<SwitchResponse> | null = null;
@@ -41,7 +52,20 @@ export function createAuthenticatedSender(options: DriverOptions): RequestSender
     isApiProven = true;
   }
 
-  return (request) =>
+  async function verifyLogin(): Promise<boolean> {
+    const request: RestconfRequest = { method: 'GET', path: DEVICE_HARDWARE_PATH };
+    const response = await sendRequest(request);
+    if (response.status === 401 || response.status === 403) {
+      // The next request then goes alone, and its refusal needs no second check.
+      proofExpiresAt = 0;
+      readablePaths.clear();
+      return false;
+    }
+    parseRestconfReply(request, response);
+    return true;
+  }
+
+  const sendAuthenticatedRequest: RequestSender = (request) =>
     passLoginGate(async () => {
       const response = await sendRequest(request);
       if (response.status === 401 && !(await isPrivilegeRefusal(request))) {
@@ -51,6 +75,9 @@ export function createAuthenticatedSender(options: DriverOptions): RequestSender
       }
       if (!isApiProven) await proveApi(request, response);
       if (request.method === 'GET' && response.status < 300) readablePaths.add(request.path);
+      proofExpiresAt = options.getCurrentTime() + LOGIN_PROOF_LIFETIME_MS;
       return response;
     });
+
+  return { sendAuthenticatedRequest, verifyLogin };
 }

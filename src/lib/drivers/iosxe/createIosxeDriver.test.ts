@@ -187,3 +187,14 @@ it('keeps the connection usable after verifyLogin is refused', async () => {
   expect(await driver.verifyLogin()).toBe(false);
   expect(await driver.getVlans()).toEqual([]);
 });
+
+it('does not list an empty file as a checkpoint', async () => {
+  const files = [
+    { 'full-path': '/flash/empty.cfg', size: '0' },
+    { 'full-path': '/flash/complete.cfg', size: '9000' },
+  ];
+  const { driver } = createScriptedIosxeDriver(
+    respondByPath({ 'partition-content': createDataResponse('partition-content', files) }),
+  );
+  expect(await driver.getCheckpoints()).toMatchObject([{ name: 'complete' }]);
+});

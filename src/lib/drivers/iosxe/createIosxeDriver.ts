@@ -3,14 +3,10 @@ import { createFlashReader } from './createFlashReader';
 import { createLayer2Reads } from './createLayer2Reads';
 import { createLayer3Reads } from './createLayer3Reads';
 import { createPortReads } from './createPortReads';
-import { createRequestSender } from './createRequestSender';
 import { createRestconfClient } from './createRestconfClient';
 import { createSystemReader } from './createSystemReader';
 import { createSystemReads } from './createSystemReads';
 import { createWrites } from './createWrites';
-import { DEVICE_HARDWARE_PATH } from './readPaths';
-import type { RestconfRequest } from './requestText';
-import { parseRestconfReply } from './restconfReply';
 
 export function createIosxeDriver(options: DriverOptions): SwitchDriver & { platform: 'iosxe' } {
   const client = createRestconfClient(options);
@@ -24,26 +20,17 @@ export function createIosxeDriver(options: DriverOptions): SwitchDriver & { plat
 
   return {
     platform: 'iosxe',
-    capabilities: { maxCheckpointCount: null, canPollLldpAndFlash: false },
+    capabilities: { maxCheckpointCount: null, canPollLldpAndFlash: false, hasRollbackPatch: false },
     configReader: { getRelease: system.getRelease, readNode: (path) => client.readNode(path) },
     ...createSystemReads(context),
     ...createPortReads(context),
     ...createLayer2Reads(context),
     ...createLayer3Reads(context),
     ...createWrites(context),
-    verifyLogin: () => verifyLogin(options),
+    verifyLogin: client.verifyLogin,
     // IOS-XE has no vPC, and no RPC that returns a file's content or a configuration difference.
     getVpcStatus: async () => null,
     getUnsavedDiff: async () => null,
     getRollbackPatch: async () => null,
   };
-}
-
-/** Bypasses the login gate, which would block the rollback that follows a refusal. */
-async function verifyLogin(options: DriverOptions): Promise<boolean> {
-  const request: RestconfRequest = { method: 'GET', path: DEVICE_HARDWARE_PATH };
-  const response = await createRequestSender(options)(request);
-  if (response.status === 401 || response.status === 403) return false;
-  parseRestconfReply(request, response);
-  return true;
 }

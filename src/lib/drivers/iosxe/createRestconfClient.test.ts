@@ -135,6 +135,16 @@ describe('writes', () => {
     expect(totalDelayMs).toBe(120_000);
   });
 
+  it('does not send a write again when the app resumes long after the lock refusal', async () => {
+    let currentTime = 0;
+    const { client, requests } = createClient([createErrorResponse(409, 'lock-denied'), noContentResponse], {
+      getCurrentTime: () => currentTime,
+      waitForDelay: async () => void (currentTime += 3_600_000),
+    });
+    await expect(client.sendWrite(hostnameWrite)).rejects.toMatchObject({ kind: 'busy' });
+    expect(requests).toHaveLength(1);
+  });
+
   it('holds a second write until the first has passed the lock', async () => {
     const { client, requests } = createClient([
       hostnameResponse,

@@ -1,5 +1,6 @@
 import { hasErrorKind, isTransportError, SwitchError } from '../../model/switchError';
 import type { SwitchResponse } from '../../transport/SwitchTransport';
+import { MAX_WRITE_DELAY_MS } from '../../transport/timeouts';
 import type { DriverOptions } from '../SwitchDriver';
 import { createAuthenticatedSender } from './createAuthenticatedSender';
 import { isDatastoreLocked } from './parsers/parseDatastores';
@@ -17,10 +18,11 @@ export interface RestconfClient {
   sendWrite(request: RestconfRequest): Promise<unknown>;
   /** Waits, with a bound, while the switch rebuilds its datastore. Never rejects with a SwitchError. */
   waitUntilUnlocked(): Promise<void>;
+  verifyLogin(): Promise<boolean>;
 }
 
 export function createRestconfClient(options: DriverOptions): RestconfClient {
-  const sendAuthenticatedRequest = createAuthenticatedSender(options);
+  const { sendAuthenticatedRequest, verifyLogin } = createAuthenticatedSender(options);
   let previousWrite: Promise<unknown> = Promise.resolve();
 
   async function sendRequest(request: RestconfRequest, isTimeoutExpected = false): Promise<unknown> {
@@ -40,13 +42,15 @@ export function createRestconfClient(options: DriverOptions): RestconfClient {
 
   /** A lock refusal applied nothing, so it is the only failure after which a write is sent again. */
   async function sendWhenUnlocked(request: RestconfRequest): Promise<unknown> {
+    const deadline = options.getCurrentTime() + MAX_WRITE_DELAY_MS;
     for (const delayMs of LOCK_DELAYS_MS) {
       try {
         return await sendRequest(request);
       } catch (error) {
         if (!hasErrorKind(error, 'busy')) throw error;
+        await options.waitForDelay(delayMs);
+        if (options.getCurrentTime() > deadline) throw error;
       }
-      await options.waitForDelay(delayMs);
     }
     return sendRequest(request);
   }
@@ -62,6 +66,7 @@ export function createRestconfClient(options: DriverOptions): RestconfClient {
   }
 
   return {
+    verifyLogin,
     readNode: (path, { isTimeoutExpected } = {}) => sendRequest({ method: 'GET', path }, isTimeoutExpected),
 
     async sendWrite(request) {

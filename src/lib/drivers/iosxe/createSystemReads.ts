@@ -51,8 +51,12 @@ export function createSystemReads(context: DriverContext) {
 
     async getCheckpoints() {
       const { files } = await flash.readListing();
+      // A copy to a full flash can leave an empty file, which must not be offered for a rollback.
       return files
-        .filter(({ name, isDirectory }) => !isDirectory && name.endsWith(CHECKPOINT_SUFFIX))
+        .filter(
+          ({ name, isDirectory, sizeBytes }) =>
+            !isDirectory && sizeBytes !== 0 && name.endsWith(CHECKPOINT_SUFFIX),
+        )
         .map(({ name, modifiedAt }) => ({
           name: name.slice(0, -CHECKPOINT_SUFFIX.length),
           createdAt: modifiedAt,
@@ -143,6 +147,10 @@ async function readBootInfo({ client, system }: DriverContext): Promise<BootInfo
     nextReload: createImageSet(nextReloadImage),
     isInstallMode,
     activePackages: activeVersions.flatMap(({ packageNames }) => packageNames),
+    // `src-filename` is where a version was installed from, and a boot variable can change after the boot.
+    unconfirmedImageVersion: installState.isInstallMode
+      ? null
+      : `${release.major}.${release.minor}.${release.patch}`,
   };
 }
 

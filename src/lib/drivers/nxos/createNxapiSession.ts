@@ -20,13 +20,13 @@ export interface NxapiSession {
 export function createNxapiSession(options: DriverOptions): NxapiSession {
   const httpClient = createSwitchHttpClient({ ...options, isReadRequest: isNxapiReadRequest });
   const authorization = formatBasicAuthorization(options.credential);
-  const passLoginGate = createLoginGate();
+  const passLoginGate = createLoginGate(() => getCookieValue() === null);
   let passRenewalGate = createLoginGate();
   let cookie: { value: string; expiresAt: number } | null = null;
   let isApiConfirmed = false;
 
   function getCookieValue(): string | null {
-    return cookie && Date.now() < cookie.expiresAt ? cookie.value : null;
+    return cookie && options.getCurrentTime() < cookie.expiresAt ? cookie.value : null;
   }
 
   function postRequest(request: HttpRequest, cookieValue: string | null): Promise<SwitchResponse> {
@@ -35,7 +35,7 @@ export function createNxapiSession(options: DriverOptions): NxapiSession {
   }
 
   async function exchangeEnvelope(request: HttpRequest, cookieValue: string | null): Promise<unknown> {
-    const expiresAt = Date.now() + COOKIE_LIFETIME_MS;
+    const expiresAt = options.getCurrentTime() + COOKIE_LIFETIME_MS;
     const response = await postRequest(request, cookieValue);
     try {
       const reply = parseEnvelope(response);

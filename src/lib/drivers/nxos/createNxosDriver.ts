@@ -10,7 +10,7 @@ export function createNxosDriver(options: DriverOptions): SwitchDriver & { platf
   const client = createNxapiClient(options);
   return {
     platform: 'nxos',
-    capabilities: { maxCheckpointCount: 10, canPollLldpAndFlash: true },
+    capabilities: { maxCheckpointCount: 10, canPollLldpAndFlash: true, hasRollbackPatch: true },
     configReader: {
       async readRunningConfig() {
         const [configText = ''] = await client.readText(['show running-config']);

@@ -117,6 +117,7 @@ export function createNxosReads(client: NxapiClient, getCurrentTime: () => numbe
         ...parseBootVariables(bootText),
         isInstallMode: false,
         activePackages: [],
+        unconfirmedImageVersion: null,
       };
     },
 

@@ -122,11 +122,13 @@ export const changes = {
     nothingToChange: 'Nothing to change',
     checkpointTableFull: 'No room for a checkpoint',
     busy: 'Another change is running',
+    expired: 'The change was held up for too long',
     storageFailed: 'Could not save on this phone',
   },
   refusal: {
     nothingToChange: 'The switch already has this configuration.',
     busy: 'Wait for the current change on this switch to finish, then try again.',
+    expired: 'The switch may have changed in the meantime. Preview the change again to apply it.',
     storageFailed: 'Free some storage on this phone, then try again.',
     maskedSecret:
       'This change needs a password or key that the switch does not reveal. Enter it again in the form.',
@@ -137,6 +139,14 @@ export const changes = {
     conflict: 'This replaces a more recent edit',
     conflictDetail:
       'The same setting has changed on the switch since it was read. Check the removed lines below.',
+    incomplete: 'The impact could not be fully checked',
+    incompleteDetail: 'This change may affect more than is shown here. Not read: {{tableNames}}.',
+    tables: {
+      interfaces: 'port status',
+      switchports: 'port VLANs',
+      portChannels: 'port-channels',
+      spanningTree: 'spanning tree',
+    },
     unresolved: 'An earlier change is still unconfirmed',
     unresolvedDetail: 'The switch may still be working on “{{title}}”.',
   },
