@@ -1,7 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
+import type { FollowUpOffer } from '../lib/changes/ChangeDefinition';
 import { type ChangeRecord, isAwaitingReadBack } from '../lib/changes/history/ChangeRecord';
+import { findFollowUpOffer } from '../lib/changes/history/recordOffers';
 import { recoverChanges } from '../lib/changes/recoverChanges';
+import { readBackUntil } from '../lib/changes/verifyChange';
 import { useRuntime } from './useRuntime';
 import { getSwitchQueryKey, useSwitchQuery } from './useSwitchQuery';
 import { useSwitchSession } from './useSwitchSession';
@@ -32,4 +35,17 @@ export function useChangeRecovery(): void {
     // The write may have finished after the views were last read.
     return () => void queryClient.invalidateQueries({ queryKey: getSwitchQueryKey(profileId) });
   }, [hasUnknownOutcome, queryClient, profileId]);
+}
+
+/** The record's offer, unless the switch shows that nothing is left to restore. A late write can bring it back. */
+export function useFollowUpOffer(record: ChangeRecord): FollowUpOffer | null {
+  const runtime = useRuntime();
+  const { connection } = useSwitchSession();
+  const offer = findFollowUpOffer(record);
+  const { data: readBack, isLoading } = useSwitchQuery(
+    ['followUp', record.id],
+    () => readBackUntil({ runtime, connection }, record, 0),
+    { isEnabled: offer !== null },
+  );
+  return isLoading || (readBack && readBack !== 'differs') ? null : offer;
 }

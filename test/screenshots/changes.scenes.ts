@@ -144,6 +144,23 @@ test('an unknown outcome', async ({ app }) => {
   await app.captureScreen('change-result-unknown');
 });
 
+test('an unfinished change on the Dashboard', async ({ app }) => {
+  await app.page.evaluate((name) => {
+    const { device, faults, requestLog } = trunklineDev.network.getSwitch(name);
+    device.setVlanName(40, 'CAMERAS');
+    faults.selectRequestFault = ({ kind }) => {
+      // Skips the read-back's 30 seconds.
+      if (requestLog.at(-1)?.kind === 'save') trunklineDev.services.clock.advanceTime(30_000);
+      return kind === 'save' ? 'timeout' : null;
+    };
+  }, LEAF);
+  await app.openSwitch(LEAF);
+  await app.pressButton('Save config');
+  await applyAndExpect(app, 'Outcome unknown');
+  await app.pressButton('Done');
+  await app.captureScreen('dashboard-unfinished-change');
+});
+
 test('checkpoints', async ({ app }) => {
   await app.openSwitch(LEAF);
   await app.page.evaluate((name) => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { applyRequest } from '../../../test/applyConfigChange';
 import { createTestConnection } from '../../../test/createTestEnvironment';
 import { addSimulatedProfile } from '../../../dev/addSimulatedProfile';
 import { renderApp, renderSwitch } from '../../../test/renderApp';
@@ -120,6 +121,33 @@ it('resolves an unknown outcome on connecting', async () => {
   await openHistoryAfterLaunch(context);
 
   expect(await screen.findByText('Applied')).toBeOnTheScreen();
+});
+
+it('leads from the Dashboard to a change that failed partway', async () => {
+  const context = await createTestConnection(LEAF);
+  context.simulatedSwitch.faults.failAfterOperationCount = 1;
+  await applyVlanChange(context, { 10: null, 20: null });
+  await renderApp(context);
+  await pressButton(new RegExp(LEAF));
+
+  await pressButton('Review the change');
+
+  expect(await screen.findByText('Part of it may be on the switch')).toBeOnTheScreen();
+});
+
+it('offers on the Dashboard to finish an interrupted bounce until the port is enabled', async () => {
+  const context = await createTestConnection(LEAF);
+  const { device, faults } = context.simulatedSwitch;
+  faults.failAfterOperationCount = 2;
+  await applyRequest(context, { type: 'bouncePort', interfaceName: 'Ethernet1/7' });
+  await renderApp(context);
+  await pressButton(new RegExp(LEAF));
+  await screen.findByText('Enable Eth1/7');
+
+  device.applyOperatorEdit(['interface Ethernet1/7', 'no shutdown']);
+  await advanceTime(31_000);
+
+  expect(screen.queryByText('Enable Eth1/7')).toBeNull();
 });
 
 describe('with one change in the history', () => {

@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Callout } from '../../components/Callout';
+import { useFollowUpOffer } from '../../hooks/useChangeRecords';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
-import { findFollowUpOffer } from '../../lib/changes/history/recordOffers';
 import { usePreviewAction } from './usePreviewAction';
 
 export function FollowUpCallout({ record }: { record: ChangeRecord }) {
   const createPreviewAction = usePreviewAction();
-  const offer = findFollowUpOffer(record);
+  const offer = useFollowUpOffer(record);
   if (!offer) return null;
   return (
     <Callout

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { useToast } from '../../components/Toast';
+import { useWriteApproval } from '../../hooks/useAppLock';
 import { useCreateCheckpoint, useDeleteCheckpoint } from '../../hooks/useCheckpoints';
 import { MAX_LABEL_LENGTH } from '../../lib/changes/checkpoints/CheckpointLabel';
 import type { CheckpointEntry } from '../../lib/changes/checkpoints/listCheckpointEntries';
@@ -65,11 +66,16 @@ export function DeleteCheckpointSheet({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const mutation = useDeleteCheckpoint();
+  const approveWrite = useWriteApproval();
   const isForeign = checkpoint.origin === 'foreign';
 
   function handleSuccess(): void {
     showToast(t('checkpoints.deleted'));
     onClose();
+  }
+
+  async function deleteWhenApproved(): Promise<void> {
+    if (await approveWrite()) mutation.mutate(checkpoint.name, { onSuccess: handleSuccess });
   }
 
   return (
@@ -82,7 +88,7 @@ export function DeleteCheckpointSheet({
       message={t(isForeign ? 'checkpoints.deleteForeignMessage' : 'checkpoints.deleteMessage')}
       confirmationText={isForeign ? checkpoint.name : undefined}
       confirmLabel={t('common.delete')}
-      onConfirm={() => mutation.mutate(checkpoint.name, { onSuccess: handleSuccess })}
+      onConfirm={() => void deleteWhenApproved()}
     >
       <ChangeErrorCallout error={mutation.error} />
     </ConfirmSheet>

@@ -10,6 +10,7 @@ import { QueryContent } from '../shared/QueryContent';
 import { SwitchScreen } from '../shared/SwitchScreen';
 import { HealthSummary } from './HealthSummary';
 import { PlatformCard } from './PlatformCard';
+import { UnfinishedChangeCallout } from './UnfinishedChangeCallout';
 import { ViewTiles } from './ViewTiles';
 
 export function DashboardScreen() {
@@ -31,6 +32,7 @@ export function DashboardScreen() {
       query={query}
       actions={<ModePill />}
     >
+      <UnfinishedChangeCallout />
       <QueryContent query={query} skeleton="dashboard">
         {(overview) => (
           <>

@@ -19,6 +19,7 @@ export const dashboard = {
   moreAlarms_other: '{{count}} more alarms',
   environmentUnread: 'Fans, power and temperatures were not checked. {{cause}}.',
   unsaved: 'Unsaved changes',
+  reviewChange: 'Review the change',
   saveConfig: 'Save config',
   alarms: {
     supplyFailed: 'A power supply has failed',
