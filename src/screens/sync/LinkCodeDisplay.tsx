@@ -7,7 +7,7 @@ import moment from 'moment';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
@@ -23,9 +23,9 @@ import { radii, spacing } from '../../theme/metrics';
 
 const JOIN_POLL_INTERVAL_MS = 3000;
 const EXPIRY_WARNING_MS = 60_000;
-const QR_CODE_SIZE = 232;
+const QR_CODE_SIZE = 184;
 /** Scanners need a light margin of four modules, in the dark theme too. */
-const QR_QUIET_ZONE = 32;
+const QR_QUIET_ZONE = 28;
 
 /** Syncs repeatedly while it is shown, so that the screen learns when the other device has joined. */
 export function LinkCodeDisplay({ code, remainingMs }: { code: string; remainingMs: number }) {
@@ -42,7 +42,7 @@ export function LinkCodeDisplay({ code, remainingMs }: { code: string; remaining
     <>
       <Card gap="sm" style={styles.card}>
         <View accessible role="img" aria-label={t('sync.link.qrLabel')} style={styles.qrCode}>
-          <QRCode value={formatLinkUrl(code)} size={QR_CODE_SIZE} quietZone={QR_QUIET_ZONE} />
+          <QRCode value={formatLinkUrl(code)} size={QR_CODE_SIZE} level="M" />
         </View>
         <HStack justify="center" gap="none" canWrap>
           <Text variant="title" isMono align="center">
@@ -69,5 +69,5 @@ export function LinkCodeDisplay({ code, remainingMs }: { code: string; remaining
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xl },
-  qrCode: { alignSelf: 'center', borderRadius: radii.card, overflow: 'hidden' },
+  qrCode: { alignSelf: 'center', borderRadius: radii.card, padding: QR_QUIET_ZONE, backgroundColor: 'white' },
 });

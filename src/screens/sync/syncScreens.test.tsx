@@ -3,7 +3,7 @@ import { addEventListener, getLinkingURL } from 'expo-linking';
 import { createTestEnvironment, createTestSwitch } from '../../../test/createTestEnvironment';
 import { renderApp } from '../../../test/renderApp';
 import { createLinkedDevices, createSyncDevice } from '../../../test/sync/syncDevices';
-import { advanceTime, fillField, openTab, pressButton, setAppState } from '../../../test/userActions';
+import { advanceTime, openTab, pressButton, setAppState } from '../../../test/userActions';
 
 jest.mock('expo-linking', () => ({
   getLinkingURL: jest.fn(() => null),
