@@ -21,6 +21,6 @@ export function createAppRuntime(services: AppServices) {
     credentialStore,
     changeStore,
     syncEngine,
-    writeLock: createWriteLock(),
+    writeLock: createWriteLock(services),
   };
 }

@@ -95,6 +95,14 @@ describe.each(PLATFORM_SWITCHES)('applyChange on $platform', ({ platform, switch
     expect(listRecords(context)[0].state).toBe('applied');
   });
 
+  it('keeps the phone awake until the change is verified', async () => {
+    let stateAtRelease;
+    context.services.runUninterrupted = (runTask) =>
+      runTask().finally(() => (stateAtRelease = listRecords(context)[0].state));
+    await applyVlanChange(context, { 300: 'USERS' });
+    expect(stateAtRelease).toBe('applied');
+  });
+
   it('applies a plan once when it is submitted twice', async () => {
     const plan = await prepareVlanChange(context, { 300: 'USERS' });
 

@@ -1,5 +1,6 @@
 import type { SwitchConnection } from '../connection/createSwitchConnection';
 import { t } from '../i18n/i18n';
+import type { AppServices } from '../services/AppServices';
 import { ChangeRefusedError } from './ChangeRefusedError';
 
 export function getEndpointKey({ endpoint }: SwitchConnection): string {
@@ -7,7 +8,7 @@ export function getEndpointKey({ endpoint }: SwitchConnection): string {
 }
 
 /** Allows one change at a time per switch. A second one is refused, because a queued write would run unattended. */
-export function createWriteLock() {
+export function createWriteLock(services: Pick<AppServices, 'runUninterrupted'>) {
   const lockedEndpoints = new Set<string>();
   const isLocked = (connection: SwitchConnection) => lockedEndpoints.has(getEndpointKey(connection));
 
@@ -19,7 +20,7 @@ export function createWriteLock() {
     if (isLocked(connection)) throw new ChangeRefusedError(t('changes.refusal.busy'), 'busy');
     lockedEndpoints.add(getEndpointKey(connection));
     try {
-      return await runTask();
+      return await services.runUninterrupted(runTask);
     } finally {
       lockedEndpoints.delete(getEndpointKey(connection));
     }
