@@ -188,13 +188,13 @@ it('keeps the connection usable after verifyLogin is refused', async () => {
   expect(await driver.getVlans()).toEqual([]);
 });
 
-it('does not list an empty file as a checkpoint', async () => {
-  const files = [
-    { 'full-path': '/flash/empty.cfg', size: '0' },
-    { 'full-path': '/flash/complete.cfg', size: '9000' },
-  ];
+it.each([
+  ['an empty file', { 'full-path': '/flash/app-20270101-000000.cfg', size: '0' }],
+  ['another configuration file', { 'full-path': '/flash/bootstrap.cfg', size: '500' }],
+])('does not list %s as a checkpoint', async (_description, file) => {
+  const files = [file, { 'full-path': '/flash/app-20270102-000000.cfg', size: '9000' }];
   const { driver } = createScriptedIosxeDriver(
     respondByPath({ 'partition-content': createDataResponse('partition-content', files) }),
   );
-  expect(await driver.getCheckpoints()).toMatchObject([{ name: 'complete' }]);
+  expect(await driver.getCheckpoints()).toMatchObject([{ name: 'app-20270102-000000' }]);
 });

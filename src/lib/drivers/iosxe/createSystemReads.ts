@@ -20,6 +20,8 @@ import { NATIVE_PATH } from './paths';
 import * as paths from './readPaths';
 import { isReleaseAtLeast, isSameRelease, parseRelease } from './release';
 
+/** Another `.cfg` file may be a fragment or a bootstrap configuration, and its content cannot be previewed. */
+const CHECKPOINT_FILE_PATTERN = /^(app|manual)-\d{8}-\d{6}\.cfg$/;
 const LOGS_WITHOUT_SNMP: LogBuffer = { entries: [], missingSetting: 'snmp' };
 
 export function createSystemReads(context: DriverContext) {
@@ -55,7 +57,7 @@ export function createSystemReads(context: DriverContext) {
       return files
         .filter(
           ({ name, isDirectory, sizeBytes }) =>
-            !isDirectory && sizeBytes !== 0 && name.endsWith(CHECKPOINT_SUFFIX),
+            !isDirectory && sizeBytes !== 0 && CHECKPOINT_FILE_PATTERN.test(name),
         )
         .map(({ name, modifiedAt }) => ({
           name: name.slice(0, -CHECKPOINT_SUFFIX.length),
