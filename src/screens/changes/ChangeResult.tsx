@@ -44,6 +44,9 @@ export function ChangeResult({ plan, record, lowestRouteKey, onClose }: ChangeRe
   const needsSave = isSuccess && (request.type === 'config' || request.type === 'rollback');
   const sideEffects = health?.comparison?.findings.filter(({ isExpected }) => !isExpected) ?? [];
   const isRollbackAdvised = outcome === 'incomplete' || outcome === 'loginRefused' || sideEffects.length > 0;
+  // A finished bounce or power cycle leaves the configuration as its checkpoint has it.
+  const isFinishedRestart = isSuccess && (request.type === 'bouncePort' || request.type === 'cyclePoe');
+  const canRollBack = outcome !== 'rolledBack' && !isFinishedRestart && mayHaveChangedSwitch(record);
   const savedDetail = isSuccess && request.type === 'saveConfig' ? t('changes.result.saved') : undefined;
 
   useEffect(() => {
@@ -61,7 +64,7 @@ export function ChangeResult({ plan, record, lowestRouteKey, onClose }: ChangeRe
         />
       )}
       <ButtonRow>
-        {checkpointName !== null && outcome !== 'rolledBack' && mayHaveChangedSwitch(record) && (
+        {checkpointName !== null && canRollBack && (
           <Button
             variant={isRollbackAdvised ? 'danger' : 'secondary'}
             {...createPreviewAction(t('changes.rollBack'), {

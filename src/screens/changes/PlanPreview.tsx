@@ -40,6 +40,22 @@ const PATH_APPEARANCES = {
   undetermined: { iconTone: 'warning', icon: ShieldQuestionMark },
 } as const;
 
+const MAX_LEADING_PAYLOAD_LINES = 8;
+
+/** A long payload that the diff summarises comes last, so that the safety checks and the confirmation stay in view. */
+function hasLongPayload({ diffLines, operationTexts }: ChangePlan): boolean {
+  return diffLines.length > 0 && operationTexts.join('\n').split('\n').length > MAX_LEADING_PAYLOAD_LINES;
+}
+
+const PlanOperations = memo(function PlanOperations({ plan }: { plan: ChangePlan }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('changes.sentToSwitch')}>
+      <OperationsView request={plan.request} operationTexts={plan.operationTexts} />
+    </Section>
+  );
+});
+
 /** Memoised, so that typing the confirmation does not render a long diff again. */
 const PlanContent = memo(function PlanContent({ plan }: { plan: ChangePlan }) {
   const { t } = useTranslation();
@@ -59,9 +75,7 @@ const PlanContent = memo(function PlanContent({ plan }: { plan: ChangePlan }) {
           <DiffView lines={plan.diffLines} />
         </Section>
       )}
-      <Section title={t('changes.sentToSwitch')}>
-        <OperationsView request={plan.request} operationTexts={plan.operationTexts} />
-      </Section>
+      {!hasLongPayload(plan) && <PlanOperations plan={plan} />}
       <RowGroup>
         {plan.needsCheckpoint && (
           <ListRow
@@ -151,6 +165,7 @@ export function PlanPreview({ step, note, onChangeNote, onApply, onCancel }: Pla
         <TypedConfirmation expectedText={plan.confirmationText} onChangeText={setTypedText} />
       )}
       <NoteRow note={note} onSave={onChangeNote} />
+      {hasLongPayload(plan) && <PlanOperations plan={plan} />}
     </ChangeFrame>
   );
 }
