@@ -161,9 +161,11 @@ test('undoes a change of the previous day and shares the record', async ({ app, 
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share')]);
 
   const sharedText = await readFile(await download.path(), 'utf8');
-  for (const expectedText of [LEAF, 'Delete VLAN 30', 'Applied and verified', 'no vlan 30'])
+  for (const expectedText of [LEAF, 'Undoes “Create VLAN 30”', 'Applied and verified', 'no vlan 30'])
     expect(sharedText).toContain(expectedText);
   expect((await readConfigs(app, LEAF)).running).toBe(expectedConfig);
+  await app.pressButton('Done');
+  await expect(app.getControl('button', /^Create VLAN 30.*Undone/)).toBeVisible();
 });
 
 test('repeats a vPC change on the peer and returns to the first result', async ({ app, page }) => {
@@ -179,6 +181,8 @@ test('repeats a vPC change on the peer and returns to the first result', async (
 
   await app.pressButton(`Preview on ${PEER_LEAF}`);
   await app.pressButton('Apply');
+  await expect(app.getControl('button', 'Done')).toBeVisible();
+  await expect(page.getByText(`${LEAF} needs the same change`)).toHaveCount(0);
   await app.pressButton('Done');
 
   await app.expectText(`${LEAF} · 192.0.2.11`);

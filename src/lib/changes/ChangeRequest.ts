@@ -15,7 +15,13 @@ export const areaEditsSchema = z.object({
 
 export const changeRequestSchema = z.discriminatedUnion('type', [
   // `before` is what the form was filled from: cached, with masked secrets. `after` holds any typed secret.
-  areaEditsSchema.extend({ type: z.literal('config') }),
+  areaEditsSchema.extend({
+    type: z.literal('config'),
+    /** The change on this switch that the request reverses. */
+    undoneRecordId: z.string().optional(),
+    /** The change on the vPC peer that the request repeats. */
+    peerRecordId: z.string().optional(),
+  }),
   z.object({
     type: z.literal('rollback'),
     checkpointName: z.string(),

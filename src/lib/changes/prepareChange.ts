@@ -76,9 +76,11 @@ export async function prepareChange(
     definition.needsCheckpoint && assertCheckpointSlot(context),
   ]);
 
+  const isPeerChanged = request.type === 'config' && request.peerRecordId !== undefined;
+  const ownImpacts = draft.assessImpact?.(liveState, managementPath) ?? [];
   const impacts = [
     ...assessLockout(managementPath),
-    ...(draft.assessImpact?.(liveState, managementPath) ?? []),
+    ...ownImpacts.filter(({ needsVpcPeerChange }) => !(needsVpcPeerChange && isPeerChanged)),
     ...assessUnreadTables(scope, liveState),
     ...assessUnresolvedChange(context),
   ];

@@ -14,12 +14,14 @@ import { FollowUpCallout } from './FollowUpCallout';
 import { RecordDetails } from './RecordDetails';
 import { ShareRecordsButton } from './ShareRecordsButton';
 import { usePreviewAction } from './usePreviewAction';
+import { useUndoRecord } from './useUndoRecord';
 
 export function ChangeDetailScreen({ route }: RouteProps<'ChangeDetail'>) {
   const { t } = useTranslation();
   const { profile } = useSwitchSession();
   const createPreviewAction = usePreviewAction(route.key);
   const record = useChangeRecord(profile.id, route.params.recordId);
+  const isUndone = useUndoRecord(profile.id, route.params.recordId) !== undefined;
   const checkpointName =
     record && record.state !== 'rolledBack' && mayHaveChangedSwitch(record) ? record.checkpointName : null;
   const checkpoints = useCheckpoints({ isEnabled: checkpointName !== null }).data;
@@ -28,7 +30,7 @@ export function ChangeDetailScreen({ route }: RouteProps<'ChangeDetail'>) {
   const isCheckpointGone =
     checkpointName !== null && checkpoints?.every(({ name }) => name !== checkpointName);
   const canRollBack = checkpointName !== null && !isCheckpointGone;
-  const undoRequest = createUndoRequest(record);
+  const undoRequest = isUndone ? null : createUndoRequest(record);
   const footer = (canRollBack || undoRequest) && (
     <>
       {undoRequest && (

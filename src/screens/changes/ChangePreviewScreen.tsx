@@ -5,6 +5,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { useChangeFlow } from '../../hooks/useChangeFlow';
 import { useChangeRecord } from '../../hooks/useChangeRecords';
 import { useSwitchSession } from '../../hooks/useSwitchSession';
+import { formatDateTime } from '../../lib/format/time';
 import type { RouteProps } from '../navigation/routeParams';
 import { ChangeFrame } from './ChangeFrame';
 import { ChangeResult } from './ChangeResult';
@@ -17,7 +18,18 @@ export function ChangePreviewScreen({ route, navigation }: RouteProps<'ChangePre
   const { profile } = useSwitchSession();
   const { step, applyPlan, retryPreview } = useChangeFlow(request);
   const record = useChangeRecord(profile.id, step.name === 'recorded' ? step.recordId : undefined);
-  const [note, setNote] = useState('');
+  const undoneRecord = useChangeRecord(
+    profile.id,
+    request.type === 'config' ? request.undoneRecordId : undefined,
+  );
+  const [note, setNote] = useState(
+    undoneRecord
+      ? t('changes.history.undoNote', {
+          title: undoneRecord.title,
+          time: formatDateTime(undoneRecord.createdAt),
+        })
+      : '',
+  );
   const closePreview = () => navigation.goBack();
 
   if (step.name === 'recorded' && record) {

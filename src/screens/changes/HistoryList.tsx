@@ -9,14 +9,21 @@ import { Pill } from '../../components/Pill';
 import { SearchField } from '../../components/SearchField';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
 import { classifyOutcome } from '../../lib/changes/history/classifyOutcome';
+import { indexUndoRecords } from '../../lib/changes/history/indexUndoRecords';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatDateTime } from '../../lib/format/time';
 import { createRowSearch } from '../../lib/search/createRowSearch';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 
-function HistoryRow({ record, onPress }: { record: ChangeRecord; onPress: () => void }) {
+interface HistoryRowProps {
+  record: ChangeRecord;
+  isUndone: boolean;
+  onPress: () => void;
+}
+
+function HistoryRow({ record, isUndone, onPress }: HistoryRowProps) {
   const { t } = useTranslation();
-  const { icon, tone } = OUTCOME_APPEARANCES[classifyOutcome(record)];
+  const { icon, tone } = OUTCOME_APPEARANCES[isUndone ? 'rolledBack' : classifyOutcome(record)];
   return (
     <ListRow
       icon={icon}
@@ -28,7 +35,9 @@ function HistoryRow({ record, onPress }: { record: ChangeRecord; onPress: () => 
         record.note,
       )}
       numberOfLines={2}
-      trailing={<Pill tone={tone} label={t(`changes.states.${record.state}`)} />}
+      trailing={
+        <Pill tone={tone} label={t(isUndone ? 'changes.history.undone' : `changes.states.${record.state}`)} />
+      }
       onPress={onPress}
     />
   );
@@ -47,9 +56,16 @@ export function HistoryList({ records, onSelectRecord }: HistoryListProps) {
     () => createRowSearch(records, ({ title, note, checkpointName }) => [title, note, checkpointName]),
     [records],
   );
+  const undoRecords = useMemo(() => indexUndoRecords(records), [records]);
   const renderRow = useCallback(
-    (record: ChangeRecord) => <HistoryRow record={record} onPress={() => onSelectRecord(record.id)} />,
-    [onSelectRecord],
+    (record: ChangeRecord) => (
+      <HistoryRow
+        record={record}
+        isUndone={undoRecords.has(record.id)}
+        onPress={() => onSelectRecord(record.id)}
+      />
+    ),
+    [onSelectRecord, undoRecords],
   );
 
   if (records.length === 0)

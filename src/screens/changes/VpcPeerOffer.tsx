@@ -17,18 +17,19 @@ export function VpcPeerOffer({ plan, record }: { plan: ChangePlan; record: Chang
   const otherProfiles = useAppSelector(selectProfiles).filter(({ id }) => id !== record.profileId);
   const peer = findVpcPeerProfile(plan.liveState, otherProfiles);
   const isAppliedOnPeer = useChangeRecords(peer?.id ?? record.profileId).some(
-    ({ title, state, createdAt }) =>
-      title === record.title && state === 'applied' && createdAt >= record.createdAt,
+    ({ state, request }) =>
+      state === 'applied' && request.type === 'config' && request.peerRecordId === record.id,
   );
-  if (!peer || isAppliedOnPeer || !plan.impacts.some(({ needsVpcPeerChange }) => needsVpcPeerChange))
-    return null;
+  const needsPeerChange = plan.impacts.some(({ needsVpcPeerChange }) => needsVpcPeerChange);
+  if (!peer || isAppliedOnPeer || !needsPeerChange || plan.request.type !== 'config') return null;
 
   const peerName = peer.name;
+  const peerRequest = { ...plan.request, undoneRecordId: undefined, peerRecordId: record.id };
   const openPeerPreview = () =>
     navigation.push('Switch', {
       profileId: peer.id,
       screen: 'ChangePreview',
-      params: { request: detachSecrets(plan.request) },
+      params: { request: detachSecrets(peerRequest) },
     });
   return (
     <Callout

@@ -14,7 +14,9 @@ export function createUndoRequest(record: ChangeRecord): ConfigChangeRequest | n
     .flatMap((areaEdits) => areaEdits.edits)
     .filter(({ before, after }) => !isEqual(before, after))
     .map((edit) => ({ ...edit, before: edit.after, after: edit.before }));
-  return edits.length > 0 ? { ...request, edits } : null;
+  return edits.length > 0
+    ? { type: 'config', areaId: request.areaId, edits, undoneRecordId: record.id }
+    : null;
 }
 
 export function findFollowUpOffer(record: ChangeRecord): FollowUpOffer | null {
