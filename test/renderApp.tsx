@@ -6,7 +6,7 @@ import { advanceTime, pressButton } from './userActions';
 /** Launches the app on what the environment has stored. The app builds its own runtime, as after a restart. */
 export async function renderApp({ runtime, services }: TestEnvironment): Promise<void> {
   await runtime.persistor.flush();
-  render(<App services={services} />);
+  render(<App services={{ ...services }} />);
   await advanceTime(10);
 }
 

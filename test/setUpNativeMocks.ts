@@ -11,11 +11,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Metro bundles the source; Jest would load the CommonJS build, whose gesture callbacks are not worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
-
 // The library's own mock never reports that a sheet has closed.
 jest.mock('@gorhom/bottom-sheet', () => {
   const { Component } = jest.requireActual<typeof React>('react');

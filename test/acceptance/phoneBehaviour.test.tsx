@@ -8,6 +8,16 @@ import { createTestEnvironment, createTestSwitch } from '../createTestEnvironmen
 import { renderApp, renderSwitch } from '../renderApp';
 import { advanceTime, fillField, openTab, pressButton, setAppState } from '../userActions';
 
+// A module's exports are read-only, so `jest.spyOn` needs a copy.
+jest.mock('../../src/hooks/useVlans', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../src/hooks/useVlans'),
+}));
+jest.mock('../../src/lib/createAppRuntime', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../src/lib/createAppRuntime'),
+}));
+
 const SWITCH_NAME = 'dc1-leaf-02';
 const POLL_INTERVAL_MS = 30_000;
 

@@ -4,6 +4,12 @@ import { renderSwitch } from '../../../test/renderApp';
 import { advanceTime, chooseOption, fillField, pressButton } from '../../../test/userActions';
 import * as configText from '../../lib/drivers/nxos/parsers/parseConfigText';
 
+// A module's exports are read-only, so `jest.spyOn` needs a copy.
+jest.mock('../../lib/drivers/nxos/parsers/parseConfigText', () => ({
+  __esModule: true,
+  ...jest.requireActual('../../lib/drivers/nxos/parsers/parseConfigText'),
+}));
+
 const POLL_INTERVAL_MS = 30_000;
 const SEARCH_DELAY_MS = 200;
 const RUN_FINISHED_TEXT = /^\d+ of \d+ checks passed$/;
