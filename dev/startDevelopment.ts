@@ -10,8 +10,7 @@ function startSyncServer(): void {
   spawn('npm --silent --prefix server run dev', {
     shell: true,
     stdio: ['ignore', 'inherit', 'inherit'],
-    // Like Metro, the server listens on every interface, so that a phone on the LAN can reach it.
-    env: { HOST: '0.0.0.0', CORS_ORIGINS: 'http://localhost:8081,http://127.0.0.1:8081', ...process.env },
+    env: { CORS_ORIGINS: 'http://localhost:8081,http://127.0.0.1:8081', ...process.env },
   });
 }
 
