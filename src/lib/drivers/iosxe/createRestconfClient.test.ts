@@ -26,6 +26,26 @@ describe('reads', () => {
     expect(await createClient([hostnameResponse]).client.readNode(HOSTNAME_PATH)).toBe('access-1');
   });
 
+  it('shares one request between concurrent reads of a path', async () => {
+    const { client, requests } = createClient([hostnameResponse]);
+    await Promise.all([client.readNode(HOSTNAME_PATH), client.readNode(HOSTNAME_PATH)]);
+    expect(requests).toHaveLength(1);
+  });
+
+  it('does not share a read that started before a write', async () => {
+    const unansweredResponse = new Promise(() => undefined);
+    const { client } = createClient([
+      noContentResponse,
+      unansweredResponse,
+      noContentResponse,
+      hostnameResponse,
+    ]);
+    await client.readNode(HOSTNAME_PATH);
+    void client.readNode(HOSTNAME_PATH);
+    await client.sendWrite(hostnameWrite);
+    expect(await client.readNode(HOSTNAME_PATH)).toBe('access-1');
+  });
+
   it.each([
     ['204', [noContentResponse]],
     ['404', [createErrorResponse(404, 'invalid-value', 'uri keypath not found')]],
@@ -63,7 +83,9 @@ describe('reads', () => {
 describe('login', () => {
   it('sends one request when concurrent reads have a wrong password', async () => {
     const { client, requests } = createClient([accessDeniedResponse]);
-    const results = await Promise.allSettled([1, 2, 3].map(() => client.readNode(HOSTNAME_PATH)));
+    const results = await Promise.allSettled(
+      ['vlan', 'ntp', 'aaa'].map((name) => client.readNode(`${NATIVE_PATH}/${name}`)),
+    );
     expect(results.map(({ reason }) => reason.kind)).toEqual(Array(3).fill('unauthorized'));
     expect(requests).toHaveLength(1);
   });

@@ -12,7 +12,10 @@ import { parseRestconfReply } from './restconfReply';
 const LOCK_DELAYS_MS = [500, 1000, 1500, 2000, 5000, 5000, 15_000, 15_000, 15_000, 30_000, 30_000];
 
 export interface RestconfClient {
-  /** Returns null for no data. With `isTimeoutExpected`, a timeout does not mark the switch as disconnected. */
+  /**
+   * Returns null for no data. Concurrent reads of one path share a request. With `isTimeoutExpected`, a timeout
+   * does not mark the switch as disconnected.
+   */
   readNode(path: string, options?: { isTimeoutExpected?: boolean }): Promise<unknown>;
   /** Returns an RPC's output, otherwise null. Writes go one at a time. */
   sendWrite(request: RestconfRequest): Promise<unknown>;
@@ -23,6 +26,7 @@ export interface RestconfClient {
 
 export function createRestconfClient(options: DriverOptions): RestconfClient {
   const { sendAuthenticatedRequest, verifyLogin } = createAuthenticatedSender(options);
+  const pendingReadByPath = new Map<string, Promise<unknown>>();
   let previousWrite: Promise<unknown> = Promise.resolve();
 
   async function sendRequest(request: RestconfRequest, isTimeoutExpected = false): Promise<unknown> {
@@ -67,11 +71,21 @@ export function createRestconfClient(options: DriverOptions): RestconfClient {
 
   return {
     verifyLogin,
-    readNode: (path, { isTimeoutExpected } = {}) => sendRequest({ method: 'GET', path }, isTimeoutExpected),
+
+    readNode(path, { isTimeoutExpected } = {}) {
+      const pendingRead =
+        pendingReadByPath.get(path) ??
+        sendRequest({ method: 'GET', path }, isTimeoutExpected).finally(() => pendingReadByPath.delete(path));
+      pendingReadByPath.set(path, pendingRead);
+      return pendingRead;
+    },
 
     async sendWrite(request) {
       assertSafeRequest(request);
-      const write = previousWrite.then(() => sendWhenUnlocked(request));
+      // A read-back must not share a read that started before the write ended.
+      const write = previousWrite
+        .then(() => sendWhenUnlocked(request))
+        .finally(() => pendingReadByPath.clear());
       previousWrite = write.catch(() => null);
       return write;
     },
