@@ -15,6 +15,7 @@ export function IconBadge({ icon, tone, iconSize = 20, label }: IconBadgeProps) 
   const backgroundColor = useToneTint(tone);
   return (
     <View
+      accessible={label !== undefined}
       role={label ? 'img' : undefined}
       aria-label={label}
       style={{ padding: iconSize * 0.4, borderRadius: iconSize * 0.55, backgroundColor }}
