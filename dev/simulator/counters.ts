@@ -49,6 +49,7 @@ function getWaveAngle(seed: string, periodSeconds: number, timeMs: number): numb
 
 /** Varies `mean` smoothly with time by up to 35%. Each `seed` has its own phase. */
 export function varySmoothly(mean: number, seed: string, timeMs: number): number {
+  if (mean === 0) return 0;
   return WAVES.reduce(
     (value, { amplitude, periodSeconds }) =>
       value + mean * amplitude * Math.sin(getWaveAngle(seed, periodSeconds, timeMs)),
@@ -58,6 +59,7 @@ export function varySmoothly(mean: number, seed: string, timeMs: number): number
 
 /** The integral of varySmoothly over an interval, so that totals do not depend on how often they are read. */
 function integrateRate(meanPerSecond: number, seed: string, startMs: number, endMs: number): number {
+  if (meanPerSecond === 0 || startMs === endMs) return 0;
   const weightedSeconds = WAVES.reduce(
     (seconds, { amplitude, periodSeconds }) => {
       const cosineDifference =

@@ -9,6 +9,7 @@ export interface Checkpoint {
   createdBy: string;
   createdAt: number;
   config: ConfigNode;
+  sizeBytes: number;
 }
 
 export interface RollbackRecord {

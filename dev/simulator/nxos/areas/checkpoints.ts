@@ -11,7 +11,10 @@ const MAX_CHECKPOINT_COUNT = 10;
 const TIME_FORMAT = 'ddd, HH:mm:ss DD MMM YYYY';
 const PATCH_PREAMBLE = ['Collecting Running-Config', 'Generating Rollback Patch'];
 
-export function createCheckpoint(state: NxosState, details: Omit<Checkpoint, 'createdAt' | 'config'>): void {
+export function createCheckpoint(
+  state: NxosState,
+  details: Pick<Checkpoint, 'name' | 'description' | 'createdBy'>,
+): void {
   refuseIf(!/^(?!system)[\w-]{1,80}$/.test(details.name), 'ERROR: Invalid checkpoint name');
   refuseIf(
     state.checkpoints.some(({ name }) => name === details.name),
@@ -21,7 +24,12 @@ export function createCheckpoint(state: NxosState, details: Omit<Checkpoint, 'cr
     state.checkpoints.length >= MAX_CHECKPOINT_COUNT,
     'ERROR: Checkpoints limit reached, cannot create more checkpoints',
   );
-  state.checkpoints.push({ ...details, createdAt: state.getCurrentTime(), config: cloneNode(state.config) });
+  state.checkpoints.push({
+    ...details,
+    createdAt: state.getCurrentTime(),
+    config: cloneNode(state.config),
+    sizeBytes: renderConfig(state.config).length,
+  });
 }
 
 function requireCheckpoint({ state, values: [checkpointName] }: CommandContext): Checkpoint {
@@ -31,11 +39,11 @@ function requireCheckpoint({ state, values: [checkpointName] }: CommandContext):
 }
 
 function formatSummary({ checkpoints }: NxosState): string {
-  const lines = checkpoints.flatMap(({ name, createdBy, createdAt, config, description }, index) => [
+  const lines = checkpoints.flatMap(({ name, createdBy, createdAt, sizeBytes, description }, index) => [
     `${index + 1}) ${name}:`,
     `Created by ${createdBy}`,
     `Created at ${formatTime(createdAt, TIME_FORMAT)}`,
-    `Size is ${renderConfig(config).length.toLocaleString('en-US')} bytes`,
+    `Size is ${sizeBytes.toLocaleString('en-US')} bytes`,
     // 9.3(12) prints the heading inside the first record.
     ...(index === 0 ? ['User Checkpoint Summary', '-'.repeat(80)] : []),
     `Description: ${description || 'None'}`,

@@ -47,7 +47,8 @@ export function setChild(parent: ConfigNode, rule: RegisteredRule, key: string, 
 
 /** Returns the children whose text starts with `prefix`, in printed order. */
 export function listChildren(parent: ConfigNode | undefined, prefix = ''): ConfigNode[] {
-  return Array.from(parent?.children.values() ?? [])
+  if (!parent?.children.size) return [];
+  return [...parent.children.values()]
     .filter(({ text }) => text.startsWith(prefix))
     .sort((left, right) =>
       left.sortKey < right.sortKey || (left.sortKey === right.sortKey && left.key < right.key) ? -1 : 1,

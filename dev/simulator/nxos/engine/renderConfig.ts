@@ -3,7 +3,7 @@ import { listChildren, type ConfigNode } from './configTree';
 export const INDENT = '  ';
 
 export function renderNode(node: ConfigNode): string[] {
-  if (node.rule?.isHiddenWhenEmpty && node.children.size === 0) return [];
+  if (node.children.size === 0) return node.rule?.isHiddenWhenEmpty ? [] : [node.text];
   return [
     node.text,
     ...listChildren(node)
