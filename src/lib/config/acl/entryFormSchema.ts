@@ -121,36 +121,28 @@ export function createEntryFormSchema(
   return entryFieldsSchema.transform((values, refinement): AclEntry => {
     /** Returns an empty string for an invalid field, whose issue then fails the whole schema. */
 
+    function parseText<Value>(name: keyof EntryFormValues, schema: z.ZodType<Value, string>): Value {
+      return parseField(schema, String(values[name]), refinement, name);
+    }
+
     const { action, isLogged } = values;
-    const sequence = Number(parseField(sequenceSchema, values.sequence, refinement, 'sequence'));
+    const sequence = Number(parseText('sequence', sequenceSchema));
     if (action === 'remark')
-      return {
-        sequence,
-        text: joinEntryText([parseField(remarkSchema, values.remark, refinement, 'remark')], null),
-      };
+      return { sequence, text: joinEntryText([parseText('remark', remarkSchema)], null) };
 
     const choice = kind === 'standard' ? 'any' : values.protocol;
     const chosenProtocol = choice === 'any' ? ANY_PROTOCOLS[family] : choice;
     const rule = {
       action,
-      protocol:
-        choice === 'other'
-          ? parseField(protocolSchema, values.otherProtocol, refinement, 'otherProtocol')
-          : chosenProtocol,
-      source: parseField(addressSchema, values.source, refinement, 'source'),
-      sourcePorts: hasPorts(choice)
-        ? parseField(portsSchema, values.sourcePorts, refinement, 'sourcePorts')
-        : null,
-      destination: parseField(addressSchema, values.destination, refinement, 'destination'),
-      destinationPorts: hasPorts(choice)
-        ? parseField(portsSchema, values.destinationPorts, refinement, 'destinationPorts')
-        : null,
+      protocol: choice === 'other' ? parseText('otherProtocol', protocolSchema) : chosenProtocol,
+      source: parseText('source', addressSchema),
+      sourcePorts: hasPorts(choice) ? parseText('sourcePorts', portsSchema) : null,
+      destination: parseText('destination', addressSchema),
+      destinationPorts: hasPorts(choice) ? parseText('destinationPorts', portsSchema) : null,
       isEstablished: choice === 'tcp' && values.isEstablished,
       isLogged,
     };
-    const remark =
-      values.hasAttachedRemark &&
-      parseField(createOptionalSchema(remarkSchema), values.remark, refinement, 'remark');
+    const remark = values.hasAttachedRemark && parseText('remark', createOptionalSchema(remarkSchema));
     return { sequence, text: joinEntryText(remark ? [remark] : [], formatRule(rule, kind)) };
   });
 }
