@@ -1,28 +1,20 @@
-import { screen } from '@testing-library/react-native';
+import { applyForm, openArea } from '../../../../test/areas/formActions';
 import { prepareNve } from '../../../../test/areas/vxlanScenarios';
 import { createTestConnection, PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { renderApp } from '../../../../test/renderApp';
-import { chooseOption, fillField, openTab, pressButton, pressControl } from '../../../../test/userActions';
+import { chooseOption, fillField, pressButton, pressControl } from '../../../../test/userActions';
 
-async function openArea(switchName, areaTitle, prepareSwitch) {
+async function renderArea(switchName, areaTitle, prepareSwitch) {
   const testConnection = await createTestConnection(switchName);
   await prepareSwitch?.(testConnection);
   await renderApp(testConnection);
   await pressButton(new RegExp(switchName));
-  await openTab('Configure');
-  await pressButton(new RegExp(`^${areaTitle}`));
+  await openArea(areaTitle);
   return testConnection.simulatedSwitch.device;
 }
 
-async function applyForm(confirmationText) {
-  await pressButton('Preview change');
-  if (confirmationText) await fillField(/^To confirm/, confirmationText);
-  await pressButton('Apply');
-  await screen.findByText('Applied and verified');
-}
-
 it('changes the vPC role priority', async () => {
-  const device = await openArea('dc1-leaf-01', 'vPC');
+  const device = await renderArea('dc1-leaf-01', 'vPC');
   await pressButton('Edit domain');
   await fillField('Role priority', '50');
   await applyForm();
@@ -30,7 +22,7 @@ it('changes the vPC role priority', async () => {
 });
 
 it('adds a FEX on a port-channel with its number', async () => {
-  const device = await openArea('dc1-leaf-01', 'FEX');
+  const device = await renderArea('dc1-leaf-01', 'FEX');
   await pressButton('Add FEX');
   await fillField('FEX ID', '101');
   await pressButton('Fabric ports');
@@ -42,7 +34,7 @@ it('adds a FEX on a port-channel with its number', async () => {
 
 describe.each(PLATFORM_SWITCHES)('on $platform', ({ platform, switchName }) => {
   it('extends a VLAN over VXLAN', async () => {
-    const device = await openArea(switchName, 'VXLAN', (testConnection) =>
+    const device = await renderArea(switchName, 'VXLAN', (testConnection) =>
       prepareNve(testConnection, platform),
     );
     await pressButton('Add VNI');
@@ -57,7 +49,7 @@ describe.each(PLATFORM_SWITCHES)('on $platform', ({ platform, switchName }) => {
   });
 
   it('adds a rendezvous point', async () => {
-    const device = await openArea(switchName, 'Multicast');
+    const device = await renderArea(switchName, 'Multicast');
     await pressButton('Add rendezvous point');
     await fillField('RP address', '192.0.2.248');
     await applyForm();

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { applyForm, applyPreview, openArea } from '../../../../test/areas/formActions';
 import { createVlans } from '../../../../test/areas/layer2Scenarios';
 import { renderSwitch } from '../../../../test/renderApp';
 import {
@@ -27,10 +28,9 @@ const SWITCHES = [
   },
 ];
 
-async function openArea(switchName, title) {
+async function renderArea(switchName, title) {
   const testSwitch = await renderSwitch(switchName);
-  await openTab('Configure');
-  await pressButton(new RegExp(`^${title}`));
+  await openArea(title);
   return testSwitch;
 }
 
@@ -45,20 +45,9 @@ async function selectPort(label, portName) {
   await pressButton('Done');
 }
 
-async function applyPreview(confirmationText) {
-  if (confirmationText) await fillField(/^To confirm/, confirmationText);
-  await pressButton('Apply');
-  await screen.findByText('Applied and verified');
-}
-
-async function applyForm(confirmationText) {
-  await pressButton('Preview change');
-  await applyPreview(confirmationText);
-}
-
 describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unusedPort, spareImage }) => {
   it('sets a bridge priority', async () => {
-    const { simulatedSwitch } = await openArea(switchName, 'Spanning tree');
+    const { simulatedSwitch } = await renderArea(switchName, 'Spanning tree');
     await pressButton('Set a priority');
     await fillField('VLANs', '300');
     await selectOne('Priority', /^12288/);
@@ -67,7 +56,7 @@ describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unu
   });
 
   it('creates a SPAN session', async () => {
-    const { simulatedSwitch } = await openArea(switchName, 'SPAN');
+    const { simulatedSwitch } = await renderArea(switchName, 'SPAN');
     await pressButton('Add session');
     await selectPort('Source ports', sourcePort);
     await selectPort('Destination ports', unusedPort);
@@ -89,7 +78,7 @@ describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unu
   });
 
   it('turns DHCP snooping on without a trusted uplink after typed confirmation', async () => {
-    const { simulatedSwitch } = await openArea(switchName, 'DHCP snooping');
+    const { simulatedSwitch } = await renderArea(switchName, 'DHCP snooping');
     await pressButton('Edit settings');
     fireEvent(await screen.findByRole('switch', { name: /^DHCP snooping/ }), 'valueChange', true);
     await fillField('VLANs', '110');
@@ -98,7 +87,7 @@ describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unu
   });
 
   it('sets the boot image', async () => {
-    const { simulatedSwitch } = await openArea(switchName, 'Boot & Images');
+    const { simulatedSwitch } = await renderArea(switchName, 'Boot & Images');
     await pressButton('Change boot image');
     await chooseOption(new RegExp(`^${spareImage}`));
     await applyForm(platform === 'iosxe' && 'boot image');
@@ -108,7 +97,7 @@ describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unu
 
 describe('Boot & Images', () => {
   it('deletes an unused image', async () => {
-    const { simulatedSwitch } = await openArea('dc1-leaf-01', 'Boot & Images');
+    const { simulatedSwitch } = await renderArea('dc1-leaf-01', 'Boot & Images');
     await pressButton(/^nxos64-cs.10.2.6/);
     await pressButton(/^Delete image/);
     await applyPreview('nxos64-cs.10.2.6.M.bin');
@@ -116,7 +105,7 @@ describe('Boot & Images', () => {
   });
 
   it('does not poll the flash', async () => {
-    const { simulatedSwitch } = await openArea('hq-floor2', 'Boot & Images');
+    const { simulatedSwitch } = await renderArea('hq-floor2', 'Boot & Images');
     await screen.findByText('vlan.dat');
     await advanceTime(65_000);
     expect(simulatedSwitch.requestLog.filter(({ path }) => path.endsWith('partition-content'))).toHaveLength(

@@ -1,28 +1,26 @@
-import { screen } from '@testing-library/react-native';
+import { applyPreview, openArea } from '../../../../test/areas/formActions';
 import { renderSwitch } from '../../../../test/renderApp';
-import { chooseOption, fillField, openTab, pressButton, pressControl } from '../../../../test/userActions';
+import { chooseOption, fillField, pressButton, pressControl } from '../../../../test/userActions';
 import { findAcl } from '../../../lib/config/acl/aclObjects';
 import { aclArea } from '../../../lib/config/acl/area';
 import { readAreaConfig } from '../../../lib/config/areaAccess';
 import { qosArea } from '../../../lib/config/qos/area';
 import { createSwitchConnection } from '../../../lib/connection/createSwitchConnection';
 
-async function openArea(switchName, areaTitle) {
+async function renderArea(switchName, areaTitle) {
   const testSwitch = await renderSwitch(switchName);
-  await openTab('Configure');
-  await pressButton(new RegExp(`^${areaTitle}`));
+  await openArea(areaTitle);
   return testSwitch;
 }
 
 async function applyAndReadConfig({ runtime, profile }, area, previewLabel = 'Preview change') {
   await pressButton(previewLabel);
-  await pressButton('Apply');
-  await screen.findByText('Applied and verified');
+  await applyPreview();
   return readAreaConfig(area, (await createSwitchConnection(runtime, profile)).driver);
 }
 
 it('inserts and moves NX-OS ACL entries in one change', async () => {
-  const testSwitch = await openArea('dc1-leaf-01', 'Access lists');
+  const testSwitch = await renderArea('dc1-leaf-01', 'Access lists');
   await pressButton(/^OFFICE-IN/);
   await pressButton('Edit access list');
   await pressButton('Add entry');
@@ -41,7 +39,7 @@ it('inserts and moves NX-OS ACL entries in one change', async () => {
 });
 
 it('creates a standard IOS-XE ACL', async () => {
-  const testSwitch = await openArea('hq-floor2', 'Access lists');
+  const testSwitch = await renderArea('hq-floor2', 'Access lists');
   await pressButton('Add access list');
   await fillField('Name', 'ADMINS');
   await chooseOption('Standard');
@@ -58,7 +56,7 @@ it('creates a standard IOS-XE ACL', async () => {
 });
 
 it('creates an NX-OS class-map', async () => {
-  const testSwitch = await openArea('dc1-leaf-01', 'QoS');
+  const testSwitch = await renderArea('dc1-leaf-01', 'QoS');
   await pressButton('Add class-map');
   await fillField('Name', 'VOICE');
   await pressButton(/^CoS/);
@@ -71,7 +69,7 @@ it('creates an NX-OS class-map', async () => {
 });
 
 it('creates an IOS-XE policy-map with a policer', async () => {
-  const testSwitch = await openArea('hq-floor2', 'QoS');
+  const testSwitch = await renderArea('hq-floor2', 'QoS');
   await pressButton('Add policy-map');
   await fillField('Name', 'GUESTS');
   await pressButton('Add class');

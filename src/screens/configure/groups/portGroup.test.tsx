@@ -1,19 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { applyForm } from '../../../../test/areas/formActions';
 import { renderSwitch } from '../../../../test/renderApp';
 import { chooseOption, fillField, openTab, pressButton, pressControl } from '../../../../test/userActions';
 
-async function openArea(switchName, areaSummary) {
+async function renderArea(switchName, areaSummary) {
   const { simulatedSwitch } = await renderSwitch(switchName);
   await openTab('Configure');
   await pressButton(areaSummary);
   return simulatedSwitch.device;
-}
-
-async function applyForm(confirmationText) {
-  await pressButton('Preview change');
-  if (confirmationText) await fillField(/To confirm, type/, confirmationText);
-  await pressButton('Apply');
-  await screen.findByText('Applied and verified');
 }
 
 it('moves a port to another VLAN in 5 taps from the Dashboard', async () => {
@@ -32,7 +26,7 @@ it('moves a port to another VLAN in 5 taps from the Dashboard', async () => {
 });
 
 it('adds a VLAN to two NX-OS trunks and keeps their descriptions', async () => {
-  const device = await openArea('dc1-leaf-01', /SVIs and loopbacks/);
+  const device = await renderArea('dc1-leaf-01', /SVIs and loopbacks/);
   await pressButton('Edit');
   await pressControl('checkbox', /^Eth1\/1\b/);
   await pressControl('checkbox', /^Eth1\/2\b/);
@@ -46,7 +40,7 @@ it('adds a VLAN to two NX-OS trunks and keeps their descriptions', async () => {
 });
 
 it('copies a trunk to an access port', async () => {
-  const device = await openArea('dc1-leaf-01', /SVIs and loopbacks/);
+  const device = await renderArea('dc1-leaf-01', /SVIs and loopbacks/);
   await pressButton(/^Eth1\/3\b/);
   await pressButton('Copy from another port');
   await chooseOption(/^Eth1\/1\b/);
@@ -56,7 +50,7 @@ it('copies a trunk to an access port', async () => {
 });
 
 it('creates an SVI on IOS-XE', async () => {
-  const device = await openArea('hq-floor2', /SVIs and loopbacks/);
+  const device = await renderArea('hq-floor2', /SVIs and loopbacks/);
   await pressButton('Add interface');
   await pressButton(/^New SVI/);
   await chooseOption(/^20 /);
@@ -72,7 +66,7 @@ it.each([
 ])(
   'names a mismatched member and creates the port-channel on %s',
   async (switchName, firstName, secondName, expectedMismatch, expectedText) => {
-    const device = await openArea(switchName, /EtherChannel/);
+    const device = await renderArea(switchName, /EtherChannel/);
     await pressButton('Add port-channel');
     await pressButton('Members');
     await pressControl('checkbox', new RegExp(`^${firstName}\\b`));

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { openArea } from '../../../../test/areas/formActions';
 import { addGatewayInterface } from '../../../../test/areas/redundancyScenarios';
 import { PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { renderSwitch } from '../../../../test/renderApp';
-import { chooseOption, fillField, openTab, pressButton } from '../../../../test/userActions';
+import { chooseOption, fillField, pressButton } from '../../../../test/userActions';
 
 const CHANGES = [
   {
@@ -44,11 +45,6 @@ const CHANGES = [
     expectedText: 'icmp-echo',
   },
 ];
-
-async function openArea(title) {
-  await openTab('Configure');
-  await pressButton(new RegExp(`^${title}`));
-}
 
 describe.each(PLATFORM_SWITCHES)('on $platform', ({ platform, switchName }) => {
   it.each(CHANGES)(
