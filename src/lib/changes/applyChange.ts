@@ -92,7 +92,8 @@ async function verifyPlan(
     affectsOwnLogin(plan.scope, record.username) && (!isRefused || record.appliedCount > 0);
   const loginCheck = needsLoginCheck ? await checkLogin(context, plan.draft.newLoginPassword) : null;
   const deadline = isRefused ? 0 : context.runtime.services.clock.getCurrentTime() + READ_BACK_TIMEOUT_MS;
-  const readBack = (await readBackUntil(context, record, deadline)) ?? record.readBack;
+  // A request that was refused as a whole is already known to have changed nothing.
+  const readBack = record.readBack ?? (await readBackUntil(context, record, deadline));
   return concludeChange(context, { ...record, readBack, loginCheck });
 }
 

@@ -125,6 +125,13 @@ describe.each(PLATFORM_SWITCHES)('a change with a secret on $platform', ({ switc
     expect((await runtime.credentialStore.loadCredential(profile)).password).not.toBe(TYPED_PASSWORD);
   });
 
+  it('does not call a password change partly applied after a 403', async () => {
+    await applyConfigChange(context, passwordArea, setPassword('guest'));
+    context.simulatedSwitch.faults.selectRequestFault = ({ kind }) => (kind === 'config' ? 'http403' : null);
+    const { record } = await applyConfigChange(context, passwordArea, setPassword('guest'));
+    expect(record).toMatchObject({ state: 'failed', readBack: 'unchanged' });
+  });
+
   it('leaves a password change unknown when its reply is lost', async () => {
     await applyConfigChange(context, passwordArea, setPassword('guest'));
     context.simulatedSwitch.faults.selectRequestFault = ({ kind }) =>

@@ -7,6 +7,7 @@ import {
 } from '../../../../test/fakes/scriptedRestconf';
 import { applyVlanChange, listRecords, readVlanName } from '../../../../test/vlanChanges';
 import { createManualCheckpoint, deleteCheckpoint } from '../checkpoints/checkpointCommands';
+import { classifyOutcome } from '../history/classifyOutcome';
 import { prepareChange } from '../prepareChange';
 import { findFileProtection } from './deleteFile';
 import { parseContextDiff } from './parseContextDiff';
@@ -161,6 +162,13 @@ it('requires the typed confirmation when the NX-OS patch includes another operat
 
   expect(plan.diffLines).toContainEqual({ kind: 'removed', text: 'vlan 301' });
   expect(plan.confirmationText).toBe(checkpointName);
+});
+
+it('does not claim that a failed IOS-XE rollback left the switch unchanged', async () => {
+  context = await createTestConnection('hq-floor2');
+  const { checkpointName } = await applyVlanChange(context, { 300: 'A' });
+  context.simulatedSwitch.faults.failRollback = true;
+  expect(classifyOutcome((await rollBackTo(checkpointName)).record)).toBe('incomplete');
 });
 
 it('reverses a VLAN change that survives the rollback of a VTP server', async () => {

@@ -90,6 +90,8 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
     ]);
     if (hasVtpOperations(operationTexts) && readBack !== 'matches') return readBack;
     if (patch?.length === 0) return 'matches';
+    // IOS-XE can stop partway, and without a patch only this install's objects were compared.
+    if (reply === 'refused' && !driver.capabilities.hasRollbackPatch) return 'unverifiable';
     if (reply !== 'accepted') return patch && readBack !== 'unchanged' ? 'differs' : readBack;
     // The prediction lacks other operators' edits, so a partial match does not overrule the switch's report.
     return readBack === 'differs' ? 'unverifiable' : readBack;
