@@ -6,7 +6,7 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
-import { useConnectionStatus, useSwitchSession } from '../../hooks/useSwitchSession';
+import { useConnectionStatus } from '../../hooks/useSwitchSession';
 import { DiscardGuard } from '../shared/DiscardGuard';
 import { SwitchScreen } from '../shared/SwitchScreen';
 import type { AreaFormProps } from './AreaFormLoader';
@@ -41,7 +41,6 @@ export function ChangeForm<Config extends object, Values extends FieldValues, Ou
   ...screenProps
 }: ChangeFormProps<Config, Values, Output>) {
   const { t } = useTranslation();
-  const { isSuspended } = useSwitchSession();
   const isDisconnected = useConnectionStatus() !== 'connected';
   const { isDirty, errors } = useFormState({ control: form.control });
   const { previewChange, refusal } = usePreviewChange(area, useRoute().key);
@@ -73,7 +72,7 @@ export function ChangeForm<Config extends object, Values extends FieldValues, Ou
           onPress={() => previewChange(config, deletion.buildDesiredConfig())}
         />
       )}
-      <DiscardGuard hasEdits={(isDirty || editCount > 0) && !isSuspended} />
+      <DiscardGuard hasEdits={isDirty || editCount > 0} />
     </SwitchScreen>
   );
 }
