@@ -1,9 +1,9 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
 import { memo, useRef, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { KeyboardController } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
@@ -34,10 +34,10 @@ function SheetLayout({
   isScrollable = true,
   children,
 }: SheetContentProps) {
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const maxHeight = frame.height - insets.top - TOP_CLEARANCE;
+  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
   // The sheet is sized by its content, so this padding lifts the fields and the footer above the keyboard.
   const paddingBottom = Math.max(keyboardHeight, insets.bottom);
   return (
