@@ -49,6 +49,19 @@ it('dismisses the keyboard when a login prompt covers the session', async () => 
   expect(dismissKeyboard).toHaveBeenCalled();
 });
 
+it('asks before a cancelled login prompt discards the form behind it', async () => {
+  const { simulatedSwitch } = await renderSwitch(SWITCH_NAME);
+  await fillVlanForm();
+  simulatedSwitch.faults.selectRequestFault = () => 'http401';
+  await pressButton('Preview change');
+  await screen.findByText('Login refused');
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(await screen.findByRole('button', { name: 'Add switch' })).toBeVisible();
+});
+
 it('keeps one runtime when the app is mounted again in the same process', async () => {
   const { services } = createTestEnvironment();
   const createAppRuntime = jest.spyOn(runtimeModule, 'createAppRuntime');
