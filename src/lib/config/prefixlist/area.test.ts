@@ -79,6 +79,41 @@ it('warns about an entry that an earlier one covers', () => {
   ]);
 });
 
+describe('a list in use', () => {
+  const USE_LINES = ['router bgp 64512', '  neighbor 192.0.2.1', '    prefix-list LAN in'];
+  const config = parseConfig(ENTRY_LINE, ...USE_LINES);
+  const editEntry = (values) =>
+    setPrefixListEntry(
+      config,
+      { name: 'LAN', sequence: 10, ...config.prefixLists['ipv4 LAN'].entries[10], ...values },
+      10,
+    );
+
+  it('gains an edited entry before it loses the old one', () => {
+    expect(nxos.planChange(config, editEntry({ maxLength: 28 }))).toEqual([
+      'ip prefix-list LAN seq 9 permit 10.0.0.0/8 le 28',
+      `no ${ENTRY_LINE}`,
+    ]);
+  });
+
+  it.each([
+    [{ maxLength: 28 }, []],
+    [{ action: 'deny' }, []],
+    [{ sequence: 30 }, ['An entry is briefly missing']],
+  ])('has, after the edit %j, the dangers %j', (values, expectedTitles) => {
+    const dangers = prefixListArea
+      .assessImpact(config, editEntry(values))
+      .filter(({ severity }) => severity === 'danger');
+    expect(dangers.map(({ title }) => title)).toEqual(expectedTitles);
+  });
+
+  it('is dangerous to create', () => {
+    expect(prefixListArea.assessImpact(parseConfig(...USE_LINES), config)).toMatchObject([
+      { severity: 'danger', title: 'Used by router bgp 64512' },
+    ]);
+  });
+});
+
 describe('the form', () => {
   const config = parseConfig(ENTRY_LINE);
 

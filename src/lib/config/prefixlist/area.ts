@@ -1,12 +1,15 @@
 import { t } from '../../i18n/i18n';
 import type { ConfigArea } from '../ConfigArea';
 import { listObjectChanges } from '../objectChanges';
+import { createImpact } from '../shared/findings';
 import {
   assessPolicyUse,
   describePolicyChanges,
+  isPolicyInUse,
   listEntryChanges,
   listPolicyEntries,
 } from '../shared/policyEntries';
+import { hasUnsafeStep } from './entrySteps';
 import { assessShadowedEntries } from './impactRules';
 import { iosxePrefixListPlanner } from './iosxe';
 import { formatEntryCommand, nxosPrefixListPlanner } from './nxos';
@@ -27,7 +30,6 @@ export const prefixListArea: ConfigArea<PrefixListConfig> = {
     const changes = listObjectChanges(currentConfig.prefixLists, desiredConfig.prefixLists);
     return {
       ...describePolicyChanges(changes, (name) => t('routingAreas.prefixList.objectName', { name })),
-      // An edited entry is removed before it is added again.
       isDestructive: changes.flatMap(listEntryChanges).some(({ before }) => before),
       scope: {},
     };
@@ -36,6 +38,9 @@ export const prefixListArea: ConfigArea<PrefixListConfig> = {
   assessImpact({ prefixLists, context }, desiredConfig) {
     return listObjectChanges(prefixLists, desiredConfig.prefixLists).flatMap((change) => [
       ...assessPolicyUse(change, context.references, t('routingAreas.prefixList.impact.deletedDetail')),
+      ...(isPolicyInUse(change.before, context.references) && hasUnsafeStep(change)
+        ? [createImpact('danger', 'routingAreas.prefixList.impact.absent')]
+        : []),
       ...assessShadowedEntries(change),
     ]);
   },

@@ -6,9 +6,8 @@ export function createPrefixListConfig(
   prefixLists: PrefixListConfig['prefixLists'],
   rootNodes: ConfigNode[],
 ): PrefixListConfig {
-  const names = Object.values(prefixLists).map(({ name }) => name);
   return {
     prefixLists,
-    context: { references: findPolicyReferences(rootNodes, /\bprefix[\w-]* (.+)/, names) },
+    context: { references: findPolicyReferences(rootNodes, /\bprefix[\w-]* (.+)/) },
   };
 }

@@ -7,6 +7,7 @@ import { type FieldErrors, reportFieldErrors } from '../../validation/reportFiel
 import { removeObject, setObject } from '../objectChanges';
 import { joinKeywords } from '../shared/commandText';
 import {
+  isPolicyInUse,
   listPolicyEntries,
   type PolicyAction,
   policyActionSchema,
@@ -147,6 +148,19 @@ export function createPrefixListFormSchema(
     );
 }
 
+/** An entry with a new range takes a free adjacent number, so that it can be added before the old one is removed. */
+function selectReplacementSequence(
+  { entries }: PrefixList,
+  sequence: number,
+  entry: PrefixListEntry,
+): number {
+  const replacedEntry = entries[sequence];
+  if (!replacedEntry || formatPrefixRange(replacedEntry) === formatPrefixRange(entry)) return sequence;
+  const isFree = (candidate: number) =>
+    candidate >= 1 && candidate <= MAX_PREFIX_LIST_SEQUENCE && !entries[candidate];
+  return [sequence - 1, sequence + 1].find(isFree) ?? sequence;
+}
+
 /** A different sequence number moves the edited entry. */
 export function setPrefixListEntry(
   config: PrefixListConfig,
@@ -156,12 +170,11 @@ export function setPrefixListEntry(
   const family = getAddressFamily(entry.prefix);
   const list = ensurePrefixList({ ...config.prefixLists }, family, name);
   const listWithoutEntry = removeObject(list, 'entries', String(editedSequence));
-  const editedList = setObject(
-    listWithoutEntry,
-    'entries',
-    String(sequence),
-    normalizePrefixListEntry(entry),
-  );
+  const normalizedEntry = normalizePrefixListEntry(entry);
+  const savedSequence = isPolicyInUse(list, config.context.references)
+    ? selectReplacementSequence(list, sequence, normalizedEntry)
+    : sequence;
+  const editedList = setObject(listWithoutEntry, 'entries', String(savedSequence), normalizedEntry);
   return setObject(config, 'prefixLists', getPrefixListKey(family, name), editedList);
 }
 

@@ -5,11 +5,12 @@ import { indentLines } from '../shared/commandText';
 import {
   assessPolicyUse,
   describePolicyChanges,
+  isPolicyInUse,
   listEntryChanges,
   listPolicyEntries,
 } from '../shared/policyEntries';
 import { formatClauseLines, listClauseSteps } from './clauses';
-import { assessImplicitDeny, assessUnreachableEntry } from './impactRules';
+import { assessImplicitDeny, assessUnconditionalEntries, assessUnreachableEntry } from './impactRules';
 import { iosxeRouteMapPlanner } from './iosxe';
 import { nxosRouteMapPlanner } from './nxos';
 import type { RouteMapConfig, RouteMapEntry } from './schema';
@@ -58,6 +59,7 @@ export const routeMapArea: ConfigArea<RouteMapConfig> = {
   assessImpact({ routeMaps, context }, desiredConfig) {
     return listObjectChanges(routeMaps, desiredConfig.routeMaps).flatMap((change) => [
       ...assessPolicyUse(change, context.references, t('routingAreas.routeMap.impact.deletedDetail')),
+      ...(isPolicyInUse(change.after, context.references) ? assessUnconditionalEntries(change) : []),
       ...(change.after ? [...assessUnreachableEntry(change.after), ...assessImplicitDeny(change.after)] : []),
     ]);
   },

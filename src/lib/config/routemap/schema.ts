@@ -31,10 +31,9 @@ const REFERENCE_PATTERN =
   /(?:^| )(?!class-map|policy-map|service-policy)(?:[\w-]*map(?:-name)?|\S+-policy) (.+)/;
 
 export function createRouteMapConfig(routeMaps: RouteMap[], rootNodes: ConfigNode[]): RouteMapConfig {
-  const names = routeMaps.map(({ name }) => name);
   return {
     routeMaps: Object.fromEntries(routeMaps.map((routeMap) => [routeMap.name, routeMap])),
-    context: { references: findPolicyReferences(rootNodes, REFERENCE_PATTERN, names) },
+    context: { references: findPolicyReferences(rootNodes, REFERENCE_PATTERN) },
   };
 }
 

@@ -62,6 +62,10 @@ export function describePolicyChanges(
   return { title: formatChangeTitle(changes, formatObjectName(objectName)), objectName };
 }
 
+export function isPolicyInUse(policy: RoutingPolicy | undefined, references: PolicyReference[]): boolean {
+  return references.some(({ name }) => name === policy?.name);
+}
+
 /** `deletionDetail` says what the switch does with a reference to a policy that does not exist. */
 export function assessPolicyUse(
   { before, after }: ObjectChange<RoutingPolicy>,
@@ -69,14 +73,11 @@ export function assessPolicyUse(
   deletionDetail: string,
 ): Impact[] {
   const locations = new Set(
-    references.filter(({ name }) => name === before?.name).map(({ location }) => location),
+    references.filter(({ name }) => name === (before ?? after)?.name).map(({ location }) => location),
   );
   if (locations.size === 0) return [];
-  return [
-    {
-      severity: after ? 'warning' : 'danger',
-      title: t('routingAreas.policy.inUse', { locations: [...locations].join(', ') }),
-      detail: after ? t('routingAreas.policy.inUseDetail') : deletionDetail,
-    },
-  ];
+  const title = t('routingAreas.policy.inUse', { locations: [...locations].join(', ') });
+  if (!before) return [{ severity: 'danger', title, detail: t('routingAreas.policy.createdDetail') }];
+  if (!after) return [{ severity: 'danger', title, detail: deletionDetail }];
+  return [{ severity: 'warning', title, detail: t('routingAreas.policy.inUseDetail') }];
 }

@@ -21,27 +21,23 @@ function formatLocation(lines: string[]): string {
   return lines.slice(0, lines.findIndex((line) => line.includes(' ')) + 1).join(' ');
 }
 
-/** Finds the lines that use one of `names`. `referencePattern` captures the words after the keyword. */
-export function findPolicyReferences(
-  rootNodes: ConfigNode[],
-  referencePattern: RegExp,
-  names: string[],
-): PolicyReference[] {
-  const nameSet = new Set(names);
-
+/**
+ * `referencePattern` captures the words after the keyword, and each counts as a name. Names without a definition
+ * are kept, because a policy that is created under such a name takes effect at once.
+ */
+export function findPolicyReferences(rootNodes: ConfigNode[], referencePattern: RegExp): PolicyReference[] {
   function searchNode({ line, children }: ConfigNode, parentLines: string[]): PolicyReference[] {
     const lines = [...parentLines, line];
     const isDefinition = parentLines.length === 0 && DEFINITION_PATTERN.test(line);
-    const match = isDefinition || /^(description|remark)/.test(line) ? null : referencePattern.exec(line);
-    const words = match?.[1]?.split(' ') ?? [];
+    const isReference = !isDefinition && !/^(description|remark)/.test(line) && referencePattern.test(line);
+    const redactedLine = isReference ? redactConfigText(line) : '';
+    const names = new Set(referencePattern.exec(redactedLine)?.[1]?.split(' '));
     return [
-      ...[...new Set(words)]
-        .filter((word) => nameSet.has(word))
-        .map((name) => ({
-          name,
-          location: redactConfigText(formatLocation(lines)),
-          line: redactConfigText(line),
-        })),
+      ...Array.from(names, (name) => ({
+        name,
+        location: redactConfigText(formatLocation(lines)),
+        line: redactedLine,
+      })),
       ...children.flatMap((child) => searchNode(child, lines)),
     ];
   }

@@ -18,6 +18,8 @@ export const policy = {
   sequenceExists: 'Another entry has this number.',
   inUse: 'Used by {{locations}}',
   inUseDetail: 'The change can alter which routes are accepted, advertised or preferred there.',
+  createdDetail:
+    'That name is already referred to, so this takes effect at once and denies every route that it does not permit.',
   shadowed: 'Entry {{sequence}} is never reached',
   shadowedDetail: 'Entry {{sequence}} comes first and matches the same routes.',
 } as const;
@@ -44,6 +46,9 @@ export const prefixList = {
     duplicate: 'Entry {{sequence}} matches the same routes.',
   },
   impact: {
+    absent: 'An entry is briefly missing',
+    absentDetail:
+      'It must be removed before it can be added again. Its routes can be withdrawn or let through meanwhile.',
     deletedDetail: 'A reference to a missing prefix-list can match every route. Remove the reference first.',
   },
 } as const;
@@ -83,6 +88,9 @@ export const routeMap = {
   },
   impact: {
     deletedDetail: 'A reference to a missing route-map denies every route. Remove the reference first.',
+    unconditional: 'Entry {{sequence}} briefly matches every route',
+    unconditionalDetail:
+      'The switch applies it line by line. If the change fails part of the way, roll back at once.',
     matchesAllDetail: 'Entry {{sequence}} comes first and matches every route.',
     deniesAll: 'This route-map denies every route',
     deniesAllDetail: 'It has no permit entry. Add one without conditions to let the other routes through.',
