@@ -36,6 +36,7 @@ export function buildInterfaceConfig(
     poePortNames: ports.map(({ name }) => name).filter((name) => name.startsWith('Gigabit')),
     speedsMbps: [],
     isSpeedChannelWide: true,
+    voiceVlanEnablesEdge: false,
     minMtu: 576,
     defaultMtu: 1500,
     enabledFeatures: [],

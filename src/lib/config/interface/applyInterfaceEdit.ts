@@ -16,6 +16,7 @@ function editSettings(
   before: InterfaceSettings,
   edit: InterfaceEdit,
   fields: InterfaceField[],
+  { voiceVlanEnablesEdge }: InterfaceConfig['context'],
 ): InterfaceSettings {
   const { allowedVlans, poeMode, ...values } = edit;
   const edited = { ...before, ...values };
@@ -24,6 +25,9 @@ function editSettings(
   if (poeMode && (poeMode === 'never' || before.poeMode === 'never')) edited.poeMode = poeMode;
 
   const after = { ...before, ...pickSettings(edited, fields) };
+  // Stating the switch's side effect shows it in the preview, and lets the read-back match.
+  const setsVoiceVlan = after.voiceVlanId !== null && after.voiceVlanId !== before.voiceVlanId;
+  if (voiceVlanEnablesEdge && setsVoiceVlan && after.portType === 'default') after.portType = 'edge';
   if (!changesLayer(before, after)) return after;
   return { ...after, ...(after.mode === 'routed' ? SWITCHING_DEFAULTS : ROUTING_DEFAULTS) };
 }
@@ -36,7 +40,7 @@ export function applyInterfaceEdit(
 ): InterfaceConfig {
   const interfaces = { ...config.interfaces };
   for (const { name, fields } of listEditTargets(config, interfaceNames, edit.mode)) {
-    interfaces[name] = editSettings(interfaces[name] ?? DEFAULT_SETTINGS, edit, fields);
+    interfaces[name] = editSettings(interfaces[name] ?? DEFAULT_SETTINGS, edit, fields, config.context);
   }
   return { ...config, interfaces };
 }

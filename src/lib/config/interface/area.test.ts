@@ -7,6 +7,7 @@ import { createInterfaceRequest } from '../../changes/createInterfaceRequest';
 import { createUndoRequest } from '../../changes/history/recordOffers';
 import { readAreaConfig } from '../areaAccess';
 import { interfaceArea } from './area';
+import { DEFAULT_SETTINGS } from './schema';
 
 interfaceScenarios.forEach(describeAreaLifecycle);
 
@@ -62,6 +63,34 @@ it.each([
   expect((await applyPlan(testConnection, plan)).record.readBack).toBe('matches');
 });
 
+it.each([
+  ['dc1-leaf-01', 'Ethernet1/1', 'default'],
+  ['hq-floor2', 'TenGigabitEthernet1/1/2', 'edge'],
+])(
+  'expects the port type that %s gives a port with a new voice VLAN',
+  async (switchName, name, expectedType) => {
+    const testConnection = await createTestConnection(switchName);
+    const edit = { mode: 'access', voiceVlanId: 20, portType: 'default' };
+    await applyPlan(testConnection, await prepareInterfaceEdit(testConnection, [name], edit));
+    expect((await readSettings(testConnection, name)).portType).toBe(expectedType);
+  },
+);
+
+it('checks the management path when an interface gets its first static address', () => {
+  const buildConfig = (ipv4Address) => ({
+    interfaces: { Vlan1: { ...DEFAULT_SETTINGS, ipv4Address } },
+    context: { details: {} },
+  });
+  expect(
+    interfaceArea.describeChange(buildConfig(null), buildConfig('192.0.2.5/24')).scope.interfaceNames,
+  ).toEqual(['Vlan1']);
+});
+
+it('removes an NX-OS port type by its value', async () => {
+  const { operations } = await prepareEdit('dc1-leaf-01', ['Ethernet1/49'], { portType: 'default' });
+  expect(operations).toContain('  no spanning-tree port type network');
+});
+
 describe('impact', () => {
   it.each([
     [
@@ -77,6 +106,27 @@ describe('impact', () => {
       'Ethernet1/1',
       { mode: 'access', accessVlanId: 20 },
       { title: 'Eth1/1 will stop carrying VLAN 10' },
+    ],
+    [
+      'BPDU guard towards a switch',
+      'hq-floor2',
+      'TenGigabitEthernet1/1/1',
+      { bpduGuard: 'enable' },
+      { severity: 'danger', title: expect.stringContaining('BPDU guard can shut down Po') },
+    ],
+    [
+      'a network port type at one end',
+      'dc1-leaf-01',
+      'Ethernet1/1',
+      { portType: 'network' },
+      { severity: 'danger', title: 'Bridge Assurance can block Eth1/1' },
+    ],
+    [
+      'the vPC peer of an SVI',
+      'dc1-leaf-01',
+      'Vlan10',
+      { adminState: 'shutdown' },
+      { needsVpcPeerChange: true },
     ],
     [
       'an uplink',

@@ -1,5 +1,5 @@
 import { t } from '../../i18n/i18n';
-import { abbreviateInterfaceName } from '../../model/interfaceName';
+import { abbreviateInterfaceName, getInterfaceKind } from '../../model/interfaceName';
 import { getNetworkPrefix } from '../../model/ipAddress';
 import { parseVlanList } from '../../model/vlanList';
 import type { ConfigArea } from '../ConfigArea';
@@ -10,7 +10,7 @@ import { createImpact } from '../shared/findings';
 import { mergeAllowedVlans } from './allowedVlans';
 import { formatInterface } from './formatConfig';
 import { formatInterfaceTitle } from './formatInterfaceTitle';
-import { assessInterruption, assessLostVlans } from './impactRules';
+import { assessInterruption, assessLostVlans, assessStpProtection } from './impactRules';
 import { changesAnyField, type InterfaceChange, listInterfaceChanges } from './interfaceChanges';
 import { iosxeInterfacePlanner } from './iosxe';
 import { nxosInterfacePlanner } from './nxos';
@@ -32,6 +32,11 @@ function changesVpcField(
   fields: InterfaceField[],
 ): boolean {
   return Boolean(context.details[change.name]?.isVpc) && changesAnyField(change, fields);
+}
+
+/** A vPC peer whose SVI is down drops its share of the routed traffic. Addresses must differ between the peers. */
+function changesSviStateOnly({ name, fields }: InterfaceChange): boolean {
+  return getInterfaceKind(name) === 'svi' && fields.length === 1 && fields[0] === 'adminState';
 }
 
 function isDestructiveChange(change: InterfaceChange, config: InterfaceConfig): boolean {
@@ -97,10 +102,13 @@ export const interfaceArea: ConfigArea<InterfaceConfig> = {
       .filter(({ isInterrupted, lostVlans }) => isInterrupted || lostVlans !== '')
       .map(({ name }) => name);
     const stoppedNames = changes.filter(({ isStopped }) => isStopped).map(({ name }) => name);
-    const needsPeerChange = changes.some((change) =>
-      changesVpcField(change, currentConfig, VPC_MATCHED_FIELDS),
+    const needsPeerChange = changes.some(
+      (change) =>
+        changesVpcField(change, currentConfig, VPC_MATCHED_FIELDS) ||
+        (liveState.vpcStatus && changesSviStateOnly(change)),
     );
     return [
+      ...assessStpProtection(changes, liveState),
       ...assessLostVlans(changes, liveState),
       ...assessInterruption(affectedNames, stoppedNames, liveState),
       ...assessDiscardedSettings(changes, currentConfig),

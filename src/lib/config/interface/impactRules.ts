@@ -6,6 +6,7 @@ import type { Impact, LiveState } from '../impact';
 import { formatInterfaceNames } from '../impactText';
 import { createImpact } from '../shared/findings';
 import { filterByStatus } from '../shared/liveState';
+import type { InterfaceChange } from './interfaceChanges';
 
 /** An interface together with its port-channel, or with its members. */
 function listRelatedNames(name: string, { portChannels }: LiveState): string[] {
@@ -54,6 +55,43 @@ export function assessUplink(interfaceName: string, liveState: LiveState): Impac
     ? t('portAreas.impact.uplinkDetail', { deviceNames })
     : t('portAreas.impact.rootPortDetail');
   return [{ severity: 'warning', title: t('portAreas.impact.uplink', { name }), detail }];
+}
+
+function receivesBpdus(name: string, liveState: LiveState): boolean {
+  const hasSwitchNeighbour = listNeighbours(name, liveState).some(
+    (neighbour) => isNetworkDevice(neighbour) && neighbour.capabilities.includes('switch'),
+  );
+  const leadsToRoot = (liveState.spanningTree?.instances ?? []).some(({ ports }) =>
+    ports.some(
+      ({ interfaceName, role }) => interfaceName === name && (role === 'root' || role === 'alternate'),
+    ),
+  );
+  return hasSwitchNeighbour || leadsToRoot;
+}
+
+/** An edge port takes BPDU guard from a global default, which the area does not read. */
+function mayEnableBpduGuard({ fields, after }: InterfaceChange): boolean {
+  if (after.bpduGuard !== 'default') return after.bpduGuard === 'enable' && fields.includes('bpduGuard');
+  return after.portType.startsWith('edge') && (fields.includes('portType') || fields.includes('bpduGuard'));
+}
+
+function changesBridgeAssurance({ before, after }: InterfaceChange): boolean {
+  return after.mode !== 'routed' && (before.portType === 'network') !== (after.portType === 'network');
+}
+
+/** Spanning-tree settings that take a working link down. */
+export function assessStpProtection(changes: InterfaceChange[], liveState: LiveState): Impact[] {
+  const listNames = (isIncluded: (change: InterfaceChange) => boolean) =>
+    changes.filter(isIncluded).map(({ name }) => name);
+  const namesByRisk = {
+    bpduGuard: listNames(mayEnableBpduGuard).filter((name) => receivesBpdus(name, liveState)),
+    bridgeAssurance: filterByStatus(listNames(changesBridgeAssurance), 'up', liveState),
+  };
+  return (['bpduGuard', 'bridgeAssurance'] as const)
+    .filter((risk) => namesByRisk[risk].length > 0)
+    .map((risk) =>
+      createImpact('danger', `portAreas.impact.${risk}`, { names: formatInterfaceNames(namesByRisk[risk]) }),
+    );
 }
 
 export function assessAccessPoints(interfaceNames: string[], liveState: LiveState): Impact[] {

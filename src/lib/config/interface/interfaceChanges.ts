@@ -23,6 +23,8 @@ const INTERRUPTING_FIELDS: InterfaceField[] = [
   'portType',
   'bpduGuard',
   'vrfName',
+  // A first address also replaces `ip address dhcp` or `ip unnumbered`, which the area does not model.
+  'ipv4Address',
 ];
 
 export type InterfaceChange = ReturnType<typeof listInterfaceChanges>[number];

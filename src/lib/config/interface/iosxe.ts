@@ -37,6 +37,7 @@ export const iosxeInterfacePlanner: IosxePlanner<InterfaceConfig> = {
       poePortNames: listPoePortNames(interfaces, poeModules),
       speedsMbps: [10, 100, 1000, 2500, 5000, 10_000, 25_000, 40_000, 100_000],
       isSpeedChannelWide: false,
+      voiceVlanEnablesEdge: true,
       minMtu: STANDARD_MTU,
       defaultMtu: readNumber(getMember(systemMtu, 'size')) ?? STANDARD_MTU,
       enabledFeatures: [],

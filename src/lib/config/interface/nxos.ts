@@ -25,11 +25,12 @@ function planFields(
 ): CliCommand[] {
   return fields
     .filter((field) => before[field] !== after[field])
-    .map((field) =>
-      after[field] === DEFAULT_SETTINGS[field]
-        ? `no ${FIELD_KEYWORDS[field]}`
-        : `${FIELD_KEYWORDS[field]} ${after[field]}`,
-    );
+    .map((field) => {
+      const keywords = FIELD_KEYWORDS[field];
+      if (after[field] !== DEFAULT_SETTINGS[field]) return `${keywords} ${after[field]}`;
+      // Cisco's own cisco_node_utils removes the port type by its value.
+      return field === 'portType' ? `no ${keywords} ${before.portType}` : `no ${keywords}`;
+    });
 }
 
 /** A bare list would replace the VLANs that the trunk has. */
@@ -123,6 +124,7 @@ export const nxosInterfacePlanner: NxosPlanner<InterfaceConfig> = {
       poePortNames: [],
       speedsMbps: [100, 1000, 10_000, 25_000, 40_000, 100_000],
       isSpeedChannelWide: true,
+      voiceVlanEnablesEdge: false,
       minMtu: 576,
       defaultMtu: STANDARD_MTU,
       enabledFeatures,

@@ -67,6 +67,8 @@ export interface InterfaceConfig {
     poePortNames: string[];
     speedsMbps: number[];
     isSpeedChannelWide: boolean;
+    /** True where the switch turns on PortFast when a port gets a voice VLAN. */
+    voiceVlanEnablesEdge: boolean;
     minMtu: number;
     defaultMtu: number;
     enabledFeatures: string[];

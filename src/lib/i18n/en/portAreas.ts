@@ -72,6 +72,12 @@ export const portAreas = {
     uplink: '{{name}} is an uplink',
     uplinkDetail: 'It connects to {{deviceNames}}, so the change reaches everything behind this link.',
     rootPortDetail: 'It leads to the spanning-tree root, so the change reaches everything on this switch.',
+    bpduGuard: 'BPDU guard can shut down {{names}}',
+    bpduGuardDetail:
+      'Another switch is connected, and its first BPDU err-disables a guarded port. Edge ports are often guarded by default.',
+    bridgeAssurance: 'Bridge Assurance can block {{names}}',
+    bridgeAssuranceDetail:
+      'A link stops forwarding while only one of its ends is a network port. Change both ends together.',
     accessPoint_one: '{{names}} serves an access point',
     accessPoint_other: '{{names}} serve access points',
     accessPointDetail_one: 'Its Wi-Fi clients may be disconnected, and this phone may be one of them.',
