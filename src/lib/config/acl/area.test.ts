@@ -284,12 +284,32 @@ describe('impact', () => {
   it.each([
     [{ 10: WEB_RULE }, [{ severity: 'warning', title: 'Unmatched traffic is denied' }]],
     [{ 5: 'deny tcp any any eq 23' }, [{ severity: 'danger', title: 'WEB permits nothing' }]],
+    [
+      { 5: 'deny ip any any', 10: WEB_RULE },
+      [{ title: '1 entry can never match' }, { severity: 'danger', title: 'WEB permits nothing' }],
+    ],
     [{ 5: 'permit ip any any', 10: WEB_RULE }, [{ title: '1 entry can never match' }]],
     [{}, [{ title: 'WEB will be in use without entries' }, { title: 'A temporary copy filters meanwhile' }]],
   ])('assesses a bound ACL with the entries %j', (entryTexts, expectedImpacts) => {
     expect(
       aclArea.assessImpact(config, setEntries(config, 'WEB', entryTexts), buildLiveState()),
     ).toMatchObject(expectedImpacts);
+  });
+
+  it.each([
+    ['permit tcp any any eq 443', true],
+    ['permit icmp any any echo-request', true],
+    ['permit icmp any any', false],
+    ['permit ipv6 any any', false],
+  ])('knows whether a bound IPv6 ACL with "%s" blocks neighbour discovery', (rule, isBlocked) => {
+    const ipv6Config = buildNxosConfig(
+      'ipv6 access-list V6',
+      'interface Vlan10',
+      '  ipv6 traffic-filter V6 in',
+    );
+    const desiredConfig = { ...ipv6Config, entries: { ...ipv6Config.entries, 'V6 10': rule } };
+    const impacts = aclArea.assessImpact(ipv6Config, desiredConfig, buildLiveState());
+    expect(impacts.some(({ title }) => title === 'V6 may block neighbour discovery')).toBe(isBlocked);
   });
 
   it('leaves the scope empty for a new remark', () => {
@@ -360,4 +380,11 @@ describe('status', () => {
       { title: 'An access list change was interrupted' },
     ]);
   });
+});
+
+it('refuses a repeated rule on IOS-XE', () => {
+  const config = buildIosxeConfig([{ sequence: '10', 'ace-rule': WEB_NODE }]);
+  expect(aclArea.findRefusal(config, setEntries(config, 'WEB', { 10: WEB_RULE, 20: WEB_RULE }))).toMatch(
+    'Entry 20 repeats',
+  );
 });

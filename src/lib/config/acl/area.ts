@@ -8,6 +8,7 @@ import { findAcl, isAclInUse, listAclChanges, listBindings, listReferenceLocatio
 import { listRuleEntries } from './entryText';
 import { formatAclConfig } from './formatConfig';
 import {
+  assessNeighbourDiscovery,
   assessReferences,
   assessRemovedBindings,
   assessShadowedEntries,
@@ -95,6 +96,9 @@ export const aclArea: ConfigArea<AclConfig> = {
       ...namesWithRuleChanges.flatMap((name) =>
         assessReferences(name, listReferenceLocations(currentConfig, name)),
       ),
+      ...affectedAcls
+        .filter(({ name }) => listBindings(desiredConfig, name).length > 0)
+        .flatMap(assessNeighbourDiscovery),
       ...assessRemovedBindings(bindingChanges),
       ...assessVpcInterfaces(interfaceNames, liveState),
       ...copiedChanges.map(({ key }) => createTemporaryCopyImpact(key)),

@@ -9,6 +9,7 @@ import { createShadowSearch } from './shadowedEntries';
 
 /** These filter other ways into the switch, or VLANs that the management path analysis is not told about. */
 const LOCKOUT_LOCATION_PATTERN = /^(line|ip ssh|vlan access-map)\b/;
+const NEIGHBOUR_DISCOVERY_PATTERN = /^permit ((icmp|ipv6) any any( log)?$|icmp .* nd-n[as])/m;
 
 export function isCatchAll({ text }: AclEntry): boolean {
   return /^(permit|deny) ((ip|ipv6) any )?any( log| log-input)?$/m.test(text);
@@ -20,11 +21,26 @@ export function getDefaultVerdict(entries: AclEntry[]): 'noRules' | 'explicit' |
   return entries.some(isCatchAll) ? 'explicit' : 'implicitDeny';
 }
 
+/** The entries up to the first one that matches everything. */
+function listReachableEntries(entries: AclEntry[]): AclEntry[] {
+  const catchAllIndex = entries.findIndex(isCatchAll);
+  return catchAllIndex < 0 ? entries : entries.slice(0, catchAllIndex + 1);
+}
+
+/** For a bound ACL. A Nexus 9000 has no implicit permit for neighbour discovery, and a final deny overrides one. */
+export function assessNeighbourDiscovery({ name, kind, entries }: Acl): Impact[] {
+  if (kind !== 'ipv6' || !hasRules(entries)) return [];
+  const isPermitted = listReachableEntries(entries).some(({ text }) =>
+    NEIGHBOUR_DISCOVERY_PATTERN.test(text),
+  );
+  return isPermitted ? [] : [createImpact('warning', 'policyAreas.acl.impact.neighbourDiscovery', { name })];
+}
+
 /** For an ACL that is in use after the change. */
 export function assessUnmatchedTraffic({ name, entries }: Acl): Impact[] {
   const defaultVerdict = getDefaultVerdict(entries);
   if (defaultVerdict === 'noRules') return [createImpact('danger', 'policyAreas.acl.impact.empty', { name })];
-  if (!entries.some(({ text }) => /^permit /m.test(text)))
+  if (!listReachableEntries(entries).some(({ text }) => /^permit /m.test(text)))
     return [createImpact('danger', 'policyAreas.acl.impact.deniesAll', { name })];
   if (defaultVerdict === 'explicit') return [];
   return [createImpact('warning', 'policyAreas.acl.impact.implicitDeny', { name })];

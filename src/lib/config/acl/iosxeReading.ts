@@ -84,6 +84,7 @@ export function parseIosxeAclConfig(native: unknown): AclConfig {
       maxSequences: { standard: 2_147_483_647, extended: 2_147_483_647, ipv6: 4_294_967_294 },
       hasStatisticsSetting: false,
       hasResequenceCommand: false,
+      acceptsDuplicateRules: false,
       hasNumberedLists: true,
       bindableInterfaces: { in: bindableNames, out: bindableNames },
       references: findIosxeReferences(native),

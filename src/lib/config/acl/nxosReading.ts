@@ -70,6 +70,7 @@ export function parseNxosAclConfig(runningConfig: ConfigNode[], switchportNames:
       maxSequences: { extended: MAX_SEQUENCE, ipv6: MAX_SEQUENCE },
       hasStatisticsSetting: true,
       hasResequenceCommand: true,
+      acceptsDuplicateRules: true,
       hasNumberedLists: false,
       bindableInterfaces: {
         in: bindableNames,

@@ -3,6 +3,7 @@ import { abbreviateInterfaceName } from '../../model/interfaceName';
 import { isSafeText } from '../../model/safeText';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { listAclChanges, listAcls, listBindings, listReferenceLocations } from './aclObjects';
+import { listRuleEntries } from './entryText';
 import { planAclSteps, selectEditStrategy } from './planSteps';
 import type { Acl, AclConfig } from './schema';
 
@@ -10,6 +11,15 @@ import type { Acl, AclConfig } from './schema';
 function hasOrphanedEntries(config: AclConfig): boolean {
   const listedEntryCount = listAcls(config).reduce((count, { entries }) => count + entries.length, 0);
   return listedEntryCount !== Object.keys(config.entries).length;
+}
+
+function findDuplicateSequence({ entries }: Acl): number | null {
+  const earlierTexts = new Set<string>();
+  for (const { sequence, text } of listRuleEntries(entries)) {
+    if (earlierTexts.has(text)) return sequence;
+    earlierTexts.add(text);
+  }
+  return null;
 }
 
 function findListRefusal(
@@ -26,6 +36,9 @@ function findListRefusal(
   const maxSequence = currentConfig.context.maxSequences[after.kind] ?? 0;
   if ((after.entries.at(-1)?.sequence ?? 0) > maxSequence)
     return t('policyAreas.acl.refusal.sequenceRange', { maxSequence });
+  const sequence = currentConfig.context.acceptsDuplicateRules ? null : findDuplicateSequence(after);
+  if (sequence !== null) return t('policyAreas.acl.refusal.duplicate', { sequence });
+
   const isUnsafe = selectEditStrategy(currentConfig, desiredConfig, after, before) === 'unsafe';
   return isUnsafe ? t('policyAreas.acl.refusal.unsafeOrder', { name, locations }) : null;
 }

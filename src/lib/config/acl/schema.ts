@@ -49,6 +49,7 @@ export interface AclConfig {
     maxSequences: Partial<Record<AclKind, number>>;
     hasStatisticsSetting: boolean;
     hasResequenceCommand: boolean;
+    acceptsDuplicateRules: boolean;
     /** True where a name that starts with a digit must be a number in its kind's range. */
     hasNumberedLists: boolean;
     bindableInterfaces: InterfacesByDirection;

@@ -98,6 +98,8 @@ export const acl = {
       '{{name}} is used by {{locations}}, which would act on a half-finished list. Add, edit or delete entries at free sequence numbers instead. To fill or empty the list, change its first or last entry on its own.',
     sequenceRange: 'Sequence numbers end at {{maxSequence}}. Resequence the list.',
     notBindable: '{{interfaceName}} cannot take an access list in that direction.',
+    duplicate:
+      'Entry {{sequence}} repeats an earlier rule, which this switch would discard. Delete one of them.',
     unsafeText:
       'Entry {{sequence}} holds a character that cannot be sent, such as ; ? or |. Edit or delete it.',
     editedElsewhere: 'This access list differs on the switch. Open it again and repeat your edit.',
@@ -107,7 +109,11 @@ export const acl = {
     implicitDenyDetail:
       '{{name}} ends with an implicit deny, so anything that it does not permit is refused.',
     deniesAll: '{{name}} permits nothing',
-    deniesAllDetail: 'It has no permit entry, and unmatched traffic is denied. Add a permit at the end.',
+    deniesAllDetail:
+      'No traffic reaches a permit entry, so all of it is denied. Add a permit or move one up.',
+    neighbourDiscovery: '{{name}} may block neighbour discovery',
+    neighbourDiscoveryDetail:
+      'IPv6 stops on the link without it, and not every switch permits it implicitly. Permit ICMP from any to any.',
     empty: '{{name}} will be in use without entries',
     emptyDetail: 'An empty list permits all traffic on most switches, and denies it on some.',
     shadowed_one: '1 entry can never match',
