@@ -156,10 +156,35 @@ describe('on IOS-XE', () => {
     ]);
   });
 
-  it('does not edit a session whose key is a port range', async () => {
-    expect((await readIosxe([{ id: 1, source: { interface: [{ name: 'Gi1/0/1 - 4' }] } }])).sessions).toEqual(
-      {},
-    );
+  it('reads the ports that the switch has joined into one key', async () => {
+    const { sessions } = await readIosxe([
+      { id: 1, source: { interface: [{ name: 'Gi1/0/11 - 12 , Gi2/0/7', direction: 'rx' }] } },
+    ]);
+    expect(sessions[1].sourcePorts).toEqual({
+      'GigabitEthernet1/0/11': 'rx',
+      'GigabitEthernet1/0/12': 'rx',
+      'GigabitEthernet2/0/7': 'rx',
+    });
+  });
+
+  it('keeps the other ports of a destination range, with their options', async () => {
+    const config = await readIosxe([
+      {
+        id: 1,
+        source: { interface: [{ name: 'Gi1/0/1' }] },
+        destination: { interface: [{ name: 'Gi1/0/2-3', encapsulation: 'replicate' }] },
+      },
+    ]);
+    const desiredConfig = submitForm(config, { destinationPortNames: ['GigabitEthernet1/0/3'] }, 1);
+    const listPath = `${NATIVE}/monitor/session=1/destination/interface`;
+    expect(spanArea.iosxe.planChange(config, desiredConfig, createRelease(15))).toEqual([
+      { method: 'DELETE', path: `${listPath}=Gi1%2F0%2F2-3` },
+      {
+        method: 'PUT',
+        path: `${listPath}=Gi1%2F0%2F3`,
+        body: { 'Cisco-IOS-XE-native:interface': [{ name: 'Gi1/0/3', encapsulation: 'replicate' }] },
+      },
+    ]);
   });
 
   it.each([

@@ -6,7 +6,7 @@ import { abbreviateInterfaceName } from '../../model/interfaceName';
 import { subtractVlanIds } from '../../model/vlanList';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
-import { planEmptyLeaf, planNode } from '../shared/iosxe/planning';
+import { planEmptyLeaf, planNode, planPut } from '../shared/iosxe/planning';
 import { hasSourceVlanList, readIosxeSpan, SESSION_LIST_PATH } from './iosxeReading';
 import type { SpanConfig, SpanSession } from './schema';
 
@@ -45,9 +45,32 @@ function changesSourceKind(before: SpanSession, after: SpanSession): boolean {
   return hasPorts(before) !== hasPorts(after);
 }
 
+/**
+ * Entries are edited one by one, because they can have options that the form does not model. A range can only be
+ * deleted whole, so its remaining ports are added again with those options.
+ */
+function planDestinations(
+  sessionPath: string,
+  currentNames: string[],
+  desiredNames: string[],
+  { destinationNodes }: SpanConfig['context'],
+): RestconfWrite[] {
+  const getCurrentKey = (name: string) =>
+    String(destinationNodes[name]?.name ?? abbreviateInterfaceName(name));
+  const getEntryPath = (key: string) => `${sessionPath}/destination/interface=${encodeKeys(key)}`;
+  const deletedKeys = new Set(currentNames.filter((name) => !desiredNames.includes(name)).map(getCurrentKey));
+  const addedNodes = desiredNames
+    .filter((name) => !currentNames.includes(name) || deletedKeys.has(getCurrentKey(name)))
+    .map((name) => ({ ...destinationNodes[name], name: abbreviateInterfaceName(name) }));
+  return [
+    ...Array.from(deletedKeys, (key): RestconfWrite => ({ method: 'DELETE', path: getEntryPath(key) })),
+    ...addedNodes.map((node) => planPut(getEntryPath(node.name), node)),
+  ];
+}
+
 function planSession(
   { key, before, after }: ObjectChange<SpanSession>,
-  { destinationKeys }: SpanConfig['context'],
+  context: SpanConfig['context'],
   release: IosxeRelease,
 ): RestconfWrite[] {
   const path = `${SESSION_LIST_PATH}=${encodeKeys(key)}`;
@@ -58,19 +81,12 @@ function planSession(
     ];
   }
 
-  // Destinations are edited one by one, because an entry can have options that the form does not model.
-  const listPortsOnlyIn = (session: SpanSession, otherSession: SpanSession) =>
-    session.destinationPortNames
-      .filter((name) => !otherSession.destinationPortNames.includes(name))
-      .map((name) => ({ name: destinationKeys[name] ?? abbreviateInterfaceName(name) }));
-  const getPortPath = ({ name }: { name: string }) => `${path}/destination/interface=${encodeKeys(name)}`;
   const currentSource = createSourceNode(before, release);
   const keptSource = changesSourceKind(before, after) ? null : currentSource;
   return [
     ...planNode(`${path}/source`, currentSource, keptSource),
     ...planNode(`${path}/source`, keptSource, createSourceNode(after, release)),
-    ...listPortsOnlyIn(before, after).flatMap((port) => planNode(getPortPath(port), port, null)),
-    ...listPortsOnlyIn(after, before).flatMap((port) => planNode(getPortPath(port), null, port)),
+    ...planDestinations(path, before.destinationPortNames, after.destinationPortNames, context),
     ...(after.type === 'rspanSource'
       ? planNode(`${path}/destination/remote/vlan`, before.remoteVlanId, after.remoteVlanId)
       : []),

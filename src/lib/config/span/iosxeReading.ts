@@ -30,8 +30,17 @@ function readPortRows(sessionRow: ReplyObject, role: 'source' | 'destination'): 
   return readRows(getMember(sessionRow, role, 'interface'), `session/${role}/interface`);
 }
 
-function readPortName({ name }: ReplyObject): string {
-  return requireInterfaceName(name, 'session interface name');
+/** The switch joins the ports of a session, so one key can be `Gi1/0/1 - 4 , Gi1/0/7`. */
+function readPortNames({ name }: ReplyObject): string[] {
+  return requireString(name, 'session interface name')
+    .split(',')
+    .flatMap((item) => {
+      const [, prefix, firstNumber, lastNumber] = /^(.*?)(\d+) ?- ?(\d{1,3})$/.exec(item.trim()) ?? [];
+      if (!prefix) return item.trim();
+      const length = Number(lastNumber) - Number(firstNumber) + 1;
+      return Array.from({ length }, (_, index) => `${prefix}${Number(firstNumber) + index}`);
+    })
+    .map((portName) => requireInterfaceName(portName, 'session interface name'));
 }
 
 function parseSourceVlans({ source }: ReplyObject): SpanSession['sourceVlans'] {
@@ -49,10 +58,10 @@ function parseSessionType({ source, destination }: ReplyObject): SessionType {
   return getMember(destination, 'remote') ? 'rspanSource' : 'local';
 }
 
-/** ERSPAN sessions are below `type`, and a key such as `Gi1/0/1 - 4` names several ports. */
+/** ERSPAN sessions are below `type`. */
 function isModelled(row: ReplyObject): boolean {
   const portRows = [...readPortRows(row, 'source'), ...readPortRows(row, 'destination')];
-  return !row.type && portRows.every((portRow) => parseInterfaceName(readPortName(portRow)));
+  return !row.type && portRows.flatMap(readPortNames).every((name) => parseInterfaceName(name));
 }
 
 function parseSession(row: ReplyObject): SpanSession {
@@ -61,10 +70,12 @@ function parseSession(row: ReplyObject): SpanSession {
     type: parseSessionType(row),
     isEnabled: true,
     sourcePorts: indexDirections(
-      readPortRows(row, 'source').map((port) => [readPortName(port), parseDirection(port.direction)]),
+      readPortRows(row, 'source').flatMap((port) =>
+        readPortNames(port).map((name) => [name, parseDirection(port.direction)] as const),
+      ),
     ),
     sourceVlans: parseSourceVlans(row),
-    destinationPortNames: sortNaturally(readPortRows(row, 'destination').map(readPortName)),
+    destinationPortNames: sortNaturally(readPortRows(row, 'destination').flatMap(readPortNames)),
     remoteVlanId: readNumber(
       getMember(row.source, 'remote', 'vlan') ?? getMember(row.destination, 'remote', 'vlan'),
     ),
@@ -103,8 +114,8 @@ export async function readIosxeSpan(reader: IosxeConfigReader): Promise<SpanConf
       canDisableSessions: false,
       switchportNames: parseIosxePorts(interfaceNode).map(({ interfaceName }) => interfaceName),
       monitorPortNames: [],
-      destinationKeys: Object.fromEntries(
-        destinationRows.map((port) => [readPortName(port), String(port.name)]),
+      destinationNodes: Object.fromEntries(
+        destinationRows.flatMap((port) => readPortNames(port).map((name) => [name, port])),
       ),
       unmodelledLines: Object.fromEntries(rows.map((row) => [row.id, listUnmodelledLines(row)])),
     },

@@ -85,7 +85,7 @@ export async function readNxosSpan(reader: NxosConfigReader): Promise<SpanConfig
       canDisableSessions: true,
       switchportNames: ports.map(({ interfaceName }) => interfaceName),
       monitorPortNames: monitorPorts.map(({ interfaceName }) => interfaceName),
-      destinationKeys: {},
+      destinationNodes: {},
       unmodelledLines,
     },
   };

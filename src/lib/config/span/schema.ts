@@ -1,3 +1,5 @@
+import type { ReplyObject } from '../../drivers/replyValues';
+
 export const DIRECTIONS = ['both', 'rx', 'tx'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
@@ -54,8 +56,8 @@ export interface SpanConfig {
     switchportNames: string[];
     /** The NX-OS ports that have `switchport monitor`. */
     monitorPortNames: string[];
-    /** The IOS-XE list key of each destination port, which can be its long or short name. */
-    destinationKeys: Record<string, string>;
+    /** The IOS-XE list entry of each destination port. Its key can be a long name, a short name or a range. */
+    destinationNodes: Record<string, ReplyObject>;
     /** Keyed by session number. A session that the form cannot represent is here and not in `sessions`. */
     unmodelledLines: Record<string, string[]>;
   };
