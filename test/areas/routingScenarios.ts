@@ -57,7 +57,7 @@ function createRouteScenario(
       {
         name: 'clear the options',
         editConfig: (config) => setStaticRoute(config, route),
-        isDestructive: false,
+        isDestructive: true,
       },
       {
         name: 'replace the next hop',

@@ -174,3 +174,15 @@ it('reports snooping without a trusted port', async () => {
     { title: 'DHCP snooping has no trusted port' },
   ]);
 });
+
+it.each([
+  ['switch', 'danger'],
+  ['phone', 'info'],
+])('rates a limit on the port of a %s as %s', async (capability, severity) => {
+  const config = await readIosxe();
+  const desiredConfig = setPorts(config, ['GigabitEthernet1/0/1'], { isTrusted: false, rateLimit: 15 });
+  const liveState = buildLiveState({
+    neighbours: [{ localInterfaceName: 'GigabitEthernet1/0/1', capabilities: [capability] }],
+  });
+  expect(area.assessImpact(config, desiredConfig, liveState)).toMatchObject([{ severity }]);
+});

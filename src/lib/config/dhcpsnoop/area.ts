@@ -80,7 +80,7 @@ export const dhcpSnoopingArea: ConfigArea<DhcpSnoopingConfig> = {
       ...assessUplinkTrust(currentConfig, desiredConfig, liveState),
       ...assessOption82(currentConfig, desiredConfig),
       ...assessStoppedVlans(listStoppedVlanIds(currentConfig, desiredConfig)),
-      ...assessRateLimits(listLimitedPortNames(currentConfig, desiredConfig)),
+      ...assessRateLimits(listLimitedPortNames(currentConfig, desiredConfig), liveState),
       ...(needsPeerChange ? [createVpcPeerImpact()] : []),
     ];
   },

@@ -88,8 +88,10 @@ export function assessStoppedVlans(vlanIds: number[]): Impact[] {
   return [createImpact('warning', 'layer2Areas.dhcp.impact.stopped', { vlanList: formatVlanList(vlanIds) })];
 }
 
-export function assessRateLimits(interfaceNames: string[]): Impact[] {
+/** An uplink carries every client's DHCP packets, and the switch is cut off when it is err-disabled. */
+export function assessRateLimits(interfaceNames: string[], liveState: LiveState): Impact[] {
   if (interfaceNames.length === 0) return [];
   const portNames = formatInterfaceNames(interfaceNames);
-  return [createImpact('info', 'layer2Areas.dhcp.impact.rateLimit', { portNames })];
+  const limitsUplink = listUplinkNames(liveState).some((name) => interfaceNames.includes(name));
+  return [createImpact(limitsUplink ? 'danger' : 'info', 'layer2Areas.dhcp.impact.rateLimit', { portNames })];
 }

@@ -136,6 +136,17 @@ describe('impact', () => {
     );
   });
 
+  it('is dangerous when a new secondary VLAN has an SVI', async () => {
+    const config = await readNxos('');
+    const ipInterfaces = [100, 101].map((vlanId) => ({
+      interfaceName: `Vlan${vlanId}`,
+      ipv4Addresses: [`10.0.${vlanId}.1/24`],
+    }));
+    expect(
+      area.assessImpact(config, applyPrivateVlanForm(config, NEW_VLAN), buildLiveState({ ipInterfaces })),
+    ).toMatchObject([{ severity: 'danger', title: 'Interface Vlan101 will go down' }]);
+  });
+
   it('is dangerous when a converted VLAN has active access ports', async () => {
     const config = await readNxos('');
     const liveState = buildLiveState({

@@ -10,7 +10,7 @@ import { createImpact } from '../shared/findings';
 import { formatPortsName } from '../shared/layer2Ports';
 import { filterByStatus, isVpcInterface } from '../shared/liveState';
 import { planMode, planValue } from '../shared/nxos/planning';
-import { assessActivePorts } from '../vlan/impactRules';
+import { assessActivePorts, assessRoutedInterface } from '../vlan/impactRules';
 import { iosxePrivateVlanPlanner } from './iosxe';
 import { formatPortVlanLines, MODE_COMMAND, nxosPrivateVlanPlanner } from './nxos';
 import type { PrivatePort, PrivateVlan, PrivateVlanConfig } from './schema';
@@ -41,11 +41,14 @@ function assessMovedPorts(changes: ObjectChange<PrivatePort>[], liveState: LiveS
   ];
 }
 
-/** Access ports stop forwarding when their VLAN becomes private. */
+/** Access ports stop forwarding when their VLAN becomes private, and a secondary VLAN's SVI goes down. */
 function assessConvertedVlans(changes: ObjectChange<PrivateVlan>[], liveState: LiveState): Impact[] {
   return changes
     .filter(({ before }) => !before)
-    .flatMap(({ key }) => assessActivePorts(Number(key), liveState))
+    .flatMap(({ key, after }) => [
+      ...assessActivePorts(Number(key), liveState),
+      ...(after?.type === 'primary' ? [] : assessRoutedInterface(Number(key), liveState)),
+    ])
     .map((impact) => ({ ...impact, severity: 'danger' }));
 }
 

@@ -128,6 +128,16 @@ describe('the preview', () => {
     ).toMatchObject([{ severity, title }]);
   });
 
+  it.each([
+    [{}, { distance: 255 }],
+    [{ name: 'WAN' }, {}],
+    [{ tag: 7 }, {}],
+  ])('treats an edit from %j to %j as destructive', (before, after) => {
+    expect(staticRouteArea.describeChange(createConfig(before), createConfig(after)).isDestructive).toBe(
+      true,
+    );
+  });
+
   it('leaves a renamed route out of the scope', () => {
     expect(staticRouteArea.describeChange(createConfig({}), createConfig({ name: 'WAN' })).scope).toEqual({
       routes: [],

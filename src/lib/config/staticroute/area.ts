@@ -8,11 +8,26 @@ import { planMode } from '../shared/nxos/planning';
 import { assessDiscardRoute, assessLoadSharing, assessNextHop, assessRemovedRoute } from './impactRules';
 import { iosxeStaticRoutePlanner } from './iosxe';
 import { formatRouteCommand, nxosStaticRoutePlanner } from './nxos';
-import { getRouteKey, isSameDestination, type StaticRoute, type StaticRouteConfig } from './schema';
+import {
+  getRouteKey,
+  isSameDestination,
+  losesNameOrTag,
+  MAX_DISTANCE,
+  type StaticRoute,
+  type StaticRouteConfig,
+} from './schema';
 
 /** Removing a name is not a rename, because NX-OS must then remove the route and add it again. */
 function isRename({ before, after }: ObjectChange<StaticRoute>): boolean {
   return Boolean(after?.name) && isEqual({ ...before, name: after?.name }, after);
+}
+
+/** A route with the highest distance is never installed, and one that loses its name or tag is entered anew. */
+function withdrawsRoute({ before, after }: ObjectChange<StaticRoute>): boolean {
+  if (!before || !after) return !after;
+  return (
+    (after.distance === MAX_DISTANCE && before.distance !== MAX_DISTANCE) || losesNameOrTag(before, after)
+  );
 }
 
 function isAmbiguousPair(left: StaticRoute, right: StaticRoute): boolean {
@@ -42,7 +57,7 @@ export const staticRouteArea: ConfigArea<StaticRouteConfig> = {
     return {
       title: formatChangeTitle(changes, t('routingAreas.staticRoute.objectName', { prefix: objectName })),
       objectName,
-      isDestructive: changes.some(({ after }) => !after),
+      isDestructive: changes.some(withdrawsRoute),
       scope: {
         routes: changes
           .filter((change) => !isRename(change))

@@ -9,6 +9,7 @@ import {
   DEFAULT_DISTANCE,
   FAMILY_KEYWORDS,
   indexRoutes,
+  losesNameOrTag,
   type StaticRoute,
   type StaticRouteConfig,
 } from './schema';
@@ -60,8 +61,7 @@ export function formatRouteCommand(route: StaticRoute): CliCommand {
 function planRoute(before: StaticRoute | undefined, after: StaticRoute): CliCommand[] {
   const command = formatRouteCommand(after);
   if (!before) return [command];
-  if ((before.name && !after.name) || (before.tag && !after.tag))
-    return [`no ${formatRouteCommand(before)}`, command];
+  if (losesNameOrTag(before, after)) return [`no ${formatRouteCommand(before)}`, command];
   const resetsDistance = before.distance !== DEFAULT_DISTANCE && after.distance === DEFAULT_DISTANCE;
   return [resetsDistance ? `${command} ${DEFAULT_DISTANCE}` : command];
 }

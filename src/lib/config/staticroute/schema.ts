@@ -15,6 +15,7 @@ import { joinKeywords } from '../shared/commandText';
 
 export const DISCARD_INTERFACE_NAME = 'Null0';
 export const DEFAULT_DISTANCE = 1;
+export const MAX_DISTANCE = 255;
 export const FAMILY_KEYWORDS: Record<AddressFamily, string> = { ipv4: 'ip', ipv6: 'ipv6' };
 
 /** One next hop of one prefix. It has an interface, an address or both. */
@@ -53,6 +54,10 @@ export function isSameDestination(left: RoutePath, right: RoutePath): boolean {
   return left.vrfName === right.vrfName && left.prefix === right.prefix;
 }
 
+export function losesNameOrTag(before: StaticRoute, after: StaticRoute): boolean {
+  return Boolean((before.name && !after.name) || (before.tag && !after.tag));
+}
+
 /** Host bits are refused, because either the address or the length is mistyped. */
 export function createNetworkPrefixSchema(family?: AddressFamily) {
   return createIpPrefixSchema(family).superRefine((prefix, context) => {
@@ -79,7 +84,7 @@ export function createStaticRouteFormSchema({ routes }: StaticRouteConfig, edite
       prefix: createNetworkPrefixSchema(),
       interfaceName: createOptionalSchema(createWordSchema(64)),
       nextHop: createOptionalSchema(createIpAddressSchema()),
-      distance: createOptionalSchema(createIntegerSchema(1, 255)).transform(
+      distance: createOptionalSchema(createIntegerSchema(1, MAX_DISTANCE)).transform(
         (value) => value ?? DEFAULT_DISTANCE,
       ),
       name: createOptionalSchema(createWordSchema(50)),

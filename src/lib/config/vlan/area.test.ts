@@ -1,7 +1,10 @@
+import { prepareConfigChange } from '../../../../test/applyConfigChange';
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
 import { vlanScenario } from '../../../../test/areas/vlanScenarios';
+import { createTestConnection } from '../../../../test/createTestEnvironment';
 import { buildInterface, buildLiveState } from '../../../../test/modelBuilders';
+import { setObject } from '../objectChanges';
 import { vlanArea } from './area';
 import { createVlanFormSchema, createVlanSettings } from './schema';
 
@@ -16,6 +19,7 @@ function buildConfig(vlans = {}, context = {}) {
       allowsSpacesInName: false,
       reservedVlans: '3968-4094',
       fixedVlans: '1',
+      alwaysActiveVlans: '1006-4094',
       ...context,
     },
   };
@@ -96,6 +100,13 @@ describe('refusals', () => {
     expect(vlanArea.findRefusal(buildConfig({ [vlanId]: usersVlan }), buildConfig())).toMatch(
       'cannot be deleted',
     );
+  });
+
+  it('refuses to suspend an extended-range VLAN on NX-OS', async () => {
+    const plan = prepareConfigChange(await createTestConnection('dc1-leaf-01'), vlanArea, (config) =>
+      setObject(config, 'vlans', '1006', { name: null, state: 'suspended' }),
+    );
+    await expect(plan).rejects.toThrow('cannot suspend VLANs 1006-4094');
   });
 
   it('refuses any change on a VTP client', () => {

@@ -56,6 +56,8 @@ export const vlanArea: ConfigArea<VlanConfig> = {
       if (!change.after && isVlanInList(vlanId, UNDELETABLE_VLANS))
         return t('vlans.refusal.undeletable', { vlanId });
       if (isVlanInList(vlanId, context.fixedVlans)) return t('vlans.refusal.fixed', { vlanId });
+      if (change.after && change.after.state !== 'active' && isVlanInList(vlanId, context.alwaysActiveVlans))
+        return t('vlans.refusal.alwaysActive', { vlanList: context.alwaysActiveVlans });
     }
     return null;
   },

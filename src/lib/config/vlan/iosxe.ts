@@ -49,6 +49,7 @@ export const iosxeVlanPlanner: IosxePlanner<VlanConfig> = {
         allowsSpacesInName: true,
         reservedVlans: '',
         fixedVlans: '1,1002-1005',
+        alwaysActiveVlans: '',
       },
     };
   },

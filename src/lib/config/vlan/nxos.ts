@@ -40,7 +40,13 @@ export const nxosVlanPlanner: NxosPlanner<VlanConfig> = {
     const vtpMode = vtpResult?.error?.kind === 'featureDisabled' ? 'off' : parseVtpMode(vtpResult?.data);
     return {
       vlans: indexVlanSettings(parseVlans(vlanResult?.data)),
-      context: { vtpMode, allowsSpacesInName: false, reservedVlans: '3968-4094', fixedVlans: '1' },
+      context: {
+        vtpMode,
+        allowsSpacesInName: false,
+        reservedVlans: '3968-4094',
+        fixedVlans: '1',
+        alwaysActiveVlans: '1006-4094',
+      },
     };
   },
 

@@ -29,6 +29,8 @@ export interface VlanConfig {
     reservedVlans: string;
     /** IDs whose name and state the platform fixes, as a VLAN list. */
     fixedVlans: string;
+    /** IDs that cannot be suspended or shut down, as a VLAN list. */
+    alwaysActiveVlans: string;
   };
 }
 

@@ -28,6 +28,7 @@ export const vlans = {
   refusal: {
     vtpClient: 'This switch is a VTP client. Change VLANs on the VTP server.',
     undeletable: 'VLAN {{vlanId}} is a default VLAN and cannot be deleted.',
+    alwaysActive: 'This switch cannot suspend VLANs {{vlanList}}. Remove the VLAN from its ports instead.',
     fixed: 'VLAN {{vlanId}} is a default VLAN and cannot be changed.',
   },
   impact: {
