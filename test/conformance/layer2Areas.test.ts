@@ -1,3 +1,4 @@
+import { iosxeBootPlanner } from '../../src/lib/config/boot/iosxe';
 import { nxosBootPlanner } from '../../src/lib/config/boot/nxos';
 import { nxosSnoopingPlanner } from '../../src/lib/config/dhcpsnoop/nxos';
 import { nxosPrivateVlanPlanner } from '../../src/lib/config/pvlan/nxos';
@@ -13,6 +14,7 @@ import { spanScenarios } from '../areas/spanScenarios';
 import { createFixedNxosReader } from '../fakes/fixedConfigReaders';
 import { describeAreaYang } from './describeAreaYang';
 import { parseCapture, readCapture } from './nxosCaptures';
+import { validateYang } from './validateYang';
 
 describeAreaYang([
   ...stpScenarios,
@@ -21,6 +23,22 @@ describeAreaYang([
   ...snoopingScenarios,
   ...bootScenarios,
 ]);
+
+it.each(['17.12.1', '17.15.1', '17.18.1'])(
+  'sends valid boot requests to a chassis on IOS-XE %s',
+  (release) => {
+    const buildConfig = (systemImage) => ({
+      variables: { images: { systemImage } },
+      context: { command: 'boot system', fileSystem: 'bootflash:', fallbackUrls: ['bootflash:fallback.bin'] },
+    });
+    const documents = ['packages.conf', null].flatMap((systemImage) =>
+      iosxeBootPlanner.planChange(buildConfig('old.bin'), buildConfig(systemImage)),
+    );
+    expect(documents).toMatchObject([{ method: 'PUT' }, { method: 'DELETE' }]);
+    expect(validateYang({ mode: 'config', release, documents })).toEqual([]);
+  },
+  300_000,
+);
 
 describe('the captured configuration', () => {
   const createReader = () => createFixedNxosReader(readCapture('show_running-config/suzieq-evpn_leaf.txt'));
