@@ -4,6 +4,7 @@ import { parseMulticastConfig } from '../../src/lib/config/multicast/nxos';
 import { setPimInterface, setRendezvousPoint } from '../../src/lib/config/multicast/schema';
 import { PIM_STATE_PATH } from '../../src/lib/config/multicast/status';
 import { createNodeBody } from '../../src/lib/config/shared/iosxe/planning';
+import { readFeatureConfig } from '../../src/lib/config/shared/nxos/features';
 import { parseVpcConfig } from '../../src/lib/config/vpc/nxos';
 import { vxlanArea } from '../../src/lib/config/vxlan/area';
 import { parseVxlanConfig } from '../../src/lib/config/vxlan/nxosReading';
@@ -188,5 +189,23 @@ describe('the captured status', () => {
     expect(parseCapture('show_fex/ntc-text.txt')).toMatchObject(
       rows.map(({ number, state, model, serial }) => ({ fexId: Number(number), state, model, serial })),
     );
+  });
+});
+
+describe('the captured feature list', () => {
+  const reader = {
+    readRunningConfig: async () => [],
+    readStructuredResults: async () => [{ data: JSON.parse(readCapture('show_feature/nxray-9.3.16.json')) }],
+  };
+
+  it.each(['vpc', 'nv overlay', 'hsrp', 'vrrp', 'vrrpv3', 'bfd', 'sla sender'])(
+    'has %s',
+    async (featureName) => {
+      await expect(readFeatureConfig(reader, [featureName])).resolves.toEqual([]);
+    },
+  );
+
+  it('lacks glbp', async () => {
+    await expect(readFeatureConfig(reader, ['glbp'])).rejects.toMatchObject({ kind: 'unsupported' });
   });
 });

@@ -163,7 +163,10 @@ describe('captures', () => {
   });
 
   it('finds the VRF of each interface that can run BFD', async () => {
-    const { context } = await readNxosBfdConfig({ readRunningConfig: async () => runningConfig });
+    const { context } = await readNxosBfdConfig({
+      readRunningConfig: async () => runningConfig,
+      readStructuredResults: async () => [],
+    });
     expect(context.interfaceVrfs).toMatchObject({ Vlan10: 'evpn-vrf', 'Ethernet1/1': 'default' });
   });
 

@@ -1,5 +1,5 @@
 import { t } from '../i18n/i18n';
-import { SwitchError } from '../model/switchError';
+import { LicenceError, SwitchError } from '../model/switchError';
 
 export interface ErrorDescription {
   title: string;
@@ -10,7 +10,7 @@ export interface ErrorDescription {
 export function describeError(error: unknown): ErrorDescription {
   const kind = error instanceof SwitchError ? error.kind : 'unknown';
   const switchMessage = error instanceof SwitchError ? error.switchMessage?.trim() : null;
-  const detail = t(`errors.${kind}.detail`);
+  const detail = error instanceof LicenceError ? t('errors.licenceRequired') : t(`errors.${kind}.detail`);
   return {
     title: t(`errors.${kind}.title`),
     detail: switchMessage ? t('errors.withSwitchMessage', { detail, switchMessage }) : detail,

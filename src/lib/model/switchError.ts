@@ -64,3 +64,14 @@ export function isConnectionError(error: unknown): error is SwitchError {
     hasErrorKind(error, 'unauthorized', 'apiUnavailable', 'offline', 'untrusted', 'missingCredential')
   );
 }
+
+/** The switch's licence level lacks a feature. */
+export class LicenceError extends SwitchError {
+  constructor(featureName: string) {
+    super(
+      'unsupported',
+      `${featureName} needs licence level network-advantage; the switch has network-essentials`,
+    );
+    this.name = 'LicenceError';
+  }
+}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAreaConfig } from '../../hooks/useAreaConfig';
 import type { ConfigArea } from '../../lib/config/ConfigArea';
+import { hasErrorKind } from '../../lib/model/switchError';
 import { QueryContent } from '../shared/QueryContent';
 import { SwitchScreen } from '../shared/SwitchScreen';
 
@@ -21,10 +22,11 @@ export function AreaScreen<Config extends object>({
   ...screenProps
 }: AreaScreenProps<Config>) {
   const query = useAreaConfig(area);
+  const hasStatus = status !== undefined && !hasErrorKind(query.error, 'unsupported');
   return (
     <SwitchScreen query={query} {...screenProps}>
-      {status}
-      <QueryContent query={query} isCompact={status !== undefined}>
+      {hasStatus && status}
+      <QueryContent query={query} isCompact={hasStatus}>
         {children}
       </QueryContent>
     </SwitchScreen>

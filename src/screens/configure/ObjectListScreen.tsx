@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
+import { hasErrorKind } from '../../lib/model/switchError';
 import { ResourceListScreen } from '../shared/ResourceListScreen';
 import { ObjectRow, type ObjectSummary } from './ObjectRow';
 
@@ -71,7 +72,7 @@ export function ObjectListScreen({
       actions={
         <>
           {actions}
-          <IconButton {...addAction} />
+          {!hasErrorKind(query.error, 'unsupported') && <IconButton {...addAction} />}
         </>
       }
     />

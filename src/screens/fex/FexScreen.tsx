@@ -16,7 +16,6 @@ import { formatInterfaceNames } from '../../lib/config/impactText';
 import { setObject } from '../../lib/config/objectChanges';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { MISSING_VALUE } from '../../lib/format/numbers';
-import { hasErrorKind } from '../../lib/model/switchError';
 import type { Tone } from '../../theme/theme';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
@@ -34,11 +33,7 @@ export function FexScreen() {
     </QueryContent>
   );
   return (
-    <AreaScreen
-      area={fexArea}
-      title={t('fabricAreas.fex.title')}
-      status={hasErrorKind(configQuery.error, 'unsupported') ? undefined : extenderList}
-    >
+    <AreaScreen area={fexArea} title={t('fabricAreas.fex.title')} status={extenderList}>
       {(config) => Object.keys(config.extenders).length === 0 && <FeatureSection config={config} />}
     </AreaScreen>
   );

@@ -41,7 +41,7 @@ function useGroupForm(config: FhrpConfig, groupKey: string | undefined) {
   const form = useForm({
     resolver: zodResolver(createFhrpFormSchema(config, groupKey)),
     defaultValues: {
-      protocol: group?.protocol ?? 'hsrp',
+      protocol: group?.protocol ?? config.context.protocols[0] ?? 'hsrp',
       hsrpVersion: config.hsrpVersions[group?.interfaceName ?? ''] ?? 1,
       interfaceName: group?.interfaceName ?? '',
       groupId: String(group?.groupId ?? ''),
@@ -101,6 +101,7 @@ function GroupForm({ groupKey, ...formProps }: AreaFormProps<FhrpConfig> & { gro
             control={control}
             name="protocol"
             label={t('routingAreas.fhrp.form.protocol')}
+            hint={protocols.includes('hsrp') ? undefined : t('routingAreas.fhrp.form.hsrpUnlicensed')}
             options={protocols.map((value) => ({ value, label: t(`routingAreas.fhrp.protocols.${value}`) }))}
           />
           <FieldRow>

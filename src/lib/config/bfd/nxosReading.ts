@@ -1,7 +1,7 @@
 import { type ConfigNode, hasLine, matchNodes, parseConfigTree } from '../../drivers/nxos/configTree';
 import type { NxosConfigReader } from '../../drivers/nxos/NxosConfigReader';
 import { parseIpAddress } from '../../model/ipAddress';
-import { parseEnabledFeatures } from '../shared/nxos/features';
+import { parseEnabledFeatures, readFeatureConfig } from '../shared/nxos/features';
 import { listVrfBlocks } from '../shared/nxos/vrfBlocks';
 import { listNxosTransitInterfaces } from '../shared/transitInterfaces';
 import { parseNxosStaticRoutes } from '../staticroute/nxos';
@@ -39,7 +39,7 @@ async function readGlobalTimers(
 }
 
 export async function readNxosBfdConfig(reader: NxosConfigReader): Promise<BfdConfig> {
-  const runningConfig = await reader.readRunningConfig();
+  const runningConfig = await readFeatureConfig(reader, ['bfd']);
   const config: BfdConfig = {
     global: { timers: (await readGlobalTimers(reader, runningConfig)) ?? NEXUS_9000_TIMERS },
     templates: {},

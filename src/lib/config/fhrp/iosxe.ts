@@ -5,6 +5,7 @@ import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
 import { nestLeaves, pickChangedLeaves } from '../shared/iosxe/leaves';
+import { hasEssentialsLicence } from '../shared/iosxe/licence';
 import { planEntryEdit, planMerge, planNode } from '../shared/iosxe/planning';
 import { getGroupLeaves, GROUP_LISTS, VRRPV3_FAMILY_PATH } from './iosxeModel';
 import { parseIosxeFhrpConfig } from './iosxeReading';
@@ -36,7 +37,11 @@ function planGroup({ before, after }: ObjectChange<FhrpGroup>): RestconfWrite[] 
 export const iosxeFhrpPlanner: IosxePlanner<FhrpConfig> = {
   async readConfig(reader) {
     return parseIosxeFhrpConfig(
-      ...(await Promise.all([reader.readNode(INTERFACE_CONFIG_PATH), reader.readNode(FHRP_PATH)])),
+      ...(await Promise.all([
+        reader.readNode(INTERFACE_CONFIG_PATH),
+        reader.readNode(FHRP_PATH),
+        hasEssentialsLicence(reader),
+      ])),
     );
   },
 

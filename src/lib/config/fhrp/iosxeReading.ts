@@ -10,6 +10,7 @@ import {
   type FhrpConfig,
   type FhrpGroup,
   type FhrpInterface,
+  type FhrpProtocol,
   type GroupIdentity,
 } from './schema';
 
@@ -69,7 +70,11 @@ function parseGroups(interfaceName: string, config: ReplyObject): FhrpGroup[] {
   });
 }
 
-export function parseIosxeFhrpConfig(interfaceLists: unknown, fhrpNode: unknown): FhrpConfig {
+export function parseIosxeFhrpConfig(
+  interfaceLists: unknown,
+  fhrpNode: unknown,
+  isEssentials = false,
+): FhrpConfig {
   const interfaces = listIosxeTransitInterfaces(interfaceLists).map(
     ({ interfaceName, ipv4Addresses, config }): FhrpInterface => ({
       interfaceName,
@@ -78,12 +83,12 @@ export function parseIosxeFhrpConfig(interfaceLists: unknown, fhrpNode: unknown)
       groups: parseGroups(interfaceName, config),
     }),
   );
+  const isInUse = (protocol: FhrpProtocol) =>
+    interfaces.some(({ groups }) => groups.some((group) => group.protocol === protocol));
   // The Catalyst 9000 model has version 3 only, and selecting it elsewhere would remove version 2 groups.
-  const hasVersion2Groups = interfaces.some(({ groups }) =>
-    groups.some(({ protocol }) => protocol === 'vrrp'),
-  );
+  const vrrpVersion = isInUse('vrrp') ? 'vrrp' : 'vrrpv3';
   return createFhrpConfig(interfaces, {
-    protocols: ['hsrp', hasVersion2Groups ? 'vrrp' : 'vrrpv3'],
+    protocols: isEssentials && !isInUse('hsrp') ? [vrrpVersion] : ['hsrp', vrrpVersion],
     minHsrpHelloMs: 15,
     minHsrpHoldMs: 50,
     enabledFeatures: getLeaf(fhrpNode, 'version/vrrp') === 'v3' ? ['vrrpv3'] : [],

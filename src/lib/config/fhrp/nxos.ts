@@ -2,11 +2,11 @@ import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { indentLines } from '../shared/commandText';
-import { planFeatures } from '../shared/nxos/features';
+import { planFeatures, readFeatureConfig } from '../shared/nxos/features';
 import { planFlag, planMode, planValue } from '../shared/nxos/planning';
 import { parseNxosFhrpConfig } from './nxosReading';
 import { planWithHsrpVersions } from './planWithHsrpVersions';
-import { createDefaultGroup, type FhrpConfig, type FhrpGroup, getHsrpTimers } from './schema';
+import { createDefaultGroup, FHRP_PROTOCOLS, type FhrpConfig, type FhrpGroup, getHsrpTimers } from './schema';
 
 const INTERVAL_KEYWORDS = { hsrp: 'timers', vrrp: 'advertisement-interval', vrrpv3: 'timers advertise' };
 
@@ -51,7 +51,7 @@ function planGroup({ before, after }: ObjectChange<FhrpGroup>): CliCommand[] {
 }
 
 export const nxosFhrpPlanner: NxosPlanner<FhrpConfig> = {
-  readConfig: async (reader) => parseNxosFhrpConfig(await reader.readRunningConfig()),
+  readConfig: async (reader) => parseNxosFhrpConfig(await readFeatureConfig(reader, FHRP_PROTOCOLS)),
 
   planChange(currentConfig, desiredConfig) {
     const changes = listObjectChanges(currentConfig.groups, desiredConfig.groups);

@@ -37,7 +37,7 @@ export interface FhrpConfig {
   context: {
     /** The IPv4 addresses of each interface that can hold a group, with their prefix lengths. */
     interfaceAddresses: Record<string, string[]>;
-    /** A switch runs one VRRP version at a time. */
+    /** A switch runs one VRRP version at a time. HSRP is absent where the licence lacks it. */
     protocols: FhrpProtocol[];
     minHsrpHelloMs: number;
     minHsrpHoldMs: number;

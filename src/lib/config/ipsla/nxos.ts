@@ -3,7 +3,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { indentLines, joinKeywords } from '../shared/commandText';
-import { planWithFeature } from '../shared/nxos/features';
+import { planWithFeature, readFeatureConfig } from '../shared/nxos/features';
 import { planMode } from '../shared/nxos/planning';
 import { parseNxosIpSlaConfig } from './nxosReading';
 import {
@@ -60,7 +60,7 @@ export function planOperation({ key: id, before, after }: ObjectChange<SlaOperat
 }
 
 export const nxosIpSlaPlanner: NxosPlanner<IpSlaConfig> = {
-  readConfig: async (reader) => parseNxosIpSlaConfig(await reader.readRunningConfig()),
+  readConfig: async (reader) => parseNxosIpSlaConfig(await readFeatureConfig(reader, ['sla sender'])),
 
   planChange({ operations, context }, desiredConfig) {
     const commands = listObjectChanges(operations, desiredConfig.operations).flatMap(planOperation);

@@ -7,7 +7,7 @@ import { getInterfaceKind } from '../../model/interfaceName';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { joinKeywords } from '../shared/commandText';
-import { parseEnabledFeatures, planFeatures } from '../shared/nxos/features';
+import { parseEnabledFeatures, planFeatures, readFeatureConfig } from '../shared/nxos/features';
 import { planFlag, planMode, planValue, suppressPrompts } from '../shared/nxos/planning';
 import { DEFAULT_KEEPALIVE_VRF, type VpcConfig, type VpcDomain, type VpcKeepalive } from './schema';
 
@@ -104,7 +104,7 @@ function planDomain(
 export const nxosVpcPlanner: NxosPlanner<VpcConfig> = {
   async readConfig(reader) {
     const [runningConfig, [statusResult]] = await Promise.all([
-      reader.readRunningConfig(),
+      readFeatureConfig(reader, ['vpc']),
       reader.readStructuredResults(['show vpc']),
     ]);
     return parseVpcConfig(runningConfig, statusResult?.data);

@@ -11,11 +11,8 @@ import {
 } from '../../../../test/areas/vxlanScenarios';
 import { createTestConnection, PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { buildLiveState } from '../../../../test/modelBuilders';
-import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
-import { readAreaConfig } from '../areaAccess';
 import { removeObject, setObject } from '../objectChanges';
-import { planNativeMerge } from '../shared/iosxe/planning';
 import { vxlanArea } from './area';
 import { createLayer2FormSchema, createLayer3FormSchema } from './formSchemas';
 import { parseVxlanConfig } from './nxosReading';
@@ -205,12 +202,4 @@ describe.each(PLATFORM_SWITCHES)('the status on $platform', ({ platform, switchN
 it('has no status on an IOS-XE release without the model', async () => {
   const { connection } = await createTestConnection('lab-9300');
   expect(await readVxlanStatus(connection.driver)).toBeNull();
-});
-
-it('is unsupported under the Network Essentials licence', async () => {
-  const { connection, simulatedSwitch } = await createTestConnection('hq-floor2');
-  simulatedSwitch.device.applyOperatorEdit([
-    planNativeMerge(`${NATIVE_PATH}/license/boot/level/network-essentials`, {}),
-  ]);
-  await expect(readAreaConfig(vxlanArea, connection.driver)).rejects.toMatchObject({ kind: 'unsupported' });
 });

@@ -3,12 +3,11 @@ import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/p
 import { INTERFACE_CONFIG_PATH, VRF_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release';
 import type { RestconfWrite } from '../../drivers/operation';
-import { getMember } from '../../drivers/replyValues';
-import { t } from '../../i18n/i18n';
-import { SwitchError } from '../../model/switchError';
+import { LicenceError } from '../../model/switchError';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
+import { hasEssentialsLicence } from '../shared/iosxe/licence';
 import {
   createNodeBody,
   EMPTY_LEAF,
@@ -31,7 +30,6 @@ import {
 const NVE_PATH = getInterfacePath(NVE_NAME);
 const VLAN_PATH = `${NATIVE_PATH}/vlan`;
 const L2VPN_PATH = `${NATIVE_PATH}/l2vpn`;
-const LICENCE_LEVEL_PATH = `${NATIVE_PATH}/license/boot/level`;
 const DIRECTIONS = ['import', 'export'] as const;
 
 function getInstancePath(instanceId: number): string {
@@ -230,19 +228,12 @@ function planVrf(
 
 export const iosxeVxlanPlanner: IosxePlanner<VxlanConfig> = {
   async readConfig(reader) {
-    const [interfaces, vlan, l2vpn, vrf, licenceLevel] = await Promise.all(
-      [INTERFACE_CONFIG_PATH, VLAN_PATH, L2VPN_PATH, VRF_CONFIG_PATH, LICENCE_LEVEL_PATH].map((path) =>
-        reader.readNode(path),
-      ),
-    );
+    const [isEssentials, interfaces, vlan, l2vpn, vrf] = await Promise.all([
+      hasEssentialsLicence(reader),
+      ...[INTERFACE_CONFIG_PATH, VLAN_PATH, L2VPN_PATH, VRF_CONFIG_PATH].map((path) => reader.readNode(path)),
+    ]);
     const config = parseVxlanNodes({ interfaces, vlan, l2vpn, vrf });
-    // The configured level applies from the next reload, so an existing NVE outranks it.
-    if (getMember(licenceLevel, 'network-essentials') && !config.endpoints[NVE_NAME])
-      throw new SwitchError(
-        'unsupported',
-        'licenceLevel must be network-advantage; received network-essentials',
-        t('fabricAreas.vxlan.licenceRequired'),
-      );
+    if (isEssentials && !config.endpoints[NVE_NAME]) throw new LicenceError('VXLAN');
     return config;
   },
 

@@ -3,7 +3,7 @@ import type { CliCommand } from '../../drivers/operation';
 import type { NxosPlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { indentLines } from '../shared/commandText';
-import { planFeatures } from '../shared/nxos/features';
+import { planFeatures, readFeatureConfig } from '../shared/nxos/features';
 import { planFlag, planLines, planMode, planValue, suppressPrompts } from '../shared/nxos/planning';
 import {
   formatDistinguisherLine,
@@ -134,7 +134,7 @@ function planVrf({ key: vrfName, before, after }: ObjectChange<TenantVrf>): CliC
 }
 
 export const nxosVxlanPlanner: NxosPlanner<VxlanConfig> = {
-  readConfig: async (reader) => parseVxlanConfig(await reader.readRunningConfig()),
+  readConfig: async (reader) => parseVxlanConfig(await readFeatureConfig(reader, ['nv overlay'])),
 
   planChange({ endpoints, layer2Vnis, vrfs, context }, desiredConfig) {
     const desiredNve = desiredConfig.endpoints[NVE_NAME];

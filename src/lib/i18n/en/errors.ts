@@ -1,5 +1,6 @@
 export const errors = {
   withSwitchMessage: '{{detail}}\nThe switch said: {{switchMessage}}',
+  licenceRequired: 'This needs the Network Advantage licence. The switch is set to Network Essentials.',
   unknown: { title: 'Something went wrong', detail: 'Try again. If it keeps happening, restart the app.' },
   nameLookup: {
     title: 'Host name not found',

@@ -16,6 +16,7 @@ export const fhrp = {
   form: {
     newTitle: 'New group',
     protocol: 'Protocol',
+    hsrpUnlicensed: 'HSRP needs the Network Advantage licence.',
     version: 'HSRP version',
     versionHint: 'Applies to every group on the interface.',
     group: 'Group',

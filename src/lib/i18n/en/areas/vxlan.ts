@@ -3,7 +3,6 @@ export const vxlan = {
   summary: 'NVE interface, VNIs, EVPN route targets and peers',
   vniName: 'VNI {{vni}}',
   noVlan: 'No VLAN',
-  licenceRequired: 'VXLAN needs the Network Advantage licence. This switch is set to Network Essentials.',
   searchPlaceholder: 'VNI, VLAN, VRF or peer',
   vnis: 'VNIs',
   peers: 'Peers',
