@@ -119,7 +119,7 @@ function createVrrpScenario(protocol: FhrpProtocol, platforms: Platform[]): Area
         name: 'edit',
         editConfig: (config) =>
           setFhrpGroup(config, { ...group, priority: 120, isPreemptEnabled: false, helloIntervalMs: 2000 }),
-        isDestructive: false,
+        isDestructive: protocol === 'vrrp',
       },
       {
         name: 'shut down',

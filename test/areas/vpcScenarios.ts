@@ -19,7 +19,7 @@ export const vpcDomainScenario: AreaScenario<VpcConfig> = {
   area: vpcArea,
   prepareSwitch: ({ simulatedSwitch }) => simulatedSwitch.device.applyOperatorEdit(['no feature vpc']),
   steps: [
-    { name: 'create', editConfig: (config) => setDomain(config, DOMAIN), isDestructive: false },
+    { name: 'create', editConfig: (config) => setDomain(config, DOMAIN), isDestructive: true },
     {
       name: 'edit the priority, keepalive and auto-recovery',
       editConfig: (config) =>

@@ -62,6 +62,29 @@ describeAreaYang([
   ...ipSlaScenarios,
 ]);
 
+// The simulator and the complete datastore follow the Catalyst 9000, which has only version 3.
+it.each(['17.12.1', '17.15.1', '17.18.1'])(
+  'sends valid VRRP version 2 requests on IOS-XE %s',
+  (release) => {
+    const group = { protocol: 'vrrp', interfaceName: 'Vlan10', groupId: 10, virtualAddress: '192.0.2.1' };
+    const emptyConfig = parseNxosFhrpConfig([]);
+    const createdConfig = setFhrpGroup(emptyConfig, { ...group, priority: 110, isShutdown: true });
+    const editedConfig = setFhrpGroup(createdConfig, {
+      ...group,
+      isPreemptEnabled: false,
+      helloIntervalMs: 2000,
+      isShutdown: false,
+    });
+    const documents = [
+      ...fhrpArea.iosxe.planChange(emptyConfig, createdConfig),
+      ...fhrpArea.iosxe.planChange(createdConfig, editedConfig),
+      ...fhrpArea.iosxe.planChange(editedConfig, emptyConfig),
+    ];
+    expect(validateYang({ mode: 'config', release, documents })).toEqual([]);
+  },
+  YANG_TIMEOUT_MS,
+);
+
 // From 17.15 these clauses belong to Cisco-IOS-XE-bgp, which is not among the validator's modules.
 it(
   'sends valid BGP clauses on IOS-XE 17.12',

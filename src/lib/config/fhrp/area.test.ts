@@ -1,10 +1,13 @@
+import { applyConfigChange } from '../../../../test/applyConfigChange';
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
 import { fhrpScenarios } from '../../../../test/areas/redundancyScenarios';
+import { createTestConnection } from '../../../../test/createTestEnvironment';
 import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { fhrpArea } from './area';
 import { createFhrpFormSchema } from './formSchema';
+import { parseIosxeFhrpConfig } from './iosxeReading';
 import { parseNxosFhrpConfig } from './nxosReading';
 import { setFhrpGroup } from './schema';
 import { listFhrpProblems, parseIosxeHsrpStatus } from './status';
@@ -60,6 +63,29 @@ describe('on NX-OS', () => {
     );
   });
 
+  it('does not repeat default vPC thresholds, which would exceed a lower priority', () => {
+    const config = parseConfig(...GROUP_LINES, '  priority 150 forwarding-threshold lower 1 upper 150');
+    expect(planGroup(config, { priority: 90 })).toContain('priority 90');
+  });
+
+  it('verifies turning preemption off for a group with a preempt delay', async () => {
+    const testConnection = await createTestConnection('dc1-leaf-01');
+    testConnection.simulatedSwitch.device.applyOperatorEdit([
+      'interface Vlan110',
+      'hsrp 110',
+      'preempt delay minimum 180',
+    ]);
+    const { record } = await applyConfigChange(testConnection, fhrpArea, (config) =>
+      setFhrpGroup(config, {
+        protocol: 'hsrp',
+        interfaceName: 'Vlan110',
+        groupId: 110,
+        isPreemptEnabled: false,
+      }),
+    );
+    expect(record.readBack).toBe('matches');
+  });
+
   it('masks the authentication text of a group', () => {
     expect(JSON.stringify(parseConfig(...GROUP_LINES, '  authentication text hunter22'))).not.toContain(
       'hunter22',
@@ -89,6 +115,77 @@ it('merges a new HSRP group into its IOS-XE interface', () => {
       body: { 'Cisco-IOS-XE-native:Vlan': [{ name: 10, standby }] },
     },
   ]);
+});
+
+it('does not read an IOS-XE IPv6 HSRP group as an IPv4 one', () => {
+  const standby = { 'standby-list': [{ 'group-number': 6, 'ipv6-config': { autoconfig: [null] } }] };
+  expect(parseIosxeFhrpConfig({ Vlan: [{ name: 10, standby }] }, null).groups).toEqual({});
+});
+
+describe('VRRP version 2 on IOS-XE', () => {
+  const entry = {
+    'group-id': 10,
+    ip: { primary: { address: '10.0.0.1' } },
+    timers: { advertise: { msec: 200 } },
+  };
+  const ip = { address: { primary: { address: '10.0.0.2', mask: '255.255.255.0' } } };
+  const config = parseIosxeFhrpConfig(
+    { Vlan: [{ name: 10, ip, 'Cisco-IOS-XE-vrrp:vrrp': { 'vrrp-group-v2': [entry] } }] },
+    null,
+  );
+  const vrrpGroup = { ...group, protocol: 'vrrp' };
+  const interfacePath = `${NATIVE_PATH}/interface/Vlan=10`;
+  const entryPath = `${interfacePath}/Cisco-IOS-XE-vrrp:vrrp/vrrp-group-v2=10`;
+
+  it('is the version offered while a group uses it', () => {
+    expect(config.context.protocols).toEqual(['hsrp', 'vrrp']);
+  });
+
+  it('creates a group without selecting version 3', () => {
+    const desiredConfig = setFhrpGroup(config, { ...vrrpGroup, groupId: 11, virtualAddress: '10.0.0.11' });
+    const vrrp = { 'vrrp-group-v2': [{ 'group-id': 11, ip: { primary: { address: '10.0.0.11' } } }] };
+    expect(iosxe.planChange(config, desiredConfig)).toEqual([
+      {
+        method: 'PATCH',
+        path: interfacePath,
+        body: { 'Cisco-IOS-XE-native:Vlan': [{ name: 10, 'Cisco-IOS-XE-vrrp:vrrp': vrrp }] },
+      },
+    ]);
+  });
+
+  it('edits the priority of a group whose interval the form does not offer', () => {
+    const values = createFhrpFormSchema(config, 'Vlan10 vrrp 10').parse({
+      ...vrrpGroup,
+      hsrpVersion: 1,
+      groupId: '10',
+      priority: '90',
+      isPreemptEnabled: true,
+      helloIntervalMs: '200',
+      holdTimeMs: '',
+      isShutdown: false,
+    });
+    expect(iosxe.planChange(config, setFhrpGroup(config, values))).toEqual([
+      {
+        method: 'PATCH',
+        path: entryPath,
+        body: { 'Cisco-IOS-XE-vrrp:vrrp-group-v2': [{ 'group-id': 10, priority: 90 }] },
+      },
+    ]);
+  });
+
+  it('deletes a group', () => {
+    expect(iosxe.planChange(config, { ...config, groups: {} })).toEqual([
+      { method: 'DELETE', path: entryPath },
+    ]);
+  });
+
+  it('treats a new interval as dangerous', () => {
+    const desiredConfig = setFhrpGroup(config, { ...vrrpGroup, helloIntervalMs: 2000 });
+    expect(fhrpArea.assessImpact(config, desiredConfig, { vpcStatus: null })[0]).toMatchObject({
+      severity: 'danger',
+      title: 'Both gateways will become active',
+    });
+  });
 });
 
 describe('the form', () => {

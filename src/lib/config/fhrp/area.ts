@@ -7,6 +7,7 @@ import {
   assessPeer,
   assessStoppedGateway,
   assessVersionChange,
+  assessVrrpInterval,
   listRestartedInterfaceNames,
   stopsGateway,
 } from './impactRules';
@@ -70,7 +71,11 @@ export const fhrpArea: ConfigArea<FhrpConfig> = {
     const changes = listObjectChanges(currentConfig.groups, desiredConfig.groups);
     return [
       ...listRestartedInterfaceNames(currentConfig, desiredConfig).map(assessVersionChange),
-      ...changes.flatMap((change) => [...assessStoppedGateway(change), assessPeer(change, liveState)]),
+      ...changes.flatMap((change) => [
+        ...assessStoppedGateway(change),
+        ...assessVrrpInterval(change),
+        assessPeer(change, liveState),
+      ]),
     ];
   },
 

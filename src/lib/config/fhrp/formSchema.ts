@@ -101,6 +101,12 @@ function findVrrpErrors({
   };
 }
 
+/** The command line accepts timers that the form does not offer, which must not block other edits of the group. */
+function keepsTimers(values: GroupValues, { groups }: FhrpConfig): boolean {
+  const group = groups[getGroupKey(values)];
+  return group?.helloIntervalMs === values.helloIntervalMs && group.holdTimeMs === values.holdTimeMs;
+}
+
 /** `editedKey` is undefined for a new group. An empty priority or timer takes the protocol's default. */
 export function createFhrpFormSchema(config: FhrpConfig, editedKey: string | undefined) {
   const timerSchema = createOptionalSchema(createIntegerSchema(1, 255_000));
@@ -133,6 +139,7 @@ export function createFhrpFormSchema(config: FhrpConfig, editedKey: string | und
     .transform(
       reportFieldErrors((values) => ({
         ...(values.protocol === 'hsrp' ? findHsrpErrors(values, config) : findVrrpErrors(values)),
+        ...(keepsTimers(values, config) && { helloIntervalMs: false, holdTimeMs: false }),
         ...(getGroupKey(values) !== editedKey &&
           getGroupKey(values) in config.groups && { groupId: t('routingAreas.fhrp.form.exists') }),
         virtualAddress: findAddressError(values, config),

@@ -40,6 +40,13 @@ export function assessStoppedGateway(change: ObjectChange<FhrpGroup>): Impact[] 
   ];
 }
 
+/** A VRRP version 2 router discards advertisements whose interval differs from its own (RFC 3768, section 7.1). */
+export function assessVrrpInterval({ before, after }: ObjectChange<FhrpGroup>): Impact[] {
+  const changesInterval =
+    before?.protocol === 'vrrp' && after && after.helloIntervalMs !== before.helloIntervalMs;
+  return changesInterval ? [createImpact('danger', 'routingAreas.fhrp.impact.vrrpInterval')] : [];
+}
+
 /** Priorities are meant to differ between the peers, and every other setting to match. */
 export function assessPeer(change: ObjectChange<FhrpGroup>, { vpcStatus }: LiveState): Impact {
   if (affectsElection(change)) {

@@ -58,6 +58,11 @@ function parseGroup(identity: GroupIdentity, node: ReplyObject): FhrpGroup {
   };
 }
 
+/** HSRP keeps the groups of both families in one list. */
+function isIpv6Only(node: ReplyObject): boolean {
+  return Boolean(node['ipv6-config'] ?? node.ipv6) && !(node['ip-config'] ?? node.ip);
+}
+
 function parseGroups(interfaceName: string, config: ReplyObject): FhrpGroup[] {
   return FHRP_PROTOCOLS.flatMap((protocol) => {
     const { listPath, keyName } = GROUP_LISTS[protocol];
@@ -65,7 +70,7 @@ function parseGroups(interfaceName: string, config: ReplyObject): FhrpGroup[] {
       const identity = { protocol, interfaceName, groupId: requireNumber(row[keyName], keyName) };
       const nodes =
         protocol === 'vrrpv3' ? readRows(getLeaf(row, VRRPV3_FAMILY_PATH), VRRPV3_FAMILY_PATH) : [row];
-      return nodes.map((node) => parseGroup(identity, node));
+      return nodes.filter((node) => !isIpv6Only(node)).map((node) => parseGroup(identity, node));
     });
   });
 }

@@ -22,7 +22,8 @@ const GROUP_PATTERNS: Record<FhrpProtocol, RegExp> = {
 /** The switch pads HSRP timers with spaces: `timers  1  3`. */
 const SETTING_PATTERNS = {
   address: /^(?:ip|address) ([\d.]+)(?: primary)?$/,
-  priority: /^priority (\d+) ?/,
+  // Some releases print the default vPC thresholds, which follow the priority.
+  priority: /^priority (\d+)(?: forwarding-threshold lower [01] upper \1$)? ?/,
   hsrpTimers: /^timers +(msec +)?(\d+) +(msec +)?(\d+)$/,
   vrrpInterval: /^advertisement-interval (\d+)$/,
   vrrpv3Interval: /^timers advertise (\d+)$/,

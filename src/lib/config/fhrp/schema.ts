@@ -109,16 +109,20 @@ export function createFhrpConfig(
   };
 }
 
+/** A switch discards a group's preempt delay, with any lines below it, when preemption is turned off. */
+function removeUnusedPreemptDelay(group: FhrpGroup): FhrpGroup {
+  if (group.isPreemptEnabled) return group;
+  const remainingText = group.unmodelledLines.join('\n').replace(/^preempt.*(\n .*)*/gm, '');
+  return { ...group, unmodelledLines: remainingText.split('\n').filter(Boolean) };
+}
+
 export function setFhrpGroup(
   config: FhrpConfig,
   { hsrpVersion, ...values }: GroupIdentity & Partial<FhrpGroup> & { hsrpVersion?: HsrpVersion },
 ): FhrpConfig {
   const key = getGroupKey(values);
-  const editedConfig = setObject(config, 'groups', key, {
-    ...createDefaultGroup(values),
-    ...config.groups[key],
-    ...values,
-  });
+  const group = removeUnusedPreemptDelay({ ...createDefaultGroup(values), ...config.groups[key], ...values });
+  const editedConfig = setObject(config, 'groups', key, group);
   return values.protocol === 'hsrp' && hsrpVersion
     ? setObject(editedConfig, 'hsrpVersions', values.interfaceName, hsrpVersion)
     : editedConfig;

@@ -134,6 +134,21 @@ describe('the impact', () => {
     });
   });
 
+  it('is dangerous when an active trunk becomes the first peer link', () => {
+    const liveState = buildLiveState({ interfaces: [buildInterface({ name: 'port-channel1' })] });
+    expect(vpcArea.assessImpact(editDomain({ peerLinkName: null }), config, liveState)[0]).toMatchObject({
+      severity: 'danger',
+      title: 'Po1 may stop forwarding',
+    });
+  });
+
+  it('is dangerous when the keepalive changes while the peer link is down', () => {
+    const liveState = { ipInterfaces: null, vpcStatus: { isPeerUp: false, isKeepaliveUp: true } };
+    expect(assessImpact(keepaliveEdit, liveState)).toMatchObject([
+      { severity: 'danger', title: 'Both switches may become primary' },
+    ]);
+  });
+
   it('is dangerous when an active port-channel joins a vPC', () => {
     const interfaces = [buildInterface({ name: 'port-channel20' })];
     expect(assessImpact(addMember('20', 'port-channel20'), { interfaces })[0]).toMatchObject({

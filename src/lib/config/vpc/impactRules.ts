@@ -37,13 +37,35 @@ function assessKeepaliveSource({ keepalive }: VpcDomain, { ipInterfaces }: LiveS
     : [createImpact('danger', 'fabricAreas.vpc.impact.foreignSource', { source, vrfName })];
 }
 
+function isKnownDown(interfaceName: string, { interfaces }: LiveState): boolean {
+  return interfaces?.some(({ name, status }) => name === interfaceName && status !== 'up') ?? false;
+}
+
+/** `vpc peer-link` turns on Bridge Assurance, which blocks the channel until its other end runs it too. */
+function assessFirstPeerLink({ before, after }: ObjectChange<VpcDomain>, liveState: LiveState): Impact[] {
+  const name = after?.peerLinkName;
+  if (!name || before?.peerLinkName || isKnownDown(name, liveState)) return [];
+  return [
+    createImpact('danger', 'fabricAreas.vpc.impact.firstPeerLink', {
+      channelName: abbreviateInterfaceName(name),
+    }),
+  ];
+}
+
+/** While the peer link is down, only the keepalive stops the secondary switch from becoming primary. */
+function assessKeepaliveLoss({ vpcStatus }: LiveState): Impact {
+  return vpcStatus?.isKeepaliveUp && !vpcStatus.isPeerUp
+    ? createImpact('danger', 'fabricAreas.vpc.impact.dualActive')
+    : createImpact('warning', 'fabricAreas.vpc.impact.keepalive');
+}
+
 export function assessDomainChange(change: ObjectChange<VpcDomain>, liveState: LiveState): Impact[] {
   const { before, after } = change;
-  const impacts: Impact[] = [];
+  const impacts = assessFirstPeerLink(change, liveState);
   if (removesPeerLink(change)) impacts.push(createImpact('danger', 'fabricAreas.vpc.impact.peerLink'));
   if (after && !isEqual(before?.keepalive, after.keepalive)) {
     impacts.push(...assessKeepaliveSource(after, liveState));
-    if (before?.keepalive) impacts.push(createImpact('warning', 'fabricAreas.vpc.impact.keepalive'));
+    if (before?.keepalive) impacts.push(assessKeepaliveLoss(liveState));
   }
   if (before?.hasPeerGateway === false && after?.hasPeerGateway)
     impacts.push(createImpact('warning', 'fabricAreas.vpc.impact.peerGateway'));
@@ -60,16 +82,14 @@ function assessPeerMember({ key: vpcId, before, after }: ObjectChange<VpcMember>
   return isConventional ? createVpcPeerImpact() : createImpact('warning', 'fabricAreas.impact.ownPeerChange');
 }
 
-export function assessMemberChange(change: ObjectChange<VpcMember>, { interfaces }: LiveState): Impact[] {
+export function assessMemberChange(change: ObjectChange<VpcMember>, liveState: LiveState): Impact[] {
   const { before, after } = change;
   const impacts: Impact[] = [];
-  const isKnownDown = ({ interfaceName }: VpcMember) =>
-    interfaces?.some(({ name, status }) => name === interfaceName && status !== 'up');
-  if (before && !isKnownDown(before)) {
+  if (before && !isKnownDown(before.interfaceName, liveState)) {
     const channelName = abbreviateInterfaceName(before.interfaceName);
     impacts.push(createImpact('warning', 'fabricAreas.vpc.impact.memberLeaves', { channelName }));
   }
-  if (after && !isKnownDown(after)) {
+  if (after && !isKnownDown(after.interfaceName, liveState)) {
     const channelName = abbreviateInterfaceName(after.interfaceName);
     impacts.push(createImpact('danger', 'fabricAreas.vpc.impact.memberJoins', { channelName }));
   }

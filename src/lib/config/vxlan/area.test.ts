@@ -94,6 +94,17 @@ describe('the impact', () => {
     );
   });
 
+  it('is dangerous when a layer 3 VNI takes a VLAN that has hosts', () => {
+    const macEntries = [{ vlanId: 20, type: 'dynamic' }];
+    expect(
+      vxlanArea.assessImpact(config, addLayer3Vni('LAB', 50_000, 20), buildLiveState({ macEntries }))[0],
+    ).toMatchObject({ severity: 'danger', title: 'VLAN 20 has hosts' });
+  });
+
+  it('puts the VLAN of a new layer 3 VNI in the scope', () => {
+    expect(vxlanArea.describeChange(config, addLayer3Vni('LAB', 50_000, 20)).scope.vlanIds).toEqual([20]);
+  });
+
   it('puts every extended VLAN in the scope of an NVE change', () => {
     expect(vxlanArea.describeChange(config, sourceEdit).scope.vlanIds).toEqual([10, 31]);
   });

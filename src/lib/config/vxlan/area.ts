@@ -9,6 +9,7 @@ import {
   interruptsLayer2Vni,
   interruptsNve,
   interruptsVrf,
+  listNewLayer3VlanIds,
   listVxlanChanges,
 } from './impactRules';
 import { iosxeVxlanPlanner } from './iosxe';
@@ -49,7 +50,10 @@ function getScope(currentConfig: VxlanConfig, desiredConfig: VxlanConfig): Chang
     ? Object.entries(currentConfig.vrfs).flatMap(([vrfName, { layer3Vni }]) => (layer3Vni ? vrfName : []))
     : vrfChanges.filter(interruptsVrf).map(({ key }) => key);
   return {
-    vlanIds: layer2Vnis.flatMap((layer2Vni) => layer2Vni?.vlanId ?? []),
+    vlanIds: [
+      ...layer2Vnis.flatMap((layer2Vni) => layer2Vni?.vlanId ?? []),
+      ...vrfChanges.flatMap(listNewLayer3VlanIds),
+    ],
     routes: vrfNames.map((vrfName) => ({ vrfName, prefix: '0.0.0.0/0' })),
   };
 }

@@ -67,6 +67,17 @@ export function interruptsVrf({ before, after }: ObjectChange<TenantVrf>): boole
   );
 }
 
+/** The VLAN that a new layer 3 VNI takes over. */
+export function listNewLayer3VlanIds({ before, after }: ObjectChange<TenantVrf>): number[] {
+  const vlanId = after?.layer3Vni?.vlanId;
+  return vlanId && !before?.layer3Vni ? [vlanId] : [];
+}
+
+function assessLayer3Vlan(vlanId: number, { macEntries }: LiveState): Impact[] {
+  const hasHosts = macEntries?.some((entry) => entry.vlanId === vlanId && entry.type === 'dynamic');
+  return hasHosts ? [createImpact('danger', 'fabricAreas.vxlan.impact.vlanHasHosts', { vlanId })] : [];
+}
+
 function assessSource(
   { before, after }: ObjectChange<NveSettings>,
   { ipInterfaces, vpcStatus }: LiveState,
@@ -96,7 +107,10 @@ export function assessVxlanChange(
 ): Impact[] {
   const { nveChanges, layer2Changes, vrfChanges } = listVxlanChanges(currentConfig, desiredConfig);
   const vniCount = listVniMappings(currentConfig).length;
-  const impacts = nveChanges.flatMap((change) => assessSource(change, liveState));
+  const impacts = [
+    ...nveChanges.flatMap((change) => assessSource(change, liveState)),
+    ...vrfChanges.flatMap(listNewLayer3VlanIds).flatMap((vlanId) => assessLayer3Vlan(vlanId, liveState)),
+  ];
   if (vniCount > 0 && nveChanges.some(interruptsNve))
     impacts.push(createImpact('danger', 'fabricAreas.vxlan.impact.nveInterrupted', { vniCount }));
 

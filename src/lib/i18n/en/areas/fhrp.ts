@@ -49,6 +49,8 @@ export const fhrp = {
       'The virtual MAC addresses change, and both switches are active until the peer has the same version.',
     stopped: 'This switch stops answering for {{address}}',
     stoppedDetail: 'Hosts that use it as their gateway are cut off unless the peer takes over.',
+    vrrpInterval: 'Both gateways will become active',
+    vrrpIntervalDetail: 'They ignore each other until the peer advertises at the same interval.',
     election: 'The active gateway may change',
     electionDetail: 'A switch with a higher priority takes over if it preempts. Traffic can pause briefly.',
     peer: 'The other gateway needs the same change',

@@ -67,6 +67,11 @@ export const vpc = {
     peerLink: 'The peer link will go down',
     peerLinkDetail:
       'The secondary switch suspends all its vPCs and their SVIs until both ends have a peer link again.',
+    firstPeerLink: '{{channelName}} may stop forwarding',
+    firstPeerLinkDetail: 'Spanning tree can block a peer link until the other switch makes it one too.',
+    dualActive: 'Both switches may become primary',
+    dualActiveDetail:
+      'The peer link is down, so only the keepalive keeps their roles apart. Restore the peer link first.',
     foreignSource: '{{source}} is not this switch’s address',
     foreignSourceDetail: 'No interface in VRF {{vrfName}} has it, so the keepalive will fail.',
     keepalive: 'The keepalive may go down',

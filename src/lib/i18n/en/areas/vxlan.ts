@@ -88,6 +88,9 @@ export const vxlan = {
     noSourceAddressDetail: 'The NVE interface stays down until its source has one.',
     noAnycastAddress: '{{interfaceName}} has no secondary address',
     noAnycastAddressDetail: 'On a vPC pair, the NVE interface stays down until both switches share one.',
+    vlanHasHosts: 'VLAN {{vlanId}} has hosts',
+    vlanHasHostsDetail:
+      'A layer 3 VNI reserves its VLAN for routing, which can cut them off. Choose an unused VLAN.',
     vlanIsolated: 'VLAN {{vlanId}} will end at this switch',
     vlanIsolatedDetail: 'Its hosts will no longer reach those behind other VXLAN switches.',
     vniInterrupted: 'VNI {{vni}} may lose remote hosts',
