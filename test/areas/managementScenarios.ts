@@ -26,6 +26,7 @@ import type { AreaScenario, ScenarioStep } from './runAreaScenario';
 
 const HOST = '192.0.2.40';
 const SECOND_HOST = '192.0.2.41';
+const MANAGEMENT_PORTS = { nxos: 'mgmt0', iosxe: 'GigabitEthernet0/0' };
 const MANAGEMENT_VRFS = { nxos: 'management', iosxe: 'Mgmt-vrf' };
 
 function createStep<Config>(
@@ -118,6 +119,13 @@ const loggingScenario: AreaScenario<LoggingConfig> = {
     createStep('restore the defaults', (config) =>
       setLoggingSettings(config, { sourceInterface: null, ...config.context.defaults }),
     ),
+    createDestructiveStep('keep only a server in the management VRF', (config, platform) =>
+      setLoggingServer({ ...config, servers: {} }, MANAGEMENT_VRFS[platform], 'errors'),
+    ),
+    createStep('send from the management port', (config, platform) =>
+      setLoggingSettings(config, { sourceInterface: MANAGEMENT_PORTS[platform] }),
+    ),
+    createStep('clear that source', (config) => setLoggingSettings(config, { sourceInterface: null })),
   ],
 };
 
@@ -304,7 +312,7 @@ const serverScenarios = (['tacacs', 'radius'] as const).map((protocol): AreaScen
       setGroup(config, protocol, {
         serverNames: [HOST, SECOND_HOST],
         vrfName: MANAGEMENT_VRFS[platform],
-        sourceInterface: platform === 'nxos' ? 'mgmt0' : 'GigabitEthernet0/0',
+        sourceInterface: MANAGEMENT_PORTS[platform],
       }),
     ),
     createStep(

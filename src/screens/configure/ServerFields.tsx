@@ -25,14 +25,15 @@ export function ServerVrfField<Values extends FieldValues, Output>(props: Contro
   return <VrfField {...props} hint={t('managementAreas.vrfHint')} isMono />;
 }
 
-export function SourceInterfaceField<Values extends FieldValues, Output>(
-  props: ControlProps<Values, Output>,
-) {
+export function SourceInterfaceField<Values extends FieldValues, Output>({
+  requiredVrfName,
+  ...props
+}: ControlProps<Values, Output> & { requiredVrfName?: string }) {
   const { t } = useTranslation();
   const ipInterfaces = useIpInterfaces().data ?? [];
   const options = ipInterfaces.flatMap(({ interfaceName, vrfName, ipv4Addresses, ipv6Addresses }) => {
     const address = ipv4Addresses[0] ?? ipv6Addresses[0];
-    if (!address) return [];
+    if (!address || (requiredVrfName && vrfName !== requiredVrfName)) return [];
     return {
       value: interfaceName,
       label: abbreviateInterfaceName(interfaceName),

@@ -47,7 +47,11 @@ function SettingsForm(formProps: AreaFormProps<LoggingConfig>) {
           label={t('managementAreas.logging.serverSeverity')}
         />
       )}
-      <SourceInterfaceField control={control} name="sourceInterface" />
+      <SourceInterfaceField
+        control={control}
+        name="sourceInterface"
+        requiredVrfName={context.sourceVrfName}
+      />
       {!settings.isBufferEnabled && (
         <SwitchField
           control={control}

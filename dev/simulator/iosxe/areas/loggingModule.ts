@@ -16,7 +16,7 @@ export const loggingModule: DeviceModule = {
     'logging/trap': { isPresence: true },
     'logging/buffered': {},
     'logging/buffered-config': { since: '17.15', choices: [['buffered', 'common-config']] },
-    'logging/source-interface-conf': {},
+    'logging/source-interface-conf': { children: { 'source-interface-vrf': { keys: ['vrf'] } } },
     'logging/host': {
       children: { ...declareHostLists('ipv4'), ipv6: { children: declareHostLists('ipv6') } },
     },

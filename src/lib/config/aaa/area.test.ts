@@ -3,10 +3,12 @@ import { addServerGroup } from '../../../../test/areas/managementScenarios';
 import { createTestConnection, PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { ChangeRefusedError } from '../../changes/ChangeRefusedError';
 import { prepareChange } from '../../changes/prepareChange';
+import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';
 import { removeObject, setObject } from '../objectChanges';
 import { vlanArea } from '../vlan/area';
 import { aaaArea } from './area';
+import { parseIosxeAaaConfig } from './iosxeReading';
 import { parseNxosAaaConfig } from './nxosReading';
 
 describe('refusals', () => {
@@ -53,6 +55,20 @@ aaa accounting default group OPS`),
     expect(aaaArea.findRefusal(currentConfig, config, { username: 'ops' })).toBeNull();
   });
 
+  it('refuses demoting the logged-in user', () => {
+    const currentConfig = setObject(config, 'users', 'viewer', config.users.ops);
+    expect(aaaArea.findRefusal(currentConfig, config, { username: 'viewer' })).toMatch(/could not undo/);
+  });
+
+  it('refuses a server edit that would stay pending until it is distributed', () => {
+    const currentConfig = parseNxosAaaConfig(
+      parseConfigTree('tacacs+ distribute\ntacacs-server host 192.0.2.40'),
+    );
+    expect(
+      aaaArea.findRefusal(currentConfig, { ...currentConfig, servers: {} }, { username: 'ops' }),
+    ).toContain('“tacacs+ distribute”');
+  });
+
   it('refuses local-only logins without a local administrator', () => {
     const currentConfig = { ...config, users: {} };
     const desiredConfig = setObject(currentConfig, 'methodLists', 'console', ['local']);
@@ -95,6 +111,29 @@ describe.each(PLATFORM_SWITCHES)('on $platform', ({ switchName }) => {
       ChangeRefusedError,
     );
   });
+});
+
+it('changes the VRF and source interface of an IOS-XE group in one request', () => {
+  const group = { protocol: 'tacacs', serverNames: [], vrfName: 'default', sourceInterface: 'Vlan99' };
+  const config = setObject(parseIosxeAaaConfig({}), 'groups', 'OPS', group);
+  const movedGroup = { ...group, vrfName: 'Mgmt-vrf', sourceInterface: 'GigabitEthernet0/0' };
+  expect(
+    aaaArea.iosxe.planChange(
+      { ...config, context: { needsNewModel: false } },
+      setObject(config, 'groups', 'OPS', movedGroup),
+    ),
+  ).toEqual([
+    {
+      method: 'PUT',
+      path: `${NATIVE_PATH}/aaa/Cisco-IOS-XE-aaa:group/server/tacacsplus=OPS/ip`,
+      body: {
+        'Cisco-IOS-XE-aaa:ip': {
+          vrf: { forwarding: 'Mgmt-vrf' },
+          tacacs: { 'source-interface': { GigabitEthernet: '0/0' } },
+        },
+      },
+    },
+  ]);
 });
 
 describe('logins through a server group', () => {

@@ -6,6 +6,7 @@ import { DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import type { ObjectChange } from '../objectChanges';
 import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
+import { nestLeaves } from '../shared/iosxe/leaves';
 import { EMPTY_LEAF, planNativeMerge, planNode, planPut } from '../shared/iosxe/planning';
 import { GROUP_LIST_NAMES, parseIosxeAaaConfig } from './iosxeReading';
 import { listAaaChanges } from './listAaaChanges';
@@ -69,6 +70,17 @@ function planServer({ before, after }: ObjectChange<AaaServer>, release: IosxeRe
   return writes;
 }
 
+/** The group's `ip` container, which holds only its VRF and source interface. */
+function formatGroupTransport(group: ServerGroup | undefined): object | null {
+  if (!group) return null;
+  const { protocol, vrfName, sourceInterface } = group;
+  const container = nestLeaves({
+    'vrf/forwarding': vrfName === DEFAULT_VRF_NAME ? null : vrfName,
+    [`${protocol}/source-interface`]: sourceInterface && formatInterfaceChoice(sourceInterface),
+  });
+  return Object.keys(container).length > 0 ? container : null;
+}
+
 function planGroup({ key: name, before, after }: ObjectChange<ServerGroup>): RestconfWrite[] {
   const protocol = (after ?? before)?.protocol;
   if (!protocol) return [];
@@ -76,10 +88,6 @@ function planGroup({ key: name, before, after }: ObjectChange<ServerGroup>): Res
   const path = `${listPath}=${encodeKeys(name)}`;
   if (!after) return [{ method: 'DELETE', path }];
 
-  const getVrf = (group?: ServerGroup) =>
-    group && group.vrfName !== DEFAULT_VRF_NAME ? group.vrfName : null;
-  const getSource = (group?: ServerGroup) =>
-    group?.sourceInterface ? formatInterfaceChoice(group.sourceInterface) : null;
   return [
     ...listMemberSteps(before?.serverNames ?? [], after.serverNames).map(
       ({ action, serverName }): RestconfWrite =>
@@ -87,8 +95,8 @@ function planGroup({ key: name, before, after }: ObjectChange<ServerGroup>): Res
           ? planNativeMerge(listPath, [{ name, server: { name: [{ name: serverName }] } }])
           : { method: 'DELETE', path: `${path}/server/name=${encodeKeys(serverName)}` },
     ),
-    ...planNode(`${path}/ip/vrf/forwarding`, getVrf(before), getVrf(after)),
-    ...planNode(`${path}/ip/${protocol}/source-interface`, getSource(before), getSource(after)),
+    // One request, because the next one must log in through the group.
+    ...planNode(`${path}/ip`, formatGroupTransport(before), formatGroupTransport(after)),
   ];
 }
 

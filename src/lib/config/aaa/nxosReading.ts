@@ -88,7 +88,7 @@ function listUnmodelledLines(nodes: ConfigNode[]): string[] {
     METHOD_LIST_PATTERN,
     NO_FALLBACK_PATTERN,
   ];
-  return matchNodes(nodes, /^(no )?(aaa|username|(tacacs|radius)-server|ip (tacacs|radius)) /)
+  return matchNodes(nodes, /^(no )?(aaa|username|tacacs\+|radius|(tacacs|radius)-server|ip (tacacs|radius)) /)
     .flatMap(({ line, children }) => {
       const isModelled = modelledPatterns.some((pattern) => pattern.test(line));
       const otherChildren = isModelled

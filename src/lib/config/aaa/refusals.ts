@@ -1,14 +1,22 @@
 import { t } from '../../i18n/i18n';
 import type { ObjectChange } from '../objectChanges';
+import { findDistributionRefusal } from '../shared/nxos/distribution';
 import {
   findAccountRemovalRefusal,
   findLastAdministratorRefusal,
   isAdministrator,
+  isSameUsername,
   listAdministratorNames,
 } from './accountRules';
 import { type AaaChanges, listAaaChanges } from './listAaaChanges';
 import { isGroupUsed, listServerGroupNames } from './references';
-import { type AaaConfig, getMethodGroupName, hasLocalFallback, type LocalUser } from './schema';
+import {
+  type AaaConfig,
+  getMethodGroupName,
+  hasLocalFallback,
+  type LocalUser,
+  PROTOCOL_KEYWORDS,
+} from './schema';
 
 function findUserRefusal(
   changes: ObjectChange<LocalUser>[],
@@ -26,6 +34,14 @@ function findUserRefusal(
     findLastAdministratorRefusal(lostUsernames, administratorNames) ??
     (fixedUsername ? t('managementAreas.aaa.refusal.fixedAccount', { username: fixedUsername }) : null)
   );
+}
+
+/** The demoted account could neither read the change back nor roll it back. */
+function findOwnDemotionRefusal(changes: ObjectChange<LocalUser>[], loginUsername: string): string | null {
+  const { before, after } = changes.find(({ key }) => isSameUsername(key, loginUsername)) ?? {};
+  return before && after && isAdministrator(before) && !isAdministrator(after)
+    ? t('managementAreas.aaa.refusal.ownDemotion', { username: loginUsername })
+    : null;
 }
 
 function findReferenceRefusal({ servers, groups }: AaaChanges, desiredConfig: AaaConfig): string | null {
@@ -59,7 +75,13 @@ export function findAaaRefusal(
   const changes = listAaaChanges(currentConfig, desiredConfig);
   const refusals = [
     findUserRefusal(changes.users, currentConfig, login.username),
+    findOwnDemotionRefusal(changes.users, login.username),
     findReferenceRefusal(changes, desiredConfig),
+    ...changes.servers
+      .flatMap(({ before, after }) => after ?? before ?? [])
+      .map(({ protocol }) =>
+        findDistributionRefusal(PROTOCOL_KEYWORDS[protocol], currentConfig.context.unmodelledLines),
+      ),
     ...changes.methodLists.map(({ after }) => after && findMethodRefusal(after, desiredConfig)),
   ];
   return refusals.find(Boolean) ?? null;

@@ -30,6 +30,10 @@ describe('NX-OS', () => {
     ]);
   });
 
+  it('does not read the DNS refresh interval as a server', () => {
+    expect(parseNxos('logging server dns-refresh-interval 0').servers).toEqual({});
+  });
+
   it('resizes the log file under its present name', () => {
     const config = parseNxos('logging logfile audit 6 persistent threshold 80');
     expect(loggingArea.nxos.planChange(config, setObject(config, 'settings', 'bufferBytes', 8192))).toEqual([
@@ -64,6 +68,39 @@ describe('IOS-XE', () => {
     expect(loggingArea.iosxe.planChange(config, { ...config, servers: {} }, RELEASE_17_15)).toEqual([
       { method: 'DELETE', path: `${NATIVE_PATH}/logging/host/ipv6/ipv6-host-vrf-list=2001%3ADB8%3A%3A1,OOB` },
     ]);
+  });
+
+  describe('with its servers in a VRF', () => {
+    const config = parseIosxeLoggingConfig({
+      host: { 'ipv4-host-vrf-list': [{ 'ipv4-host': '192.0.2.40', vrf: 'OOB' }] },
+      'source-interface-conf': {
+        'interface-name-non-vrf': 'Loopback0',
+        'source-interface-vrf': [{ vrf: 'OOB', 'interface-name': 'Vlan8' }],
+      },
+    });
+    const planSource = (name) =>
+      loggingArea.iosxe.planChange(
+        config,
+        setObject(config, 'settings', 'sourceInterface', name),
+        RELEASE_17_15,
+      );
+
+    it('reads the source of that VRF', () => {
+      expect(config.settings.sourceInterface).toBe('Vlan8');
+    });
+
+    it('writes the source of that VRF', () => {
+      const sources = { 'source-interface-vrf': [{ vrf: 'OOB', 'interface-name': 'Vlan9' }] };
+      expect(planSource('Vlan9')).toEqual([
+        createNativePatch({ logging: { 'source-interface-conf': sources } }),
+      ]);
+    });
+
+    it('deletes only the source of that VRF', () => {
+      expect(planSource(null)).toEqual([
+        { method: 'DELETE', path: `${NATIVE_PATH}/logging/source-interface-conf/source-interface-vrf=OOB` },
+      ]);
+    });
   });
 
   it('shows a server with another transport as text', () => {

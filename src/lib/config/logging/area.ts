@@ -2,7 +2,7 @@ import type { ConfigArea } from '../ConfigArea';
 import type { Impact } from '../impact';
 import { formatVrfKeyword, joinKeywords } from '../shared/commandText';
 import { createImpact } from '../shared/findings';
-import { assessLastServer, describeServerChange } from '../shared/remoteServers';
+import { assessLastServer, describeServerChange, findServerRefusal } from '../shared/remoteServers';
 import { iosxeLoggingPlanner } from './iosxe';
 import { nxosLoggingPlanner } from './nxos';
 import type { LoggingConfig, LoggingSettings } from './schema';
@@ -41,6 +41,7 @@ export const loggingArea: ConfigArea<LoggingConfig> = {
   describeChange: (currentConfig, desiredConfig) =>
     describeServerChange('logging', currentConfig, desiredConfig),
 
+  findRefusal: (currentConfig, desiredConfig) => findServerRefusal('logging', currentConfig, desiredConfig),
   assessImpact: (currentConfig, desiredConfig) => [
     ...assessLastServer('logging', currentConfig, desiredConfig),
     ...assessBufferResize(currentConfig.settings, desiredConfig.settings),

@@ -15,11 +15,12 @@ import { type AddressFamily, DEFAULT_VRF_NAME } from '../../model/layer3';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { planNativeLeaf, planNativeMerge } from '../shared/iosxe/planning';
-import { indexServers } from '../shared/remoteServers';
+import { indexServers, suggestVrfName } from '../shared/remoteServers';
 import { formatNativeLines, keepLeaves } from '../shared/unmodelledOptions';
 import { type LoggingConfig, type LoggingServer, type LoggingSettings, readSeverity } from './schema';
 
 const LOGGING_PATH = `${NATIVE_PATH}/logging`;
+const SOURCE_PATH = `${LOGGING_PATH}/source-interface-conf`;
 const DEFAULTS = { bufferBytes: null, historySize: 1, historySeverity: 'warnings' } as const;
 const MAX_BUFFER_BYTES = 2_147_483_647;
 
@@ -41,6 +42,15 @@ function parseHostLists(container: unknown, family: AddressFamily) {
   return { servers, otherLists };
 }
 
+/** Each VRF has its own source interface. */
+function parseSources(container: unknown): Record<string, string> {
+  const entries = readRows(getMember(container, 'source-interface-vrf'), 'source-interface-vrf').map(
+    (row) => [readVrfName(row.vrf), requireString(row['interface-name'], 'interface-name')] as const,
+  );
+  const globalSource = readString(getMember(container, 'interface-name-non-vrf'));
+  return { ...Object.fromEntries(entries), ...(globalSource && { [DEFAULT_VRF_NAME]: globalSource }) };
+}
+
 export function parseIosxeLoggingConfig(loggingNode: unknown): LoggingConfig {
   const {
     host,
@@ -54,11 +64,14 @@ export function parseIosxeLoggingConfig(loggingNode: unknown): LoggingConfig {
   const ipv4 = parseHostLists(host, 'ipv4');
   const ipv6 = parseHostLists(getMember(host, 'ipv6'), 'ipv6');
   const buffer = getMember(bufferConfig, 'common-config', 'buffered') ?? buffered;
+  const servers = indexServers([...ipv4.servers, ...ipv6.servers]);
+  const sourceVrfName = suggestVrfName(servers);
+  const { [sourceVrfName]: sourceInterface = null, ...otherSources } = parseSources(sources);
   return {
-    servers: indexServers([...ipv4.servers, ...ipv6.servers]),
+    servers,
     settings: {
       serverSeverity: readSeverity(getMember(trap, 'severity')) ?? 'informational',
-      sourceInterface: readString(getMember(sources, 'interface-name-non-vrf')),
+      sourceInterface,
       isBufferEnabled: getMember(bufferConfig, 'buffered') !== false,
       bufferBytes: readNumber(getMember(buffer, 'size-value')),
       bufferSeverity: readSeverity(getMember(buffer, 'severity-level')) ?? 'debugging',
@@ -69,13 +82,11 @@ export function parseIosxeLoggingConfig(loggingNode: unknown): LoggingConfig {
       maxBufferBytes: MAX_BUFFER_BYTES,
       defaults: DEFAULTS,
       isHistoryLogSource: true,
-      unmodelledLines: formatNativeLines({
-        ...ipv4.otherLists,
-        ipv6: undefined,
-        ...ipv6.otherLists,
-        'source-interface-vrf': getMember(sources, 'source-interface-vrf'),
-        ...otherNodes,
-      }),
+      sourceVrfName,
+      unmodelledLines: [
+        ...Object.entries(otherSources).map(([vrfName, name]) => `source-interface ${name} vrf ${vrfName}`),
+        ...formatNativeLines({ ...ipv4.otherLists, ipv6: undefined, ...ipv6.otherLists, ...otherNodes }),
+      ],
     },
   };
 }
@@ -99,13 +110,25 @@ function planServer({ before, after }: ObjectChange<LoggingServer>): RestconfWri
     : [{ method: 'DELETE', path: `${listPath}=${encodeKeys(...Object.values(keys))}` }];
 }
 
+function planSource(
+  { settings, context: { sourceVrfName } }: LoggingConfig,
+  interfaceName: string | null,
+): RestconfWrite[] {
+  if (interfaceName === settings.sourceInterface) return [];
+  if (!sourceVrfName || sourceVrfName === DEFAULT_VRF_NAME)
+    return [planNativeLeaf(`${SOURCE_PATH}/interface-name-non-vrf`, interfaceName)];
+  const listPath = `${SOURCE_PATH}/source-interface-vrf`;
+  return interfaceName
+    ? [planNativeMerge(listPath, [{ vrf: sourceVrfName, 'interface-name': interfaceName }])]
+    : [{ method: 'DELETE', path: `${listPath}=${encodeKeys(sourceVrfName)}` }];
+}
+
 function indexLeaves(settings: LoggingSettings, release: IosxeRelease): ReplyObject {
   const bufferPath = isReleaseAtLeast(release, 17, 15)
     ? 'buffered-config/common-config/buffered'
     : 'buffered';
   return {
     'trap/severity': settings.serverSeverity,
-    'source-interface-conf/interface-name-non-vrf': settings.sourceInterface,
     'buffered-config/buffered': settings.isBufferEnabled ? null : false,
     [`${bufferPath}/size-value`]: settings.bufferBytes,
     [`${bufferPath}/severity-level`]: settings.bufferSeverity,
@@ -119,6 +142,7 @@ export const iosxeLoggingPlanner: IosxePlanner<LoggingConfig> = {
 
   planChange: (currentConfig, desiredConfig, release) => [
     ...listObjectChanges(currentConfig.servers, desiredConfig.servers).flatMap(planServer),
+    ...planSource(currentConfig, desiredConfig.settings.sourceInterface),
     ...listObjectChanges(
       indexLeaves(currentConfig.settings, release),
       indexLeaves(desiredConfig.settings, release),

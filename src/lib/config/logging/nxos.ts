@@ -29,7 +29,7 @@ export function parseServerVrfNames(text: string): Record<string, string> {
 }
 
 export function parseNxosLoggingConfig(nodes: ConfigNode[], vrfNames: Record<string, string>): LoggingConfig {
-  const servers = matchNodes(nodes, /^logging server (\S+)(?: ([0-7])\b)?(.*)$/).map(
+  const servers = matchNodes(nodes, /^logging server (?!dns-refresh-interval )(\S+)(?: ([0-7])\b)?(.*)$/).map(
     ({ groups: [host = '', severity, options = ''] }): LoggingServer => ({
       host,
       vrfName: / use-vrf (\S+)/.exec(options)?.[1] ?? vrfNames[host] ?? DEFAULT_VRF_NAME,
@@ -39,7 +39,10 @@ export function parseNxosLoggingConfig(nodes: ConfigNode[], vrfNames: Record<str
   );
   const [fileName = 'messages', fileSeverity, fileSize, fileOptions = ''] =
     matchNodes(nodes, /^logging logfile (\S+) ([0-7])(?: size (\d+))?(.*)$/)[0]?.groups ?? [];
-  const otherNodes = matchNodes(nodes, /^(no )?logging (?!server |source-interface |logfile|history )/);
+  const otherNodes = matchNodes(
+    nodes,
+    /^(no )?logging (?!server (?!dns-refresh-interval )|source-interface |logfile|history )/,
+  );
   return {
     servers: indexServers(servers),
     settings: {

@@ -42,6 +42,8 @@ export interface LoggingConfig {
     defaults: Pick<LoggingSettings, 'bufferBytes' | 'historySize' | 'historySeverity'>;
     /** The Logs view reads the history table instead of the buffer. */
     isHistoryLogSource: boolean;
+    /** Where each VRF has its own source interface, the VRF that `settings.sourceInterface` is for. */
+    sourceVrfName?: string;
     /** The file that NX-OS uses as its buffer. */
     logFile?: UnmodelledOptions & { name: string };
     unmodelledLines: string[];

@@ -21,6 +21,11 @@ describe('NX-OS', () => {
     ]);
   });
 
+  it('refuses a server that would stay pending until it is distributed', () => {
+    const config = parseNxos('ntp distribute');
+    expect(ntpArea.findRefusal(config, setServer(config, server))).toContain('“ntp distribute”');
+  });
+
   it('enables the feature when it is disabled', () => {
     const config = parseNxos('no feature ntp');
     expect(ntpArea.nxos.planChange(config, setServer(config, server))[0]).toBe('feature ntp');

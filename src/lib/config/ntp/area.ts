@@ -1,6 +1,6 @@
 import type { ConfigArea } from '../ConfigArea';
 import { formatVrfKeyword, joinKeywords } from '../shared/commandText';
-import { assessLastServer, describeServerChange } from '../shared/remoteServers';
+import { assessLastServer, describeServerChange, findServerRefusal } from '../shared/remoteServers';
 import { iosxeNtpPlanner } from './iosxe';
 import { nxosNtpPlanner } from './nxos';
 import type { NtpConfig } from './schema';
@@ -20,6 +20,7 @@ export const ntpArea: ConfigArea<NtpConfig> = {
 
   describeChange: (currentConfig, desiredConfig) => describeServerChange('ntp', currentConfig, desiredConfig),
 
+  findRefusal: (currentConfig, desiredConfig) => findServerRefusal('ntp', currentConfig, desiredConfig),
   assessImpact: (currentConfig, desiredConfig) => assessLastServer('ntp', currentConfig, desiredConfig),
 
   readProblems: async (driver) => listNtpProblems(await readNtpPeers(driver)),

@@ -7,6 +7,7 @@ import { listConfigEdits } from '../configEdits';
 import type { Impact } from '../impact';
 import { formatChangeTitle, listObjectChanges } from '../objectChanges';
 import { createImpact } from './findings';
+import { findDistributionRefusal } from './nxos/distribution';
 import type { UnmodelledOptions } from './unmodelledOptions';
 
 /** An NTP or syslog server. */
@@ -19,6 +20,7 @@ type ServerAreaId = 'ntp' | 'logging';
 
 interface ServerConfig {
   servers: Record<string, RemoteServer>;
+  context: { unmodelledLines: string[] };
 }
 
 /** IOS-XE can list one host in several VRFs, so the key holds both. */
@@ -63,6 +65,15 @@ export function describeServerChange(
     isDestructive: changes.some(({ after }) => !after),
     scope: {},
   };
+}
+
+export function findServerRefusal(
+  areaId: ServerAreaId,
+  { servers, context }: ServerConfig,
+  desiredConfig: ServerConfig,
+): string | null {
+  const changesServers = listObjectChanges(servers, desiredConfig.servers).length > 0;
+  return changesServers ? findDistributionRefusal(areaId, context.unmodelledLines) : null;
 }
 
 export function assessLastServer(

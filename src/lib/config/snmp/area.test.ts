@@ -63,6 +63,23 @@ describe('NX-OS', () => {
     ]);
   });
 
+  it('keeps the source interface of a trap host whose port changes', () => {
+    const config = parseNxos(
+      'snmp-server host 192.0.2.40 traps version 2c Alpha1',
+      'snmp-server host 192.0.2.40 source-interface loopback0',
+    );
+    const desiredConfig = setObject(config, 'hosts', '192.0.2.40', {
+      ...config.hosts['192.0.2.40'],
+      port: 1162,
+    });
+    expect(snmpArea.nxos.planChange(config, desiredConfig)).toEqual([
+      'no snmp-server host 192.0.2.40 source-interface loopback0',
+      'no snmp-server host 192.0.2.40 traps version 2c Alpha1',
+      'snmp-server host 192.0.2.40 traps version 2c Alpha1 udp-port 1162',
+      'snmp-server host 192.0.2.40 source-interface loopback0 udp-port 1162',
+    ]);
+  });
+
   it('leaves no secret in a masked configuration', () => {
     const config = parseNxos(
       'snmp-server community Sealed1 group network-operator',

@@ -135,6 +135,7 @@ export function parseIosxeSnmpConfig(snmpNode: unknown, standardAcls: unknown): 
       groups: parseGroups(otherNodes.group),
       privacyAlgorithms: ['aes-128', 'aes-192', 'aes-256'],
       accounts: null,
+      hostOptions: [],
       areTrapsEnabled: getMember(enable, 'enable-choice', 'traps') !== undefined,
       unmodelledHosts,
       unmodelledLines: [...unmodelledHostLines, ...formatNativeLines(otherNodes)],

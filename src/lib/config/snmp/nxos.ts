@@ -21,17 +21,30 @@ function planCommunity({ key: secret, before, after }: ObjectChange<SnmpCommunit
   return commands;
 }
 
-function formatHostCommands(host: string, trapHost: TrapHost | undefined): CliCommand[] {
+function formatHostCommands(
+  host: string,
+  trapHost: TrapHost | undefined,
+  { context }: SnmpConfig,
+): CliCommand[] {
   if (!trapHost) return [];
   const { vrfName, port } = trapHost;
-  const vrfCommand = joinKeywords(`snmp-server host ${host} use-vrf ${vrfName}`, formatPortKeyword(port));
-  return [formatHostCommand(host, trapHost), ...(vrfName === DEFAULT_VRF_NAME ? [] : [vrfCommand])];
+  const options = [
+    ...(vrfName === DEFAULT_VRF_NAME ? [] : [`use-vrf ${vrfName}`]),
+    ...context.hostOptions.filter((option) => option.host === host).map(({ keywords }) => keywords),
+  ];
+  return [
+    formatHostCommand(host, trapHost),
+    ...options.map((option) => joinKeywords(`snmp-server host ${host}`, option, formatPortKeyword(port))),
+  ];
 }
 
-/** The VRF line belongs to the host's entry, so it is removed first and added last. */
-function planHost({ key: host, before, after }: ObjectChange<TrapHost>): CliCommand[] {
-  const removals = formatHostCommands(host, before).map((command) => `no ${command}`);
-  return [...removals.reverse(), ...formatHostCommands(host, after)];
+/** The option lines belong to the host's entry, so they are removed first and added last. */
+function planHost(
+  { key: host, before, after }: ObjectChange<TrapHost>,
+  currentConfig: SnmpConfig,
+): CliCommand[] {
+  const removals = formatHostCommands(host, before, currentConfig).map((command) => `no ${command}`);
+  return [...removals.reverse(), ...formatHostCommands(host, after, currentConfig)];
 }
 
 export const nxosSnmpPlanner: NxosPlanner<SnmpConfig> = {
@@ -44,6 +57,8 @@ export const nxosSnmpPlanner: NxosPlanner<SnmpConfig> = {
     ...listObjectChanges(currentConfig.users, desiredConfig.users).map(({ key: username, after }) =>
       after ? formatUserCommand(username, after) : `no snmp-server user ${username}`,
     ),
-    ...listObjectChanges(currentConfig.hosts, desiredConfig.hosts).flatMap(planHost),
+    ...listObjectChanges(currentConfig.hosts, desiredConfig.hosts).flatMap((change) =>
+      planHost(change, currentConfig),
+    ),
   ],
 };

@@ -26,6 +26,8 @@ const COMMUNITY_PATTERN = /^snmp-server community (\S+)((?: (?:group|use-\S*acl)
 const HOST_PATTERN =
   /^snmp-server host (\S+) (traps|informs) version (1|2c|3) (?:(auth|noauth|priv) )?(\S+)(?: +udp-port (\d+))?$/;
 const HOST_VRF_PATTERN = /^snmp-server host (\S+) use-vrf (\S+)/;
+const HOST_OPTION_PATTERN =
+  /^snmp-server host (\S+) ((?:source-interface|filter-vrf) .+?)(?: +udp-port \d+)?$/;
 /** A user with an `engineID` belongs to another SNMP engine, and does not match. */
 const USER_PATTERN =
   /^snmp-server user (\S+)(?: (\S+))? auth (\S+) \S+(?: (priv)(?: (aes-\d+|des))? \S+)?(?: localized\w+)?$/;
@@ -109,6 +111,10 @@ export function parseNxosSnmpConfig(nodes: ConfigNode[]): SnmpConfig {
       privacyAlgorithms: ['aes-128'],
       accounts: { usernames: Object.keys(accounts), administratorNames: listAdministratorNames(accounts) },
       areTrapsEnabled: true,
+      hostOptions: matchNodes(nodes, HOST_OPTION_PATTERN).map(({ groups: [host = '', keywords = ''] }) => ({
+        host,
+        keywords,
+      })),
       unmodelledHosts,
       unmodelledLines: [...unmodelledHostLines, ...otherLines],
     },

@@ -55,6 +55,8 @@ export interface SnmpConfig {
     /** Set where every SNMP user is also a login account. Otherwise users are kept outside the configuration. */
     accounts: { usernames: string[]; administratorNames: string[] } | null;
     areTrapsEnabled: boolean;
+    /** NX-OS options that have a line of their own, such as `source-interface mgmt0`, and no form field. */
+    hostOptions: { host: string; keywords: string }[];
     /** Hosts with several entries. The form cannot represent them, so they are among `unmodelledLines`. */
     unmodelledHosts: string[];
     unmodelledLines: string[];

@@ -11,6 +11,8 @@ export const managementAreas = {
   deleteUser: 'Delete user',
   username: 'Username',
   host: 'Address or host name',
+  distributed:
+    'This switch shares its servers with others (“{{command}}”), and a rollback could not restore those. Change them on the command line.',
   hostExists: 'This host is already configured.',
   port: 'Port',
   vrfHint: 'The routing table through which the switch reaches it.',

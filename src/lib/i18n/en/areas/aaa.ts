@@ -72,6 +72,8 @@ export const aaa = {
 
   refusal: {
     ownAccount: 'You are logged in as {{username}}. Log in with another account to delete this one.',
+    ownDemotion:
+      'You are logged in as {{username}}, and could not undo this. Log in with another account first.',
     lastAdministrator: 'This is the last local administrator. Add another one first.',
     fixedAccount: 'This switch does not allow deleting {{username}}.',
     serverInGroup: 'Remove this server from group {{groupName}} first.',
