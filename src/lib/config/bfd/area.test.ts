@@ -12,6 +12,7 @@ import {
   getTimerFieldValues,
 } from './formSchemas';
 import { indexNextHops } from './schema';
+import { parseNxosBfdSessions } from './status';
 
 const { nxos, iosxe } = bfdArea;
 const timers = { transmitMs: 300, receiveMs: 400, multiplier: 5 };
@@ -126,5 +127,12 @@ it('reports a session to a silent neighbour', async () => {
   ]);
   expect(await bfdArea.readProblems(connection.driver)).toMatchObject([
     { title: 'BFD to 198.51.100.9 is down' },
+  ]);
+});
+
+it('reads the IPv6 neighbour of an NX-OS session whose IPv4 address is unspecified', () => {
+  const row = { local_disc: '1', dest_ip_addr: '0.0.0.0', dest_ipv6_addr: '2001:db8::1' };
+  expect(parseNxosBfdSessions({ TABLE_bfdNeighbor: { ROW_bfdNeighbor: row } })).toMatchObject([
+    { neighbourAddress: '2001:db8::1' },
   ]);
 });

@@ -39,7 +39,7 @@ export function parseNxosBfdSessions(body: unknown): BfdSession[] {
     rowsByDiscriminator.set(discriminator, { ...rowsByDiscriminator.get(discriminator), ...row });
   });
   return [...rowsByDiscriminator.values()].map((row) => ({
-    neighbourAddress: readIpAddress(row.dest_ip_addr ?? row.dest_ipv6_addr),
+    neighbourAddress: readIpAddress(row.dest_ip_addr) ?? readIpAddress(row.dest_ipv6_addr),
     interfaceName: readInterfaceName(row.intf),
     state: readEnum(readKeyword(row.local_state), STATES),
   }));
