@@ -7,7 +7,6 @@ import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Callout } from '../../components/Callout';
-import { DiffView } from '../../components/DiffView';
 import { useChangeHealth } from '../../hooks/useChangeHealth';
 import { useSwitchSession } from '../../hooks/useSwitchSession';
 import type { ChangePlan } from '../../lib/changes/ChangeDefinition';
@@ -15,6 +14,7 @@ import { type ChangeRecord, mayHaveChangedSwitch } from '../../lib/changes/histo
 import { classifyOutcome } from '../../lib/changes/history/classifyOutcome';
 import { ChangeFrame } from './ChangeFrame';
 import { FollowUpCallout } from './FollowUpCallout';
+import { RecordDiff } from './RecordDiff';
 import { RecordNote } from './RecordNote';
 import { RecordOperations } from './RecordOperations';
 import { createHealthStep } from './recordSteps';
@@ -107,7 +107,7 @@ export function ChangeResult({ plan, record, lowestRouteKey, onClose }: ChangeRe
       {record.reply === 'refused' || record.diffLines.length === 0 ? (
         <RecordOperations record={record} />
       ) : (
-        <DiffView lines={record.diffLines} />
+        <RecordDiff record={record} />
       )}
       {!isBusy && <RecordNote record={record} />}
     </ChangeFrame>

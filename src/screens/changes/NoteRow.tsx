@@ -1,7 +1,6 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
@@ -29,8 +28,8 @@ export function NoteRow({ note, onSave }: { note: string; onSave: (note: string)
 
   return (
     <>
-      {note ? (
-        <RowGroup>
+      <RowGroup>
+        {note ? (
           <ListRow
             icon={NotebookPen}
             title={note}
@@ -38,10 +37,10 @@ export function NoteRow({ note, onSave }: { note: string; onSave: (note: string)
             hasChevron
             onPress={openSheet}
           />
-        </RowGroup>
-      ) : (
-        <Button variant="plain" icon={NotebookPen} label={t('changes.note.add')} onPress={openSheet} />
-      )}
+        ) : (
+          <ListRow icon={NotebookPen} title={t('changes.note.add')} titleTone="accent" onPress={openSheet} />
+        )}
+      </RowGroup>
       <ConfirmSheet
         isOpen={isEditing}
         title={t('changes.note.title')}

@@ -1,7 +1,7 @@
 import { CodeBlock } from '../../components/CodeBlock';
 import { DiffView } from '../../components/DiffView';
-import { formatOperationLines } from '../../lib/changes/formatOperation';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
+import { listOperationLines } from './operationLines';
 
 /** An action such as a save neither adds nor removes configuration, so it is not coloured. */
 export function OperationsView({
@@ -9,5 +9,5 @@ export function OperationsView({
   operationTexts,
 }: Pick<ChangeRecord, 'request' | 'operationTexts'>) {
   if (request.type !== 'config') return <CodeBlock text={operationTexts.join('\n')} />;
-  return <DiffView lines={formatOperationLines(operationTexts)} hasMarkers={false} />;
+  return <DiffView lines={listOperationLines(operationTexts)} hasMarkers={false} />;
 }

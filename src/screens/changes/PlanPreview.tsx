@@ -1,6 +1,4 @@
 import History from 'lucide-react-native/icons/history';
-import Info from 'lucide-react-native/icons/info';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
@@ -12,7 +10,6 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Callout } from '../../components/Callout';
 import { DiffView } from '../../components/DiffView';
-import { Footnote } from '../../components/Footnote';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { RowGroup } from '../../components/RowGroup';
@@ -26,14 +23,9 @@ import { matchesConfirmation } from '../../lib/format/matchesConfirmation';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { ChangeErrorCallout } from './ChangeErrorCallout';
 import { ChangeFrame } from './ChangeFrame';
+import { ImpactCallouts } from './ImpactCallouts';
 import { NoteRow } from './NoteRow';
 import { OperationsView } from './OperationsView';
-
-const IMPACT_APPEARANCES = {
-  danger: { tone: 'danger', icon: OctagonAlert },
-  warning: { tone: 'warning', icon: TriangleAlert },
-  info: { tone: 'accent', icon: Info },
-} as const;
 
 const PATH_APPEARANCES = {
   offPath: { iconTone: 'success', icon: ShieldCheck },
@@ -42,7 +34,7 @@ const PATH_APPEARANCES = {
 
 const MAX_LEADING_PAYLOAD_LINES = 8;
 
-/** A long payload that the diff summarises comes last, so that the safety checks and the confirmation stay in view. */
+/** A long payload that the diff summarises comes last, so that the safety checks stay in view. */
 function hasLongPayload({ diffLines, operationTexts }: ChangePlan): boolean {
   return diffLines.length > 0 && operationTexts.join('\n').split('\n').length > MAX_LEADING_PAYLOAD_LINES;
 }
@@ -62,14 +54,7 @@ const PlanContent = memo(function PlanContent({ plan }: { plan: ChangePlan }) {
   const { status, detail } = plan.managementPath;
   return (
     <>
-      {plan.impacts.map((impact, index) => (
-        <Callout
-          key={index}
-          {...IMPACT_APPEARANCES[impact.severity]}
-          title={impact.title}
-          detail={impact.detail}
-        />
-      ))}
+      <ImpactCallouts impacts={plan.impacts} />
       {plan.diffLines.length > 0 && (
         <Section title={t('changes.configuration')}>
           <DiffView lines={plan.diffLines} />
@@ -134,7 +119,9 @@ export function PlanPreview({ step, note, onChangeNote, onApply, onCancel }: Pla
       footer={
         <>
           <ChangeErrorCallout error={error} />
-          {!isConfirmed && <Footnote text={t('changes.preview.confirmationNeeded')} />}
+          {plan.confirmationText !== null && (
+            <TypedConfirmation expectedText={plan.confirmationText} onChangeText={setTypedText} />
+          )}
           <ButtonRow>
             <Button
               variant="secondary"
@@ -161,9 +148,6 @@ export function PlanPreview({ step, note, onChangeNote, onApply, onCancel }: Pla
         />
       )}
       <PlanContent plan={plan} />
-      {plan.confirmationText !== null && (
-        <TypedConfirmation expectedText={plan.confirmationText} onChangeText={setTypedText} />
-      )}
       <NoteRow note={note} onSave={onChangeNote} />
       {hasLongPayload(plan) && <PlanOperations plan={plan} />}
     </ChangeFrame>

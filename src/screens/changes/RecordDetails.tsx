@@ -2,12 +2,11 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
-import { DiffView } from '../../components/DiffView';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
 import { formatDateTime } from '../../lib/format/time';
+import { RecordDiff } from './RecordDiff';
 import { RecordNote } from './RecordNote';
 import { RecordOperations } from './RecordOperations';
 import { RecordSummary } from './RecordSummary';
@@ -34,11 +33,7 @@ export function RecordDetails({ record, children }: { record: ChangeRecord; chil
         <KeyValueRow label={t('changes.history.user')} value={record.username} />
       </RowGroup>
       <RecordNote record={record} />
-      {record.diffLines.length > 0 && (
-        <Section title={t('changes.configuration')}>
-          <DiffView lines={record.diffLines} />
-        </Section>
-      )}
+      {record.diffLines.length > 0 && <RecordDiff record={record} />}
       <RecordOperations record={record} />
     </>
   );

@@ -2,6 +2,7 @@ export const changes = {
   title: 'Changes',
   destructive: 'Destructive',
   configuration: 'Configuration',
+  intendedConfiguration: 'Intended configuration',
   sentToSwitch: 'Sent to the switch',
   notSentToSwitch: 'Not sent to the switch',
   rollBack: 'Roll back',
@@ -12,7 +13,6 @@ export const changes = {
     checkpointFirst: 'A checkpoint is taken first',
     checkpointFirstDetail: 'Roll back with one tap afterwards',
     checkpointNeedsAccess: 'Rolling back needs access to the switch',
-    confirmationNeeded: 'To apply, type the confirmation at the end.',
     drifted: 'The switch changed after your preview',
     driftedDetail: 'Nothing was sent. Check the updated preview.',
     openCheckpoints: 'Open Checkpoints',
@@ -39,7 +39,7 @@ export const changes = {
     incomplete: { title: 'Change failed partway', detail: 'Part of it may be on the switch' },
     unknown: {
       title: 'Outcome unknown',
-      detail: 'Nothing will be sent again. The result is read as soon as the switch can tell.',
+      detail: 'Nothing is sent again. Trunkline checks the result when the switch answers.',
     },
     unknowable: {
       title: 'Outcome unknown',
@@ -98,7 +98,7 @@ export const changes = {
     screenTitle: 'Change history',
     searchPlaceholder: 'Change, note or ticket',
     emptyTitle: 'No changes yet',
-    emptyDetail: 'Changes that you make to this switch from this phone are listed here, with a way back.',
+    emptyDetail: 'Changes made from this phone appear here, ready to undo or share.',
     switch: 'Switch',
     time: 'Time',
     user: 'User',
