@@ -88,6 +88,20 @@ test('a change in progress', async ({ app }) => {
   await app.captureScreen('change-progress');
 });
 
+test('a change with a side effect', async ({ app }) => {
+  await openVlans(app, LEAF);
+  await previewNewVlan(app, 30);
+  await app.expectText('Sent to the switch');
+  await app.captureScreen('change-preview');
+  await app.page.evaluate(
+    (name) =>
+      trunklineDev.network.getSwitch(name).device.applyOperatorEdit(['interface Ethernet1/1', 'shutdown']),
+    LEAF,
+  );
+  await applyAndExpect(app, 'This change may have side effects');
+  await app.captureScreen('change-result-side-effect');
+});
+
 test('failed changes and their history', async ({ app }) => {
   await app.openSwitch(LEAF);
   await app.openTab('Changes');

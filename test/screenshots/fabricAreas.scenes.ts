@@ -35,7 +35,7 @@ test('vPC', async ({ app }) => {
   await app.pressButton('Add vPC');
   await app.captureScreen('vpc-member-form');
   await app.pressButton('Back');
-  await app.pressButton('Edit domain');
+  await app.pressButton('Edit');
   await app.captureScreen('vpc-domain-form');
   await app.fillField('Keepalive source', '192.0.2.99');
   await app.pressButton('Preview change');
@@ -105,6 +105,9 @@ test('FEX', async ({ app }) => {
     ]),
   ]);
   await app.captureScreen('fex');
+  await app.pressButton('Add FEX');
+  await app.captureScreen('fex-new');
+  await app.pressButton('Back');
   await app.pressButton(/Rack 4 top/);
   await app.captureScreen('fex-form');
   await app.pressButton('Delete FEX');

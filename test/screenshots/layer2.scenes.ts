@@ -115,7 +115,7 @@ test('DHCP snooping', async ({ app, page }) => {
   await app.pressButton('Preview change');
   await applyPreview(app);
   await app.captureScreen('dhcp-snooping');
-  await app.pressButton('Edit settings');
+  await app.pressButton('Edit');
   await page.getByRole('switch', { name: /^DHCP snooping/ }).click();
   await app.fillField('VLANs', '110, 120');
   await app.captureScreen('dhcp-form');

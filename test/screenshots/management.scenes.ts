@@ -27,6 +27,7 @@ test('SNMP', async ({ app }) => {
   await app.captureScreen('snmp');
   await captureForm(app, 'Edit', 'snmp-details-form');
   await captureForm(app, /^Community 1/, 'snmp-community-form');
+  await captureForm(app, 'Add community', 'snmp-community-new');
   await captureForm(app, 'Add user', 'snmp-user-form');
   await captureForm(app, 'Add trap host', 'snmp-host-form');
   await app.pressButton('Identify');
@@ -59,6 +60,7 @@ test('local users', async ({ app }) => {
   await openArea(app, 'hq-floor2', /^Users and AAA/);
   await app.expectText('Privilege 15');
   await app.captureScreen('aaa-local');
+  await captureForm(app, 'Add user', 'aaa-user-form');
   await app.pressButton(/^admin/);
   await app.pressButton('Delete user');
   await app.captureScreen('aaa-user-refusal');
@@ -90,4 +92,8 @@ test('AAA servers and login methods', async ({ app }) => {
   await app.pressButton('Preview change');
   await app.expectText('No local fallback');
   await app.captureScreen('aaa-methods-preview');
+  await app.fillField(/^To confirm/, 'default login');
+  await app.pressButton('Apply');
+  await app.expectText('Applied, but logins are refused');
+  await app.captureScreen('change-result-login-refused');
 });

@@ -60,6 +60,9 @@ test('port-channels', async ({ app }) => {
   await openArea(app, 'dc1-leaf-01', /^Port-channels.*LACP/);
   await app.expectText('2 of 2 up');
   await app.captureScreen('portchannel-area');
+  await app.pressButton('Add port-channel');
+  await app.captureScreen('portchannel-new');
+  await app.pressButton('Back');
   await app.pressButton(/^Po10/);
   await app.pressButton(/^Members/);
   await app.getControl('checkbox', /^Eth1\/5\b/).click();
