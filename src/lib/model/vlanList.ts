@@ -39,6 +39,11 @@ export function formatVlanList(vlanIds: Iterable<number>): string {
     .join(',');
 }
 
+/** Formats IDs for reading, with spaces at which a long list can wrap: `10, 20-22, 30`. */
+export function describeVlanList(vlanIds: Iterable<number>): string {
+  return formatVlanList(vlanIds).replaceAll(',', ', ');
+}
+
 /** Tests a list in formatVlanList's form without expanding it. */
 export function isVlanInList(vlanId: number, vlanList: string): boolean {
   return vlanList.split(',').some((range) => {

@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
-import { HStack, VStack } from '../../components/Stack';
+import { HStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { removeHostKeyword } from '../../lib/config/acl/addressMatch';
 import { getEntryStatus } from '../../lib/config/acl/draft';
 import { getRuleLine, isEntryEditable, listRemarks, parseRule } from '../../lib/config/acl/entryText';
 import { joinKeywords } from '../../lib/config/shared/commandText';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { formatCompactCount, formatCount } from '../../lib/format/numbers';
-import { CARD_PADDING, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { RuleActionPill, RuleRow } from '../configure/RuleRow';
 import type { EntryRowData } from './useEntryRows';
 
 const MAX_EXACT_HIT_COUNT = 99_999;
@@ -43,69 +43,69 @@ export function EntryRow({
   const isExtendedRule = rule !== null && kind !== 'standard';
   const status = getEntryStatus(entry);
   const statusPill = status && <Pill label={t(`policyAreas.acl.statuses.${status}`)} tone="accent" />;
-  const details = joinDetails(
+  const flowText =
     isExtendedRule &&
-      joinDetails(
-        t('policyAreas.acl.flow', {
-          source: joinKeywords(removeHostKeyword(rule.source), rule.sourcePorts),
-          destination: removeHostKeyword(rule.destination),
-        }),
-        rule.isEstablished && 'established',
-        rule.isLogged && 'log',
-      ),
+    joinDetails(
+      t('policyAreas.acl.flow', {
+        source: joinKeywords(removeHostKeyword(rule.source), rule.sourcePorts),
+        destination: removeHostKeyword(rule.destination),
+      }),
+      rule.isEstablished && 'established',
+      rule.isLogged && 'log',
+    );
+  const hitText =
     hitCount !== undefined &&
-      t('policyAreas.acl.hitCount', {
-        count: Number(hitCount),
-        countText: hitCount > MAX_EXACT_HIT_COUNT ? formatCompactCount(hitCount) : formatCount(hitCount),
-      }).replaceAll(' ', '\u00A0'),
-  );
+    t('policyAreas.acl.hitCount', {
+      count: Number(hitCount),
+      countText: hitCount > MAX_EXACT_HIT_COUNT ? formatCompactCount(hitCount) : formatCount(hitCount),
+    });
 
   return (
     <HStack gap="none" style={isSelected && styles.selected}>
-      <Touchable
-        feedback="highlight"
+      <RuleRow
+        sequence={sequence}
         onPress={onPress}
         onLongPress={onOpenActions}
-        style={[styles.entry, onOpenActions && styles.entryBesideButton]}
+        style={onOpenActions ? styles.entryBesideButton : styles.entry}
       >
-        <Text variant="footnote" tone="muted" isMono style={styles.sequence}>
-          {sequence}
-        </Text>
-        <VStack gap="xs" flex={1}>
-          {remarkText ? (
-            <HStack canWrap>
-              <Text variant="footnote" tone="muted">
-                {remarkText}
-              </Text>
-              {!action && statusPill}
-            </HStack>
-          ) : null}
-          {action ? (
-            <HStack canWrap>
-              <Pill label={action} tone={action === 'permit' ? 'success' : 'danger'} />
-              <Text isMono>
-                {isExtendedRule ? joinKeywords(rule.protocol, rule.destinationPorts) : conditions.join(' ')}
-              </Text>
-              {statusPill}
-            </HStack>
-          ) : null}
-          {details ? (
-            <Text variant="caption" tone="muted" isMono>
-              {details}
+        {remarkText ? (
+          <HStack canWrap>
+            <Text variant="footnote" tone="muted">
+              {remarkText}
             </Text>
-          ) : null}
-          {onPress && !isEntryEditable(text, kind) && (
-            <Footnote icon={Lock} text={t('policyAreas.acl.readOnlyEntry')} />
-          )}
-          {coveringSequence !== undefined && (
-            <Footnote
-              icon={TriangleAlert}
-              tone="warning"
-              text={t('policyAreas.acl.shadowedBy', { coveringSequence })}
-            />
-          )}
-        </VStack>
-      </Touchable>
+            {!action && statusPill}
+          </HStack>
+        ) : null}
+        {action ? (
+          <HStack canWrap>
+            <RuleActionPill action={action} />
+            <Text isMono>
+              {isExtendedRule ? joinKeywords(rule.protocol, rule.destinationPorts) : conditions.join(' ')}
+            </Text>
+            {statusPill}
+            {hitText ? (
+              <Text variant="caption" tone="muted" style={styles.hitCount}>
+                {hitText}
+              </Text>
+            ) : null}
+          </HStack>
+        ) : null}
+        {flowText ? (
+          <Text variant="caption" tone="muted" isMono>
+            {flowText}
+          </Text>
+        ) : null}
+        {onPress && !isEntryEditable(text, kind) && (
+          <Footnote icon={Lock} text={t('policyAreas.acl.readOnlyEntry')} />
+        )}
+        {coveringSequence !== undefined && (
+          <Footnote
+            icon={TriangleAlert}
+            tone="warning"
+            text={t('policyAreas.acl.shadowedBy', { coveringSequence })}
+          />
+        )}
+      </RuleRow>
       {onOpenActions && (
         <IconButton
           icon={ChevronsUpDown}
@@ -121,15 +121,7 @@ export function EntryRow({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   selected: { borderLeftWidth: spacing.xs, borderLeftColor: colors.accent },
-  entry: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: 11,
-  },
-  entryBesideButton: { paddingRight: 0 },
-  sequence: { minWidth: 24, flexShrink: 0 },
+  entry: { flex: 1 },
+  entryBesideButton: { flex: 1, paddingRight: 0 },
+  hitCount: { marginLeft: 'auto' },
 }));

@@ -2,6 +2,7 @@ import File from 'lucide-react-native/icons/file';
 import Folder from 'lucide-react-native/icons/folder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ActionSheet } from '../../components/ActionSheet';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
@@ -12,6 +13,7 @@ import { formatBytes } from '../../lib/format/numbers';
 import { formatDate } from '../../lib/format/time';
 import { sortNaturally } from '../../lib/model/naturalSort';
 import type { BootInfo, FlashFile } from '../../lib/model/system';
+import { spacing } from '../../theme/metrics';
 import { AreaSection } from '../configure/AreaSection';
 import { useImageActions } from './useImageActions';
 
@@ -78,7 +80,9 @@ function ImageRow({ file, bootInfo }: { file: FlashFile } & Pick<FlashFilesProps
     <>
       <ListRow {...heading} hasChevron onPress={() => setIsSheetOpen(true)}>
         {imageUse && (
-          <Pill label={t(`boot.uses.${imageUse}`)} tone={imageUse === 'running' ? 'success' : 'accent'} />
+          <View style={{ paddingTop: spacing.xs }}>
+            <Pill label={t(`boot.uses.${imageUse}`)} tone={imageUse === 'running' ? 'success' : 'accent'} />
+          </View>
         )}
       </ListRow>
       <ActionSheet

@@ -4,6 +4,8 @@ import type { Action } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { CARD_PADDING } from '../../theme/metrics';
 
 interface AreaSectionProps {
   title: string;
@@ -20,7 +22,13 @@ export function AreaSection({ emptyText, addAction, children, ...sectionProps }:
   return (
     <Section {...sectionProps}>
       <RowGroup>
-        {Children.toArray(children).length > 0 ? children : <ListRow title={emptyText} titleTone="muted" />}
+        {Children.toArray(children).length > 0 ? (
+          children
+        ) : (
+          <Text tone="muted" style={{ padding: CARD_PADDING }}>
+            {emptyText}
+          </Text>
+        )}
         {addAction && (
           <ListRow icon={Plus} title={addAction.label} titleTone="accent" onPress={addAction.onPress} />
         )}

@@ -10,7 +10,7 @@ import {
   listTrustedPortNames,
   snoopingFormSchema,
 } from '../../lib/config/dhcpsnoop/schema';
-import { formatVlanList } from '../../lib/model/vlanList';
+import { describeVlanList } from '../../lib/model/vlanList';
 import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
 import { PortsField } from '../configure/PortsField';
@@ -33,7 +33,7 @@ function SnoopingForm(formProps: AreaFormProps<DhcpSnoopingConfig>) {
     resolver: zodResolver(snoopingFormSchema),
     defaultValues: {
       ...settings,
-      vlanIds: formatVlanList(settings.vlanIds),
+      vlanIds: describeVlanList(settings.vlanIds),
       trustedPortNames: listTrustedPortNames(config),
     },
   });

@@ -1,4 +1,3 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { ListRow } from '../../components/ListRow';
@@ -9,7 +8,7 @@ import { dhcpSnoopingArea } from '../../lib/config/dhcpsnoop/area';
 import type { DhcpSnoopingConfig, SnoopingSettings } from '../../lib/config/dhcpsnoop/schema';
 import { listSnoopingProblems } from '../../lib/config/dhcpsnoop/status';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { formatVlanList } from '../../lib/model/vlanList';
+import { describeVlanList } from '../../lib/model/vlanList';
 import { AreaProblems } from '../configure/AreaProblems';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
@@ -36,7 +35,11 @@ function SettingsSection({ isEnabled, vlanIds, insertsOption82 }: SnoopingSettin
   const { t } = useTranslation();
   const openEditor = useOpenEditor();
   return (
-    <Section title={t('configure.settings')} footnote={t('layer2Areas.dhcp.settingsFootnote')}>
+    <Section
+      title={t('configure.settings')}
+      action={{ label: t('common.edit'), onPress: () => openEditor('DhcpSnoopingForm') }}
+      footnote={t('layer2Areas.dhcp.settingsFootnote')}
+    >
       <RowGroup>
         <KeyValueRow
           label={t('layer2Areas.dhcp.snooping')}
@@ -44,18 +47,12 @@ function SettingsSection({ isEnabled, vlanIds, insertsOption82 }: SnoopingSettin
         />
         <KeyValueRow
           label={t('layer2Areas.dhcp.vlans')}
-          value={formatVlanList(vlanIds) || t('common.none')}
+          value={describeVlanList(vlanIds) || t('common.none')}
           isMono={vlanIds.length > 0}
         />
         <KeyValueRow
           label={t('layer2Areas.dhcp.option82')}
-          value={t(insertsOption82 ? 'common.yes' : 'common.no')}
-        />
-        <ListRow
-          icon={Pencil}
-          title={t('layer2Areas.dhcp.editSettings')}
-          titleTone="accent"
-          onPress={() => openEditor('DhcpSnoopingForm')}
+          value={t(insertsOption82 ? 'common.on' : 'common.off')}
         />
       </RowGroup>
     </Section>

@@ -2,7 +2,6 @@ import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import Link from 'lucide-react-native/icons/link';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
-import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { formatInterfaceNames } from '../../lib/config/impactText';
 import { applyInterfaceEdit } from '../../lib/config/interface/applyInterfaceEdit';
@@ -99,18 +98,8 @@ function InterfaceForm({
       <GeneralFields state={state} />
       {state.isVisible('mode') && <SwitchingFields state={state} />}
       <RoutingFields state={state} />
-      {state.isVisible('portType') && (
-        <>
-          <Divider />
-          <SpanningTreeFields state={state} />
-        </>
-      )}
-      {state.isVisible('mtu') && (
-        <>
-          <Divider />
-          <LinkFields state={state} />
-        </>
-      )}
+      {state.isVisible('portType') && <SpanningTreeFields state={state} />}
+      {state.isVisible('mtu') && <LinkFields state={state} />}
       {isSingle && <UnmodelledConfig lines={config.context.details[name]?.unmodelledLines ?? []} />}
     </ChangeForm>
   );

@@ -3,6 +3,7 @@ import { FieldRow } from '../../components/form/FieldRow';
 import { TextField } from '../../components/form/TextField';
 import { DUPLEX_MODES, MAX_MTU } from '../../lib/config/interface/schema';
 import { formatSpeed } from '../../lib/format/numbers';
+import { FormHeading } from '../configure/FormHeading';
 import { SegmentedChoice, SelectChoice } from './ChoiceFields';
 import type { InterfaceFormState } from './useInterfaceForm';
 
@@ -11,6 +12,7 @@ export function LinkFields({ state }: { state: InterfaceFormState }) {
   const { speedsMbps, minMtu, defaultMtu } = state.config.context;
   return (
     <>
+      <FormHeading text={t('portAreas.interface.form.headings.link')} />
       <SegmentedChoice
         state={state}
         name="poeMode"

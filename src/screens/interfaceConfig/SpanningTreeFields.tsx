@@ -1,6 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BPDU_GUARD_STATES, STP_PORT_TYPES } from '../../lib/config/interface/schema';
+import { FormHeading } from '../configure/FormHeading';
 import { SegmentedChoice } from './ChoiceFields';
 import type { InterfaceFormState } from './useInterfaceForm';
 
@@ -12,6 +13,7 @@ export function SpanningTreeFields({ state }: { state: InterfaceFormState }) {
   const offeredTypes = ['default', edgeType, 'normal', state.initialValues.portType, portType];
   return (
     <>
+      <FormHeading text={t('portAreas.interface.form.headings.spanningTree')} />
       <SegmentedChoice
         state={state}
         name="portType"

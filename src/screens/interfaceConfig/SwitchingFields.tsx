@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../components/form/FieldRow';
 import { PORT_MODES, type PortMode } from '../../lib/config/interface/schema';
+import { FormHeading } from '../configure/FormHeading';
 import { useVlanOptions } from '../configure/pickerOptions';
 import { AllowedVlansField } from './AllowedVlansField';
 import { SegmentedChoice, SelectChoice } from './ChoiceFields';
@@ -17,6 +18,7 @@ export function SwitchingFields({ state }: { state: InterfaceFormState }) {
   );
   return (
     <>
+      <FormHeading text={t('portAreas.interface.form.headings.switching')} />
       <SegmentedChoice
         state={state}
         name="mode"

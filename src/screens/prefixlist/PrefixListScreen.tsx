@@ -8,11 +8,10 @@ import {
   type PrefixListEntry,
 } from '../../lib/config/prefixlist/schema';
 import { t } from '../../lib/i18n/i18n';
-import type { ObjectSummary } from '../configure/ObjectRow';
 import type { RouteProps } from '../navigation/routeParams';
 import { useOpenEditor } from '../navigation/useAppNavigation';
+import type { EntrySummary } from '../routingPolicy/PolicyEntryRow';
 import { PolicyScreen } from '../routingPolicy/PolicyScreen';
-import { summarisePolicyEntry } from '../routingPolicy/policySummaries';
 
 function describeLengths(entry: PrefixListEntry): string {
   if (entry.mask) return formatPrefixRange(entry);
@@ -23,10 +22,12 @@ function describeLengths(entry: PrefixListEntry): string {
     : t('routingAreas.prefixList.lengthRange', { min, max });
 }
 
-function summariseEntry(sequence: number, entry: PrefixListEntry): ObjectSummary {
+function summariseEntry(sequence: number, entry: PrefixListEntry): EntrySummary {
   return {
-    ...summarisePolicyEntry(sequence, entry.action),
+    sequence,
+    action: entry.action,
     title: entry.prefix,
+    isTitleMono: true,
     subtitle: describeLengths(entry),
     isReadOnly: entry.mask !== undefined,
   };

@@ -17,7 +17,7 @@ import {
 import { listUnassociatedPortNames } from '../../lib/config/pvlan/status';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
-import { formatVlanList } from '../../lib/model/vlanList';
+import { describeVlanList } from '../../lib/model/vlanList';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
 import { UnmodelledConfig } from '../configure/UnmodelledConfig';
@@ -59,7 +59,7 @@ function PrimaryVlansSection({ config }: SectionProps) {
 
   function describeSecondaryVlans(primaryVlanId: number): string {
     const parts = (['isolated', 'community'] as const).map((type) => {
-      const vlanList = formatVlanList(
+      const vlanList = describeVlanList(
         listVlanIdsOfType(config, type, config.vlans[primaryVlanId]?.secondaryVlanIds),
       );
       return (
@@ -74,6 +74,7 @@ function PrimaryVlansSection({ config }: SectionProps) {
     <AreaSection
       title={t('layer2Areas.pvlan.primaryVlans')}
       emptyText={t('layer2Areas.pvlan.noVlans')}
+      footnote={t('layer2Areas.pvlan.purpose')}
       addAction={
         config.context.vtpEffect !== 'refuses' && {
           label: t('layer2Areas.pvlan.addVlan'),
@@ -149,7 +150,7 @@ function PortsSection({ config }: SectionProps) {
               ? null
               : t('layer2Areas.pvlan.portVlans', {
                   primaryVlanId,
-                  vlanList: formatVlanList(secondaryVlanIds),
+                  vlanList: describeVlanList(secondaryVlanIds),
                 })
           }
           trailing={

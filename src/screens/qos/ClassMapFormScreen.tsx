@@ -17,7 +17,9 @@ import { COS_OPTIONS, DSCP_OPTIONS } from './qosText';
 export function ClassMapFormScreen({ route }: RouteProps<'ClassMapForm'>) {
   const { t } = useTranslation();
   const { className } = route.params;
-  const title = className ?? t('policyAreas.qos.classMaps.newTitle');
+  const title = className
+    ? t('policyAreas.qos.classMaps.editTitle', { className })
+    : t('policyAreas.qos.classMaps.newTitle');
   return (
     <AreaFormLoader area={qosArea} title={title}>
       {(formProps) => <ClassMapForm {...formProps} className={className} />}

@@ -24,7 +24,9 @@ import { PolicyClassFields } from './PolicyClassFields';
 export function PolicyMapFormScreen({ route }: RouteProps<'PolicyMapForm'>) {
   const { t } = useTranslation();
   const { policyName } = route.params;
-  const title = policyName ?? t('policyAreas.qos.policyMaps.newTitle');
+  const title = policyName
+    ? t('policyAreas.qos.policyMaps.editTitle', { policyName })
+    : t('policyAreas.qos.policyMaps.newTitle');
   return (
     <AreaFormLoader area={qosArea} title={title}>
       {(formProps) => <PolicyMapForm {...formProps} policyName={policyName} />}

@@ -6,7 +6,6 @@ import { MultiSelectField } from '../../components/form/MultiSelectField';
 import { SelectField } from '../../components/form/SelectField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
-import { Text } from '../../components/Text';
 import { useAreaConfig } from '../../hooks/useAreaConfig';
 import { aclArea } from '../../lib/config/acl/area';
 import { prefixListArea } from '../../lib/config/prefixlist/area';
@@ -14,19 +13,11 @@ import type { ClauseId } from '../../lib/config/routemap/clauses';
 import type { RouteMapFormValues } from '../../lib/config/routemap/formSchema';
 import type { RouteMapEntryValues } from '../../lib/config/routemap/schema';
 import type { AddressFamily } from '../../lib/model/layer3';
-import { spacing } from '../../theme/metrics';
+import { FormHeading } from '../configure/FormHeading';
 
 interface ClauseFieldsProps {
   control: Control<RouteMapFormValues, unknown, RouteMapEntryValues>;
   readOnlyClauseIds: ClauseId[];
-}
-
-function GroupHeading({ text }: { text: string }) {
-  return (
-    <Text role="heading" weight="semibold" style={{ paddingTop: spacing.md }}>
-      {text}
-    </Text>
-  );
 }
 
 export function ClauseFields({ control, readOnlyClauseIds }: ClauseFieldsProps) {
@@ -53,7 +44,7 @@ export function ClauseFields({ control, readOnlyClauseIds }: ClauseFieldsProps) 
 
   return (
     <>
-      <GroupHeading text={t('routingAreas.routeMap.form.match')} />
+      <FormHeading text={t('routingAreas.routeMap.form.match')} />
       <Footnote text={t('routingAreas.routeMap.form.matchHint')} />
       <MultiSelectField
         {...getFieldProps('matchIpv4PrefixLists')}
@@ -70,7 +61,7 @@ export function ClauseFields({ control, readOnlyClauseIds }: ClauseFieldsProps) 
         <TextField {...getFieldProps('matchTags')} keyboard="list" />
       </FieldRow>
 
-      <GroupHeading text={t('routingAreas.routeMap.form.set')} />
+      <FormHeading text={t('routingAreas.routeMap.form.set')} />
       <FieldRow>
         <TextField {...getFieldProps('setMetric')} keyboard="number" />
         <TextField {...getFieldProps('setTag')} keyboard="number" />

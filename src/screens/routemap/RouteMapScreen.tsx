@@ -3,19 +3,18 @@ import { getObject, removeObject } from '../../lib/config/objectChanges';
 import { routeMapArea } from '../../lib/config/routemap/area';
 import { listEntryLines, matchesEveryRoute, type RouteMapEntry } from '../../lib/config/routemap/schema';
 import { t } from '../../lib/i18n/i18n';
-import type { ObjectSummary } from '../configure/ObjectRow';
 import type { RouteProps } from '../navigation/routeParams';
 import { useOpenEditor } from '../navigation/useAppNavigation';
+import type { EntrySummary } from '../routingPolicy/PolicyEntryRow';
 import { PolicyScreen } from '../routingPolicy/PolicyScreen';
-import { summarisePolicyEntry } from '../routingPolicy/policySummaries';
 
-function summariseEntry(sequence: number, entry: RouteMapEntry): ObjectSummary {
+function summariseEntry(sequence: number, entry: RouteMapEntry): EntrySummary {
   return {
-    ...summarisePolicyEntry(sequence, entry.action),
+    sequence,
+    action: entry.action,
     title:
       entry.description ??
       t(`routingAreas.routeMap.${matchesEveryRoute(entry) ? 'everyRoute' : 'matchingRoutes'}`),
-    isTitlePlain: true,
     subtitle: listEntryLines(entry).join('\n'),
     isSubtitleMono: true,
   };

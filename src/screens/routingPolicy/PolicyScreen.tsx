@@ -18,10 +18,10 @@ import type { ConfigArea } from '../../lib/config/ConfigArea';
 import { listPolicyEntries, type RoutingPolicy } from '../../lib/config/shared/policyEntries';
 import type { PolicyReference } from '../../lib/config/shared/policyReferences';
 import { AreaSection } from '../configure/AreaSection';
-import { ObjectRow, type ObjectSummary } from '../configure/ObjectRow';
 import { usePreviewChange } from '../configure/usePreviewChange';
 import { QueryContent } from '../shared/QueryContent';
 import { SwitchScreen } from '../shared/SwitchScreen';
+import { type EntrySummary, PolicyEntryRow } from './PolicyEntryRow';
 
 interface PolicyConfig {
   context: { references: PolicyReference[] };
@@ -31,7 +31,7 @@ interface PolicyScreenProps<Config extends PolicyConfig, Entry> {
   area: ConfigArea<Config>;
   name: string;
   findPolicy: (config: Config) => RoutingPolicy<Entry> | undefined;
-  summariseEntry: (sequence: number, entry: Entry) => ObjectSummary;
+  summariseEntry: (sequence: number, entry: Entry) => EntrySummary;
   /** Without a sequence, it adds an entry. Must keep its identity between renders. */
   onOpenEntry: (sequence?: number) => void;
   deletion: { label: string; buildDesiredConfig: (config: Config) => Config };
@@ -52,7 +52,7 @@ export function PolicyScreen<Config extends PolicyConfig, Entry>({
   const isDisconnected = useConnectionStatus() !== 'connected';
   const { previewChange } = usePreviewChange(area, useRoute().key);
   const renderEntry = useCallback(
-    (summary: ObjectSummary) => <ObjectRow summary={summary} onSelect={(key) => onOpenEntry(Number(key))} />,
+    (summary: EntrySummary) => <PolicyEntryRow summary={summary} onSelect={onOpenEntry} />,
     [onOpenEntry],
   );
 
@@ -71,7 +71,7 @@ export function PolicyScreen<Config extends PolicyConfig, Entry>({
     return (
       <CardList
         items={listPolicyEntries(policy).map(({ sequence, entry }) => summariseEntry(sequence, entry))}
-        getKey={({ key }) => key}
+        getKey={({ sequence }) => String(sequence)}
         renderItem={renderEntry}
         onRefresh={refreshSwitch}
         header={

@@ -1,4 +1,4 @@
-import type { PolicyAction, RoutingPolicy } from '../../lib/config/shared/policyEntries';
+import type { RoutingPolicy } from '../../lib/config/shared/policyEntries';
 import type { PolicyReference } from '../../lib/config/shared/policyReferences';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { t } from '../../lib/i18n/i18n';
@@ -17,20 +17,6 @@ export function summarisePolicy(
       t('routingAreas.policy.entryCount', { count: Object.keys(entries).length }),
     ),
     pill: isUsed ? { label: t('routingAreas.policy.used'), tone: 'accent' } : null,
-  };
-}
-
-export function summarisePolicyEntry(
-  sequence: number,
-  action: PolicyAction,
-): Pick<ObjectSummary, 'key' | 'badge' | 'pill'> {
-  return {
-    key: String(sequence),
-    badge: sequence,
-    pill: {
-      label: t(`routingAreas.policy.actions.${action}`),
-      tone: action === 'permit' ? 'success' : 'danger',
-    },
   };
 }
 

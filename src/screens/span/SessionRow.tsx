@@ -6,7 +6,7 @@ import { formatInterfaceNames } from '../../lib/config/impactText';
 import type { SpanSession } from '../../lib/config/span/schema';
 import type { SessionState } from '../../lib/config/span/status';
 import { joinDetails } from '../../lib/format/joinDetails';
-import { formatVlanList } from '../../lib/model/vlanList';
+import { describeVlanList } from '../../lib/model/vlanList';
 import { useOpenEditor } from '../navigation/useAppNavigation';
 
 const STATE_TONES = { up: 'success', down: 'warning', disabled: 'muted' } as const;
@@ -23,7 +23,7 @@ export function SessionRow({ sessionId, session, state }: SessionRowProps) {
   const openEditor = useOpenEditor();
   const { type, sourcePorts, sourceVlans, destinationPortNames, destinationAddress, remoteVlanId } = session;
   const remoteVlan = t('vlans.objectName', { vlanId: String(remoteVlanId) });
-  const sourceVlanList = formatVlanList(Object.keys(sourceVlans).map(Number));
+  const sourceVlanList = describeVlanList(Object.keys(sourceVlans).map(Number));
   const sources = joinDetails(
     formatInterfaceNames(Object.keys(sourcePorts)),
     sourceVlanList && t('vlans.objectName', { vlanId: sourceVlanList }),

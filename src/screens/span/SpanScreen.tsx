@@ -5,7 +5,7 @@ import { Section } from '../../components/Section';
 import { useSpanSessionStates } from '../../hooks/useSpanSessionStates';
 import { spanArea } from '../../lib/config/span/area';
 import { listSessionProblems } from '../../lib/config/span/status';
-import { formatVlanList } from '../../lib/model/vlanList';
+import { describeVlanList } from '../../lib/model/vlanList';
 import { AreaProblems } from '../configure/AreaProblems';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
@@ -29,6 +29,7 @@ export function SpanScreen() {
           <AreaSection
             title={t('layer2Areas.span.sessions')}
             emptyText={t('layer2Areas.span.noSessions')}
+            footnote={t('layer2Areas.span.purpose')}
             addAction={{
               label: t('layer2Areas.span.addSession'),
               onPress: () => openEditor('SpanSessionForm', {}),
@@ -52,7 +53,7 @@ export function SpanScreen() {
                 <ListRow
                   title={
                     remoteVlanIds.length > 0
-                      ? t('vlans.objectName', { vlanId: formatVlanList(remoteVlanIds) })
+                      ? t('vlans.objectName', { vlanId: describeVlanList(remoteVlanIds) })
                       : t('layer2Areas.span.noRemoteVlans')
                   }
                   hasChevron

@@ -108,10 +108,7 @@ function DomainSection({ config }: { config: VpcConfig }) {
   }
   return (
     <>
-      <Section
-        title={t('fabricAreas.vpc.settings')}
-        action={{ label: t('fabricAreas.vpc.editDomain'), onPress: openForm }}
-      >
+      <Section title={t('fabricAreas.vpc.settings')} action={{ label: t('common.edit'), onPress: openForm }}>
         <RowGroup>
           <KeyValueRow
             label={t('fabricAreas.vpc.form.rolePriority')}

@@ -2,6 +2,7 @@ import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
 import type { EvpnFormValues } from '../../lib/config/vxlan/formSchemas';
+import { FormHeading } from '../configure/FormHeading';
 
 /** The `evpn` fields of the enclosing FormProvider. */
 export function EvpnFields({ hint, isDistinguisherFixed }: { hint: string; isDistinguisherFixed?: boolean }) {
@@ -9,6 +10,7 @@ export function EvpnFields({ hint, isDistinguisherFixed }: { hint: string; isDis
   const { control } = useFormContext<{ evpn: EvpnFormValues }>();
   return (
     <>
+      <FormHeading text={t('fabricAreas.vxlan.evpn')} />
       <TextField
         control={control}
         name="evpn.routeDistinguisher"

@@ -207,7 +207,7 @@ describe('the form', () => {
     [{ virtualAddress: '10.0.0.255' }, 'reserved'],
     [{ virtualAddress: '10.0.0.2' }, 'own address'],
     [{ virtualAddress: '10.0.0.20' }, 'HSRP 20 uses this address'],
-    [{ groupId: '20' }, 'exists already'],
+    [{ groupId: '20' }, 'already exists'],
     [{ groupId: '256' }, 'needs HSRP version 2'],
     [{ protocol: 'vrrp', groupId: '0' }, 'from 1 to 255'],
     [{ helloIntervalMs: '1500' }, 'whole seconds'],

@@ -91,7 +91,7 @@ describe('the form', () => {
     [{ nextHop: '2001:db8::1' }, 'same IP version'],
     [{ prefix: '::/0', interfaceName: '', nextHop: 'FE80::1' }, 'needs an interface'],
     [{ interfaceName: 'Null0' }, 'has no next hop'],
-    [{ vrfName: 'default', interfaceName: '', nextHop: '198.51.100.9' }, 'exists already'],
+    [{ vrfName: 'default', interfaceName: '', nextHop: '198.51.100.9' }, 'already exists'],
     [{ prefix: 'nonsense' }, 'prefix length'],
   ])('refuses %j', (values, expectedMessage) => {
     expect(formSchema.safeParse({ ...formValues, ...values }).error.issues[0].message).toContain(

@@ -15,7 +15,7 @@ async function renderArea(switchName, areaTitle, prepareSwitch) {
 
 it('changes the vPC role priority', async () => {
   const device = await renderArea('dc1-leaf-01', 'vPC');
-  await pressButton('Edit domain');
+  await pressButton('Edit');
   await fillField('Role priority', '50');
   await applyForm();
   expect(device.getRunningConfig()).toContain('role priority 50');

@@ -79,7 +79,7 @@ describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unu
 
   it('turns DHCP snooping on without a trusted uplink after typed confirmation', async () => {
     const { simulatedSwitch } = await renderArea(switchName, 'DHCP snooping');
-    await pressButton('Edit settings');
+    await pressButton('Edit');
     fireEvent(await screen.findByRole('switch', { name: /^DHCP snooping/ }), 'valueChange', true);
     await fillField('VLANs', '110');
     await applyForm('DHCP snooping');

@@ -150,7 +150,7 @@ describe.each(PLATFORM_SWITCHES)('on $platform', ({ platform, switchName }) => {
   it('changes the size of the logging history', async () => {
     await openArea(switchName, /^Logging/);
     await pressButton('Edit');
-    await fillField('History size in messages', '400');
+    await fillField('History size (messages)', '400');
     await openPreview();
     await applyPreview();
     await pressButton('Done');

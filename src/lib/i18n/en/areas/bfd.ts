@@ -1,6 +1,6 @@
 export const bfd = {
   title: 'BFD',
-  summary: 'Fast failure detection for static routes and HSRP',
+  summary: 'Fast failure detection for routes and HSRP',
   subjects: {
     global: 'global BFD timers',
     template: 'BFD template {{name}}',
@@ -35,14 +35,14 @@ export const bfd = {
   hsrpNeedsTimers: 'Starts once the interface has timers',
   form: {
     newInterfaceTitle: 'Interface timers',
-    newTemplateTitle: 'New template',
+    newTemplateTitle: 'New BFD template',
     template: 'Template',
     transmit: 'Send every (ms)',
     receive: 'Receive every (ms)',
     multiplier: 'Multiplier',
     multiplierHint: 'The session goes down after this many missed packets.',
     nextHopHint: 'Monitors every static route that names both this interface and this address.',
-    nextHopExists: 'This next hop is monitored already.',
+    nextHopExists: 'This next hop is already monitored.',
     suggestions: 'From your static routes',
     noSuggestions: 'To monitor a route, first give it an interface in Static routes.',
     deleteInterface: 'Remove timers',

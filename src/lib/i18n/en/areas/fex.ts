@@ -3,7 +3,7 @@ export const fex = {
   summary: 'Fabric extenders and their uplinks',
   objectName: 'FEX {{fexId}}',
   extenders: 'Fabric extenders',
-  empty: 'No fabric extender is configured.',
+  empty: 'No fabric extenders',
   add: 'Add FEX',
   notConnected: 'Not connected',
   unassigned: 'Extender without an ID',

@@ -1,6 +1,6 @@
 export const interfaceArea = {
   title: 'Interfaces',
-  summary: 'VLANs, trunks, speed, PoE, addresses, SVIs and loopbacks',
+  summary: 'VLANs, trunks, speed, PoE, SVIs, loopbacks',
   count_one: '{{count}} interface',
   count_other: '{{count}} interfaces',
   titles: {
@@ -42,6 +42,7 @@ export const interfaceArea = {
     copy: 'Copy from another port',
     copyDetail: 'Everything except description, state and addresses',
     copied: 'Copied from {{name}}',
+    headings: { switching: 'Switching', routing: 'Routing', spanningTree: 'Spanning tree', link: 'Link' },
     mixed: 'Mixed',
     mixedDetail: 'Each interface keeps its own',
     removeDescriptions: 'Remove every description',
@@ -70,7 +71,7 @@ export const interfaceArea = {
     ipv6AddressesHint: 'Such as 2001:db8::1/64. Separate several with commas.',
     notHostAddress: 'This is the subnet’s network or broadcast address. Enter a host address.',
     edgePort: 'Edge port (PortFast)',
-    edgePortHint: 'Forwards as soon as the link is up. For hosts, never for switches.',
+    edgePortHint: 'Forwards at once. For hosts, never for switches.',
     portTypes: {
       default: 'Default',
       edge: 'Access only',

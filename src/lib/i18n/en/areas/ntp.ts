@@ -6,7 +6,7 @@ export const ntp = {
   newServer: 'New NTP server',
   noServers: 'No time servers',
   preferred: 'Preferred',
-  preferredHint: 'Chosen over other servers that are equally good.',
+  preferredHint: 'Chosen over equally good servers.',
   stratum: 'Stratum {{stratum}}',
   switchStratum: 'this switch is stratum {{stratum}}',
   states: { selected: 'In use', reachable: 'Reachable', unreachable: 'No reply' },

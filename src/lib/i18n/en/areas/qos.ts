@@ -1,6 +1,6 @@
 export const qos = {
   title: 'QoS',
-  summary: 'Class-maps and policy-maps to mark and police',
+  summary: 'Class-maps, policy-maps, rate limits',
   classMapName: 'class-map {{name}}',
   policyMapName: 'policy-map {{name}}',
   classMaps: {
@@ -9,15 +9,17 @@ export const qos = {
     empty: 'No class-maps',
     add: 'Add class-map',
     newTitle: 'New class-map',
+    editTitle: 'Class-map {{className}}',
     delete: 'Delete class-map',
     unused: 'Unused',
   },
   policyMaps: {
     title: 'Policy-maps',
-    footnote: 'A policy-map marks or limits each class on the interfaces that it is attached to.',
+    footnote: 'A policy-map marks or limits each class of traffic.',
     empty: 'No traffic is marked or policed',
     add: 'Add policy-map',
     newTitle: 'New policy-map',
+    editTitle: 'Policy-map {{policyName}}',
     delete: 'Delete policy-map',
     notAttached: 'Not attached',
     attachedTo: { in: '{{policyName}} is inbound on', out: '{{policyName}} is outbound on' },

@@ -15,7 +15,7 @@ export const snmp = {
   notSet: 'Not set',
 
   communities: 'Communities',
-  communitiesFootnote: 'Strings are never shown. To see which one is which, choose Identify and type it.',
+  communitiesFootnote: 'Strings are never shown. Use Identify to find one.',
   noCommunities: 'No communities, so v1 and v2c polling is off',
   addCommunity: 'Add community',
   newCommunity: 'New community',

@@ -1,6 +1,6 @@
 export const vxlan = {
   title: 'VXLAN',
-  summary: 'NVE interface, VNIs, EVPN route targets and peers',
+  summary: 'NVE interface, VNIs, EVPN, peers',
   vniName: 'VNI {{vni}}',
   noVlan: 'No VLAN',
   searchPlaceholder: 'VNI, VLAN, VRF or peer',

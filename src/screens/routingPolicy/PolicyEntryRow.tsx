@@ -1,0 +1,42 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Icon } from '../../components/Icon';
+import { HStack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { PolicyAction } from '../../lib/config/shared/policyEntries';
+import { RuleActionPill, RuleRow } from '../configure/RuleRow';
+
+export interface EntrySummary {
+  sequence: number;
+  action: PolicyAction;
+  title: string;
+  isTitleMono?: boolean;
+  subtitle: string;
+  isSubtitleMono?: boolean;
+  isReadOnly?: boolean;
+}
+
+interface PolicyEntryRowProps {
+  summary: EntrySummary;
+  onSelect: (sequence: number) => void;
+}
+
+export function PolicyEntryRow({ summary, onSelect }: PolicyEntryRowProps) {
+  const { sequence, action, title, isTitleMono, subtitle, isSubtitleMono, isReadOnly } = summary;
+  return (
+    <RuleRow
+      sequence={sequence}
+      trailing={!isReadOnly && <Icon icon={ChevronRight} size={18} />}
+      onPress={isReadOnly ? undefined : () => onSelect(sequence)}
+    >
+      <HStack canWrap>
+        <RuleActionPill action={action} />
+        <Text isMono={isTitleMono}>{title}</Text>
+      </HStack>
+      {subtitle ? (
+        <Text variant={isSubtitleMono ? 'caption' : 'footnote'} tone="muted" isMono={isSubtitleMono}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </RuleRow>
+  );
+}
