@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'secondaryDanger' | 'plain';
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'secondaryDanger' | 'plain';
 
 /** An action that the receiving component renders in its own style. */
 export interface Action {
@@ -22,7 +22,7 @@ interface ButtonProps extends Action {
   isLoading?: boolean;
 }
 
-function getButtonColors(colors: Colors, variant: ButtonVariant, isDisabled: boolean) {
+export function getButtonColors(colors: Colors, variant: ButtonVariant, isDisabled: boolean) {
   if (variant === 'plain')
     return { backgroundColor: 'transparent', color: isDisabled ? colors.textMuted : colors.accent };
   if (isDisabled) return { backgroundColor: colors.surfaceRaised, color: colors.textMuted };

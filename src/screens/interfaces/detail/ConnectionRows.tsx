@@ -7,6 +7,7 @@ import { formatAge } from '../../../lib/format/time';
 import type { PoePort } from '../../../lib/model/interfaces';
 import type { Neighbour } from '../../../lib/model/layer2';
 import { findWorstOpticalFault, listOpticalMeasurements } from '../../../lib/model/optics';
+import { formatRemotePort } from '../../../lib/tables/neighbourTable';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { POE_TONES } from '../../shared/portTones';
 import { isUnread, UnreadRow } from '../UnreadRow';
@@ -102,13 +103,15 @@ function PoeRow({ poePort: { status, watts } }: { poePort: PoePort }) {
   );
 }
 
-function NeighbourRow({ neighbour: { deviceName, remoteInterfaceName } }: { neighbour: Neighbour }) {
+function NeighbourRow({ neighbour }: { neighbour: Neighbour }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { deviceName } = neighbour;
+  const remotePort = formatRemotePort(neighbour);
   return (
     <KeyValueRow
       label={t('portDetail.neighbour')}
-      value={remoteInterfaceName ? `${deviceName} ${remoteInterfaceName}` : deviceName}
+      value={remotePort ? `${deviceName} ${remotePort}` : deviceName}
       isMono
       onPress={() => navigation.navigate('Neighbours', { searchText: deviceName })}
     />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { AreaChart } from '../../../components/charts/AreaChart';
 import { HStack } from '../../../components/Stack';
@@ -31,9 +31,9 @@ export function TrafficCard({ activities, isLinkUp }: TrafficCardProps) {
   return (
     <Card gap="sm">
       <HStack align="flex-start">
-        <HStack gap="lg" flex={1} canWrap>
+        <HStack flex={1} canWrap>
           {series.map(({ direction, tone, values }) => (
-            <View key={direction} accessible>
+            <View key={direction} accessible style={styles.rate}>
               <Text variant="footnote" tone={tone}>
                 {t(`portDetail.traffic.${direction}`)}
               </Text>
@@ -51,3 +51,8 @@ export function TrafficCard({ activities, isLinkUp }: TrafficCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Equal columns, so that the second rate does not move when the first one changes.
+  rate: { minWidth: '48%' },
+});

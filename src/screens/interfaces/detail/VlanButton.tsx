@@ -1,6 +1,7 @@
+import Layers from 'lucide-react-native/icons/layers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { ActionBarButton } from '../../../components/ActionBar';
 import { SelectSheet } from '../../../components/form/SelectSheet';
 import { useIsEntitled } from '../../../hooks/useEntitlement';
 import { useConnectionStatus } from '../../../hooks/useSwitchSession';
@@ -23,8 +24,8 @@ export function VlanButton({ shortcut }: { shortcut: VlanShortcut }) {
 
   return (
     <>
-      <Button
-        variant="secondary"
+      <ActionBarButton
+        icon={Layers}
         label={label}
         isDisabled={!isConnected}
         onPress={() => (isEntitled ? setIsOpen(true) : navigation.navigate('Paywall'))}
