@@ -8,6 +8,7 @@ import { Icon } from './Icon';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useLiveAnnouncement } from './useLiveAnnouncement';
 
 interface CalloutProps {
@@ -31,6 +32,7 @@ export function Callout({
   children,
 }: CalloutProps) {
   const backgroundColor = useToneTint(tone);
+  const isNarrowLayout = useIsNarrowLayout();
   const isUrgent = tone === 'danger' || (tone === 'warning' && isProminent);
   const liveRegion = isUrgent ? 'polite' : undefined;
   useLiveAnnouncement(isUrgent ? title : undefined);
@@ -40,10 +42,16 @@ export function Callout({
   if (isProminent) {
     return (
       <VStack role="alert" aria-live={liveRegion} gap="sm" style={[styles.prominent, { backgroundColor }]}>
-        {icon && <Icon icon={icon} tone={tone} size={36} />}
-        <Text role="heading" variant="title" tone={tone}>
-          {title}
-        </Text>
+        <HStack gap="md">
+          {icon && <Icon icon={icon} tone={tone} size={30} />}
+          <Text
+            role="heading"
+            variant={isNarrowLayout ? 'headline' : 'title'}
+            tone={isUrgent ? tone : 'default'}
+          >
+            {title}
+          </Text>
+        </HStack>
         {detail ? <Text>{detail}</Text> : null}
         {children}
         {actionRow}

@@ -70,7 +70,7 @@ export function CardList<Item>({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, items.length === 0 && styles.emptyContent]}
       />
     </View>
   );
@@ -111,6 +111,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // Extends into the screen margin, so that the scroll indicator is at the edge.
   list: { flex: 1, marginHorizontal: -SCREEN_MARGIN },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.lg },
+  emptyContent: { flexGrow: 1 },
   header: { paddingBottom: spacing.md },
   footer: { paddingTop: spacing.md },
   card: { paddingBottom: spacing.md },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getTint } from '../theme/colors';
-import { CARD_PADDING, radii, spacing } from '../theme/metrics';
+import { CARD_PADDING, radii } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -10,8 +10,11 @@ import { Text } from './Text';
 /** The view sits inside a scrolling screen, where it cannot be virtualised, so it mounts a page at a time. */
 const PAGE_LINE_COUNT = 200;
 
+const MAX_INDENTATION_LENGTH = 12;
+const NO_BREAK_SPACE = '\u00A0';
+
 const LINE_TONES = { added: 'success', removed: 'danger', context: 'default' } as const;
-const LINE_MARKERS = { added: '+', removed: '−', context: '\u00A0' } as const;
+const LINE_MARKERS = { added: '+', removed: '−', context: NO_BREAK_SPACE } as const;
 
 export interface DiffLine {
   kind: 'added' | 'removed' | 'context';
@@ -22,6 +25,11 @@ interface DiffViewProps {
   lines: readonly DiffLine[];
   /** False omits the + and − column, for literal commands. */
   hasMarkers?: boolean;
+}
+
+/** Rendered beside the text, so that a wrapped line continues at its own depth. */
+function getIndentation(text: string): string {
+  return NO_BREAK_SPACE.repeat(Math.min(text.length - text.trimStart().length, MAX_INDENTATION_LENGTH));
 }
 
 export function DiffView({ lines, hasMarkers = true }: DiffViewProps) {
@@ -42,13 +50,12 @@ export function DiffView({ lines, hasMarkers = true }: DiffViewProps) {
             'aria-label': t(`components.diffLines.${kind}`, { text }),
           })}
         >
-          {hasMarkers && (
-            <Text variant="footnote" isMono tone={LINE_TONES[kind]} style={styles.marker}>
-              {LINE_MARKERS[kind]}
-            </Text>
-          )}
+          <Text variant="footnote" isMono tone={LINE_TONES[kind]} style={styles.prefix}>
+            {hasMarkers && LINE_MARKERS[kind] + NO_BREAK_SPACE}
+            {getIndentation(text)}
+          </Text>
           <Text variant="footnote" isMono selectable tone={LINE_TONES[kind]} style={styles.text}>
-            {text}
+            {text.trimStart()}
           </Text>
         </View>
       ))}
@@ -73,12 +80,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   line: {
     minHeight: 24,
     flexDirection: 'row',
-    gap: spacing.sm,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 3,
   },
   added: { backgroundColor: getTint(colors.success) },
   removed: { backgroundColor: getTint(colors.danger) },
-  marker: { flexShrink: 0 },
+  prefix: { flexShrink: 0 },
   text: { flex: 1, minWidth: 0 },
 }));

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { formatCount } from '../lib/format/numbers';
 import { MIN_TOUCH_SIZE, radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
@@ -5,6 +6,9 @@ import { createThemedStyles } from '../theme/theme';
 import type { OptionValue } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Left visible before a chip that is scrolled into view. */
+const PREVIOUS_CHIPS_WIDTH = 120;
 
 interface FilterChipsProps<Value> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -19,8 +23,18 @@ export function FilterChips<Value extends OptionValue>({
   onChange,
 }: FilterChipsProps<Value>) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipOffsetsRef = useRef(new Map<Value, number>());
+
+  function selectChip(chipValue: Value): void {
+    const chipOffset = chipOffsetsRef.current.get(chipValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, chipOffset - PREVIOUS_CHIPS_WIDTH) });
+    onChange(chipValue);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       keyboardShouldPersistTaps="handled"
@@ -35,7 +49,8 @@ export function FilterChips<Value extends OptionValue>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => selectChip(option.value)}
+            onLayout={({ nativeEvent }) => chipOffsetsRef.current.set(option.value, nativeEvent.layout.x)}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/theme';
 import { Icon } from './Icon';
 import { HStack } from './Stack';
@@ -12,7 +13,7 @@ interface FootnoteProps {
 
 export function Footnote({ text, icon, tone = 'muted' }: FootnoteProps) {
   return (
-    <HStack align="flex-start">
+    <HStack align="flex-start" style={styles.footnote}>
       {icon && <Icon icon={icon} tone={tone} size={17} />}
       <Text variant="footnote" tone={tone}>
         {text}
@@ -20,3 +21,8 @@ export function Footnote({ text, icon, tone = 'muted' }: FootnoteProps) {
     </HStack>
   );
 }
+
+const styles = StyleSheet.create({
+  // The same inset as section titles and field labels.
+  footnote: { paddingHorizontal: 2 },
+});

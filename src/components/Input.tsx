@@ -26,12 +26,13 @@ export function Input({
   const { colors, isDark } = useTheme();
   const styles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const isReadOnly = inputProps.editable === false;
   return (
     <View
       style={[
         styles.box,
         styles[variant],
-        inputProps.editable === false && styles.readOnly,
+        isReadOnly && styles.readOnly,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}
@@ -51,7 +52,12 @@ export function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.text, isMono && styles.mono, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.text,
+          isMono && styles.mono,
+          isReadOnly && styles.readOnlyText,
+          inputProps.multiline && styles.multiline,
+        ]}
         {...inputProps}
       />
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
@@ -74,7 +80,8 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.surfaceRaised,
     backgroundColor: colors.surfaceRaised,
   },
-  readOnly: { backgroundColor: colors.surfaceRaised },
+  readOnly: { backgroundColor: 'transparent' },
+  readOnlyText: { color: colors.textMuted },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
   text: {

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MISSING_VALUE } from '../lib/format/numbers';
 import { CARD_PADDING, MIN_TOUCH_SIZE, spacing } from '../theme/metrics';
 import type { Tone } from '../theme/theme';
@@ -26,6 +26,7 @@ export function KeyValueRow({ label, value, isMono, tone, pill, onPress }: KeyVa
   const { t } = useTranslation();
   const copyText = useCopyText();
   const valueText = String(value ?? '');
+  const hasValue = Boolean(valueText || pill);
   const copyValue = valueText ? () => void copyText(valueText) : undefined;
   return (
     <Touchable
@@ -36,17 +37,19 @@ export function KeyValueRow({ label, value, isMono, tone, pill, onPress }: KeyVa
       onAccessibilityAction={copyValue}
       style={styles.row}
     >
-      <Text tone="muted">{label}</Text>
-      <HStack style={styles.value}>
-        {pill && <Pill {...pill} />}
-        {valueText ? (
-          <Text isMono={isMono} tone={tone}>
-            {valueText}
-          </Text>
-        ) : null}
-        {!valueText && !pill && !onPress && <Text tone="muted">{MISSING_VALUE}</Text>}
-        {onPress && <Icon icon={ChevronRight} size={18} />}
-      </HStack>
+      <View style={styles.content}>
+        <Text tone={onPress && !hasValue ? 'default' : 'muted'}>{label}</Text>
+        <HStack style={styles.value}>
+          {pill && <Pill {...pill} />}
+          {valueText ? (
+            <Text isMono={isMono} tone={tone}>
+              {valueText}
+            </Text>
+          ) : null}
+          {!hasValue && !onPress && <Text tone="muted">{MISSING_VALUE}</Text>}
+        </HStack>
+      </View>
+      {onPress && <Icon icon={ChevronRight} size={18} />}
     </Touchable>
   );
 }
@@ -55,14 +58,20 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     rowGap: 2,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: 10,
   },
   value: { maxWidth: '100%' },
 });

@@ -1,10 +1,11 @@
 import { BottomSheetView } from '@gorhom/bottom-sheet';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN, spacing } from '../theme/metrics';
+import { Divider } from './Divider';
 import { HStack, VStack } from './Stack';
 import { Text } from './Text';
 import { useKeyboardHeight } from './useKeyboardHeight';
@@ -38,11 +39,15 @@ function SheetLayout({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
+  const [isFullHeight, setIsFullHeight] = useState(false);
   // The sheet is sized by its content, so this padding lifts the fields and the footer above the keyboard.
   const paddingBottom = Math.max(keyboardHeight, insets.bottom);
   return (
     <BottomSheetView>
-      <View style={[{ paddingBottom }, isScrollable ? { maxHeight } : { height: maxHeight }]}>
+      <View
+        onLayout={({ nativeEvent }) => setIsFullHeight(nativeEvent.layout.height > maxHeight - 1)}
+        style={[{ paddingBottom }, isScrollable ? { maxHeight } : { height: maxHeight }]}
+      >
         <HStack justify="space-between" canWrap style={styles.block}>
           <View style={styles.titles}>
             <Text role="heading" variant="title" isMono={isTitleMono}>
@@ -63,6 +68,7 @@ function SheetLayout({
             {children}
           </VStack>
         )}
+        {footer && isFullHeight ? <Divider /> : null}
         {footer ? (
           <VStack gap="sm" style={[styles.block, styles.footer]}>
             {footer}
@@ -106,5 +112,5 @@ const styles = StyleSheet.create({
   titles: { maxWidth: '100%' },
   scrollableContent: { gap: spacing.md },
   fixedContent: { paddingHorizontal: SCREEN_MARGIN },
-  footer: { paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.md },
 });

@@ -50,7 +50,7 @@ export function SelectButton({
         ]}
       >
         <Text
-          tone={hasValue ? 'default' : 'muted'}
+          tone={hasValue && !isDisabled ? 'default' : 'muted'}
           isMono={isMono && hasValue}
           numberOfLines={3}
           style={styles.value}

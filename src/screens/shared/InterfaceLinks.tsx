@@ -1,5 +1,5 @@
-import { HStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { TileGrid } from '../../components/TileGrid';
 import { Touchable } from '../../components/Touchable';
 import { abbreviateInterfaceName } from '../../lib/model/interfaceName';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../theme/metrics';
@@ -11,7 +11,7 @@ export function InterfaceLinks({ interfaceNames }: { interfaceNames: readonly st
   const navigation = useAppNavigation();
   const styles = useStyles();
   return (
-    <HStack gap="sm" canWrap>
+    <TileGrid>
       {interfaceNames.map((interfaceName) => (
         <Touchable
           key={interfaceName}
@@ -23,17 +23,17 @@ export function InterfaceLinks({ interfaceNames }: { interfaceNames: readonly st
           </Text>
         </Touchable>
       ))}
-    </HStack>
+    </TileGrid>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
-    minWidth: 80,
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },

@@ -83,6 +83,8 @@ export function ResourceListScreen<Row>({
     const matchingRows = searchRows(searchText);
     return pinnedRows ? [...new Set([...pinnedRows, ...matchingRows])] : matchingRows;
   }, [searchRows, searchText, pinnedRows]);
+  // An empty resource has nothing to search, unless a filter or the search itself emptied it.
+  const hasToolbar = rows?.length !== 0 || Boolean(filters) || searchText !== '';
 
   function changeSearchText(nextSearchText: string): void {
     setSearchText(nextSearchText);
@@ -106,16 +108,18 @@ export function ResourceListScreen<Row>({
       {...screenProps}
       isScrollable={false}
       toolbar={
-        <>
-          <HStack gap="xs">
-            <VStack flex={1}>
-              <SearchField placeholder={searchPlaceholder} value={searchText} onChange={changeSearchText} />
-            </VStack>
-            {searchAccessory}
-            {csvExport && <ShareCsvButton {...csvExport} rows={listedRows} />}
-          </HStack>
-          {filters}
-        </>
+        hasToolbar && (
+          <>
+            <HStack gap="xs">
+              <VStack flex={1}>
+                <SearchField placeholder={searchPlaceholder} value={searchText} onChange={changeSearchText} />
+              </VStack>
+              {searchAccessory}
+              {csvExport && <ShareCsvButton {...csvExport} rows={listedRows} />}
+            </HStack>
+            {filters}
+          </>
+        )
       }
     >
       <CardList

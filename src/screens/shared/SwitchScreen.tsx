@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, type ScreenProps } from '../../components/Screen';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import { useAgeSeconds } from '../../hooks/useAgeSeconds';
 import { useReconnectPolling } from '../../hooks/useOverview';
 import { useRefreshSwitch } from '../../hooks/useRefreshSwitch';
@@ -33,11 +34,13 @@ export function SwitchScreen({
   const refreshSwitch = useRefreshSwitch();
   const ageSeconds = useAgeSeconds(query?.dataUpdatedAt || null);
   const dataAge = ageSeconds === null ? null : formatAge(ageSeconds);
+  const isNarrowLayout = useIsNarrowLayout();
+  const ageLabel = dataAge && !isNarrowLayout ? t('session.updated', { dataAge }) : dataAge;
   useReconnectPolling();
 
   return (
     <Screen
-      subtitle={joinDetails(subtitle ?? profile.name, dataAge && t('session.updated', { dataAge }))}
+      subtitle={joinDetails(subtitle ?? profile.name, ageLabel)}
       banners={
         <SwitchBanners dataAge={dataAge} isStale={query?.isRefetchError ?? false} onRetry={refreshSwitch} />
       }
