@@ -1,6 +1,7 @@
 import ShieldQuestionMark from 'lucide-react-native/icons/shield-question-mark';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Callout } from '../../components/Callout';
 import { Fingerprint } from '../../components/Fingerprint';
 import { Footnote } from '../../components/Footnote';
@@ -30,10 +31,10 @@ export function TrustPrompt({
       profile={profile}
       onCancel={onCancel}
       footer={
-        <>
-          <Button label={t('connect.trust.confirm')} onPress={trustCertificate} />
+        <ButtonRow>
           <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
-        </>
+          <Button label={t('connect.trust.confirm')} onPress={trustCertificate} />
+        </ButtonRow>
       }
     >
       <Callout

@@ -19,9 +19,15 @@ import {
   HIGH_USAGE_PERCENT,
   type OverviewWithHistory,
 } from '../../lib/model/overviewHistory';
+import type { Tone } from '../../theme/theme';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 
 const MAX_LISTED_ALARMS = 4;
+
+function getWorstAlarmTone(alarms: readonly Alarm[]): Tone {
+  if (alarms.length === 0) return 'muted';
+  return alarms.some(({ severity }) => severity === 'critical') ? 'danger' : 'warning';
+}
 
 export function HealthSummary({ overview }: { overview: OverviewWithHistory }) {
   const { t } = useTranslation();
@@ -39,7 +45,7 @@ export function HealthSummary({ overview }: { overview: OverviewWithHistory }) {
         <StatTile
           value={String(alarms.length)}
           label={t('dashboard.alarmCount', { count: alarms.length })}
-          graphic={<Icon icon={Bell} size={26} tone={alarms.length > 0 ? 'danger' : 'muted'} />}
+          graphic={<Icon icon={Bell} size={26} tone={getWorstAlarmTone(alarms)} />}
           onPress={openDiagnostics}
         />
       </TileGrid>

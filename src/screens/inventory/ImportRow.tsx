@@ -61,12 +61,18 @@ export function ImportRow({ rowNumber, name, address, site, outcome }: ProfileCs
         />
       </HStack>
       <HStack justify="space-between" align="flex-start">
-        <Text variant="footnote" tone="muted">
-          <Text variant="footnote" tone="muted" isMono>
-            {truncateCell(address)}
-          </Text>
-          {address && details ? ` · ${details}` : details}
-        </Text>
+        <VStack gap="none" flex={1}>
+          {address ? (
+            <Text variant="footnote" tone="muted" isMono>
+              {truncateCell(address)}
+            </Text>
+          ) : null}
+          {details ? (
+            <Text variant="footnote" tone="muted">
+              {details}
+            </Text>
+          ) : null}
+        </VStack>
         <Text variant="footnote" tone="muted" style={styles.rowNumber}>
           {t('inventory.preview.row', { rowNumber })}
         </Text>

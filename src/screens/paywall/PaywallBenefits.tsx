@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { VStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 
 const BENEFITS = [
   { id: 'workflows', icon: SlidersHorizontal },
@@ -16,10 +17,12 @@ const BENEFITS = [
 
 export function PaywallBenefits() {
   const { t } = useTranslation();
+  const isNarrowLayout = useIsNarrowLayout();
   return (
     <VStack gap="lg">
       <VStack align="center" gap="sm">
-        <ChassisIllustration />
+        {/* On a small phone, the price needs this space. */}
+        {!isNarrowLayout && <ChassisIllustration />}
         <Text role="heading" variant="title" align="center">
           {t('paywall.headline')}
         </Text>

@@ -1,7 +1,9 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectSheet } from '../../components/form/SelectSheet';
-import { KeyValueRow } from '../../components/KeyValueRow';
+import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -22,14 +24,18 @@ export function ConnectionSettings() {
   return (
     <Section title={t('settings.connections')}>
       <RowGroup>
-        <KeyValueRow
-          label={t('settings.defaultTrustMode')}
-          value={t(`switches.trustModes.${defaultTrustMode}.label`)}
+        <ListRow
+          icon={ShieldCheck}
+          hasChevron
+          title={t('settings.defaultTrustMode')}
+          subtitle={t(`switches.trustModes.${defaultTrustMode}.label`)}
           onPress={() => setOpenSheet('trustMode')}
         />
-        <KeyValueRow
-          label={t('settings.pollInterval')}
-          value={formatDuration(pollIntervalSeconds)}
+        <ListRow
+          icon={Timer}
+          hasChevron
+          title={t('settings.pollInterval')}
+          subtitle={formatDuration(pollIntervalSeconds)}
           onPress={() => setOpenSheet('pollInterval')}
         />
       </RowGroup>

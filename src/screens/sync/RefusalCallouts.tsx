@@ -1,3 +1,4 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout';
 import { Text } from '../../components/Text';
@@ -27,6 +28,7 @@ export function RefusalCallouts() {
     <Callout
       key={reason}
       tone="warning"
+      icon={TriangleAlert}
       title={t(`sync.refusals.${reason}.title`)}
       detail={t(`sync.refusals.${reason}.detail`)}
     >

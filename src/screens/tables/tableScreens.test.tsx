@@ -176,7 +176,7 @@ describe('neighbours', () => {
     expect(countRequests(simulatedSwitch, 'lldp-oper')).toBe(0);
 
     await pressButton('Read LLDP');
-    await screen.findByText('LLDP was read once and does not refresh.');
+    await screen.findByText('LLDP does not refresh');
     await pressButton('Back');
     await pressButton('Neighbours');
     expect(countRequests(simulatedSwitch, 'lldp-oper')).toBe(1);

@@ -60,7 +60,7 @@ export const diagnostics = {
     notReported: 'The switch does not report this',
     unknownState: 'The switch reports no state for {{names}}',
     savedStateUnknown: 'The switch did not say whether it is saved',
-    needsSecondSample: 'Needs a second sample of the counters. It runs at the next poll.',
+    needsSecondSample: 'Runs after the next reading of the counters.',
     noThresholds: 'No thresholds are reported for {{names}}. Compare the levels with the data sheet.',
   },
   findings: {

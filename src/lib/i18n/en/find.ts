@@ -18,7 +18,7 @@ export const find = {
     searchBy: 'Search by',
     ipAddress: { title: 'IPv4 or IPv6 address', example: '198.51.100.87' },
     macAddress: { title: 'MAC address, in any format', example: '00:00:5E:00:53:A7' },
-    text: { title: 'Port description or neighbour name', example: 'printer' },
+    text: { title: 'Description or neighbour', example: 'printer' },
   },
   queryErrors: {
     tooShort: 'Enter at least two characters.',

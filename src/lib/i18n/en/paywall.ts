@@ -3,11 +3,11 @@ export const paywall = {
   headline: 'Change switches, with a way back',
   viewingIsFree: 'Viewing stays free. One subscription unlocks every configuration workflow.',
   benefits: {
-    workflows: { title: 'Forms for everyday changes', detail: 'VLANs, ports, ACLs, routing, vPC and more' },
-    preview: { title: 'See the impact first', detail: 'The exact commands, and what they affect' },
+    workflows: { title: 'Forms for everyday changes', detail: 'VLANs, ports, ACLs, vPC and more' },
+    preview: { title: 'See the impact first', detail: 'Each command and what it affects' },
     rollback: {
-      title: 'A checkpoint before every change',
-      detail: 'Verified afterwards, with one-tap rollback',
+      title: 'Roll back with one tap',
+      detail: 'A checkpoint before every change',
     },
   },
   annualPlan: 'Annual plan',

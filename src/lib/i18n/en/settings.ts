@@ -13,7 +13,7 @@ export const settings = {
   defaultTrustMode: 'Default trust mode',
   defaultTrustModeDetail: 'For switches that you add from now on',
   pollInterval: 'Poll interval',
-  pollIntervalDetail: 'Only the screen in front is polled',
+  pollIntervalDetail: 'How often the open screen refreshes',
   about: 'About',
   version: 'Version',
   licences: 'Licences',

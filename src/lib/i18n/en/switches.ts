@@ -3,7 +3,7 @@ export const switches = {
   add: 'Add switch',
   emptyTitle: 'No switches yet',
   emptyDetail:
-    'Add an NX-OS or IOS-XE switch. Your phone talks to it directly, and your password stays on this device.',
+    'Add an NX-OS or IOS-XE switch. Trunkline talks to it directly, and your password stays on this phone.',
   neverConnected: 'Never connected',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
@@ -23,7 +23,7 @@ export const switches = {
     editTitle: 'Edit switch',
     namePlaceholder: 'core-01',
     host: 'Host',
-    hostPlaceholder: 'Name, address or URL',
+    hostPlaceholder: 'Name or address',
     port: 'Port',
     savedLogin: 'Saved. Leave empty to keep.',
     apiType: 'API type',

@@ -68,8 +68,7 @@ export const tables = {
     attached: 'Directly attached',
     bestMatch: 'Best match',
     matchTitle: '{{address}} uses {{prefix}}',
-    matchDetail:
-      'That is the longest matching prefix. Any wider routes follow, then routes through this address.',
+    matchDetail: 'Wider prefixes follow, then routes with this address as their next hop.',
     noMatchTitle: 'No route to {{address}}',
     noMatchDetail: 'VRF {{vrfName}} has no matching prefix and no default route. Try another VRF.',
     protocols: { connected: 'Connected', local: 'Local', static: 'Static' },
@@ -158,7 +157,7 @@ export const tables = {
       confirmTitle: 'Read LLDP on {{switchName}}?',
       confirmMessage: 'The switch may reload, which cuts off everything connected to it. LLDP is read once.',
       confirm: 'Read LLDP',
-      readOnce: 'LLDP was read once and does not refresh.',
+      readOnce: 'LLDP does not refresh',
       readAgain: 'Read again',
     },
   },
