@@ -4,17 +4,16 @@ import { describeDirections, type InterfaceDirection } from '../../lib/config/sh
 import { joinDetails } from '../../lib/format/joinDetails';
 import { t } from '../../lib/i18n/i18n';
 
-/** `IPv4 extended · applied inbound on Vlan30 · used by line vty` */
+/** `IPv4 extended · inbound on Vlan30 · used by line vty` */
 export function describeAclUsage(
   config: AclConfig,
   aclName: string,
   kind: AclKind,
   bindings: InterfaceDirection[],
 ): string {
-  const targets = describeDirections(bindings);
   const locations = listReferenceLocations(config, aclName).join(', ');
   const usage = joinDetails(
-    targets && t('policyAreas.acl.applied', { targets }),
+    describeDirections(bindings),
     locations && t('policyAreas.acl.usedBy', { locations }),
   );
   return joinDetails(t(`policyAreas.acl.kinds.${kind}`), usage || t('policyAreas.acl.notApplied'));

@@ -92,6 +92,7 @@ export function ChangeResult({ plan, record, lowestRouteKey, onClose }: ChangeRe
         record={record}
         detail={needsSave ? t('changes.result.unsaved') : savedDetail}
         healthStep={health && createHealthStep(health)}
+        hasSideEffects={isSuccess && sideEffects.length > 0}
       >
         <FollowUpCallout record={record} />
         {sideEffects.length > 0 && (

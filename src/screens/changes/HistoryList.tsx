@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { NoResults } from '../../components/NoResults';
 import { Pill } from '../../components/Pill';
 import { SearchField } from '../../components/SearchField';
+import { Text } from '../../components/Text';
 import type { ChangeRecord } from '../../lib/changes/history/ChangeRecord';
 import { classifyOutcome } from '../../lib/changes/history/classifyOutcome';
 import { indexUndoRecords } from '../../lib/changes/history/indexUndoRecords';
@@ -32,14 +33,19 @@ function HistoryRow({ record, isUndone, onPress }: HistoryRowProps) {
       subtitle={joinDetails(
         formatDateTime(record.createdAt),
         record.request.type === 'rollback' && record.request.checkpointName,
-        record.note,
       )}
       numberOfLines={2}
       trailing={
         <Pill tone={tone} label={t(isUndone ? 'changes.history.undone' : `changes.states.${record.state}`)} />
       }
       onPress={onPress}
-    />
+    >
+      {record.note ? (
+        <Text variant="footnote" numberOfLines={1}>
+          {record.note}
+        </Text>
+      ) : null}
+    </ListRow>
   );
 }
 

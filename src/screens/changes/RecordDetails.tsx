@@ -28,12 +28,12 @@ export function RecordDetails({ record, children }: { record: ChangeRecord; chil
         )}
         {children}
       </RecordSummary>
+      {record.diffLines.length > 0 && <RecordDiff record={record} />}
       <RowGroup>
         <KeyValueRow label={t('changes.history.time')} value={formatDateTime(record.createdAt)} />
         <KeyValueRow label={t('changes.history.user')} value={record.username} />
       </RowGroup>
       <RecordNote record={record} />
-      {record.diffLines.length > 0 && <RecordDiff record={record} />}
       <RecordOperations record={record} />
     </>
   );

@@ -15,24 +15,31 @@ import { spacing } from '../../theme/metrics';
 import { OUTCOME_APPEARANCES } from './outcomeAppearances';
 import { listRecordSteps } from './recordSteps';
 
+const SIDE_EFFECT_APPEARANCE = { icon: CircleAlert, tone: 'warning' } as const;
+
 interface RecordSummaryProps {
   record: ChangeRecord;
   /** Replaces the line below the outcome. */
   detail?: string;
   healthStep?: Step | null;
+  /** Replaces a success icon with a warning. */
+  hasSideEffects?: boolean;
   /** Callouts, shown above the steps. */
   children?: ReactNode;
 }
 
 /** A change's outcome, steps and error. It also shows the progress of one that is running. */
-export function RecordSummary({ record, detail, healthStep, children }: RecordSummaryProps) {
+export function RecordSummary({ record, detail, healthStep, hasSideEffects, children }: RecordSummaryProps) {
   const { t } = useTranslation();
   const { error } = record;
   const outcome = classifyOutcome(record);
+  const switchMessage = error?.switchMessage?.trim() ?? '';
+  // A rollback log would push the steps out of view.
+  const isLongMessage = switchMessage.includes('\n');
   return (
     <>
       <VStack gap="xs" align="center" style={styles.outcome}>
-        <Icon {...OUTCOME_APPEARANCES[outcome]} size={56} />
+        <Icon {...(hasSideEffects ? SIDE_EFFECT_APPEARANCE : OUTCOME_APPEARANCES[outcome])} size={56} />
         <Text role="heading" variant="title" align="center">
           {t(`changes.outcomes.${outcome}.title`)}
         </Text>
@@ -47,14 +54,20 @@ export function RecordSummary({ record, detail, healthStep, children }: RecordSu
           icon={CircleAlert}
           title={error.title}
           detail={error.detail}
-        />
+        >
+          {switchMessage && !isLongMessage ? (
+            <Text variant="footnote" isMono selectable>
+              {switchMessage}
+            </Text>
+          ) : null}
+        </Callout>
       )}
-      {error?.switchMessage ? (
-        <Section title={t('changes.result.switchMessage')}>
-          <CodeBlock text={error.switchMessage} />
-        </Section>
-      ) : null}
       <StepList steps={[...listRecordSteps(record), ...(healthStep ? [healthStep] : [])]} />
+      {isLongMessage && (
+        <Section title={t('changes.result.switchMessage')}>
+          <CodeBlock text={switchMessage} />
+        </Section>
+      )}
     </>
   );
 }

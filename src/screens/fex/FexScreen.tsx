@@ -16,6 +16,7 @@ import { formatInterfaceNames } from '../../lib/config/impactText';
 import { setObject } from '../../lib/config/objectChanges';
 import { joinDetails } from '../../lib/format/joinDetails';
 import { MISSING_VALUE } from '../../lib/format/numbers';
+import { spacing } from '../../theme/metrics';
 import type { Tone } from '../../theme/theme';
 import { AreaScreen } from '../configure/AreaScreen';
 import { AreaSection } from '../configure/AreaSection';
@@ -91,7 +92,7 @@ function ExtenderRow({ fexId, status, extender }: ExtenderRowProps) {
       hasChevron
       onPress={() => openEditor('FexForm', { fexId: fexId ?? undefined })}
     >
-      <HStack gap="sm" canWrap>
+      <HStack canWrap style={{ paddingTop: spacing.xs }}>
         <Pill label={status?.state ?? t('fabricAreas.fex.notConnected')} tone={getStateTone(status)} />
         {extender && (
           <Text variant="footnote" tone="muted">

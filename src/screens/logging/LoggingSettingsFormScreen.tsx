@@ -11,6 +11,7 @@ import {
 } from '../../lib/config/logging/schema';
 import { AreaFormLoader, type AreaFormProps } from '../configure/AreaFormLoader';
 import { ChangeForm } from '../configure/ChangeForm';
+import { FormHeading } from '../configure/FormHeading';
 import { SourceInterfaceField } from '../configure/ServerFields';
 import { SeverityField } from './SeverityField';
 
@@ -52,6 +53,7 @@ function SettingsForm(formProps: AreaFormProps<LoggingConfig>) {
         name="sourceInterface"
         requiredVrfName={context.sourceVrfName}
       />
+      <FormHeading text={t('managementAreas.logging.buffer')} />
       {!settings.isBufferEnabled && (
         <SwitchField
           control={control}
@@ -78,6 +80,7 @@ function SettingsForm(formProps: AreaFormProps<LoggingConfig>) {
           />
         </>
       )}
+      <FormHeading text={t('managementAreas.logging.history')} />
       <TextField
         control={control}
         name="historySize"

@@ -27,6 +27,7 @@ export function SourceFields({
         control={control}
         name="sources.portNames"
         label={t('layer2Areas.span.form.sourcePorts')}
+        placeholder={t('common.none')}
         options={portOptions}
         isMono
       />
@@ -34,6 +35,7 @@ export function SourceFields({
         control={control}
         name="sources.vlanIds"
         label={t('layer2Areas.span.form.sourceVlans')}
+        placeholder={t('common.none')}
         options={vlanOptions}
       />
       <SegmentedField

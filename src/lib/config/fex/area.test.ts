@@ -84,7 +84,7 @@ describe('the impact', () => {
       {
         severity: 'danger',
         title: 'FEX 101 will go offline',
-        detail: expect.stringContaining('Active host ports: 1.'),
+        detail: expect.stringContaining('1 active host port goes down'),
       },
     ]);
   });

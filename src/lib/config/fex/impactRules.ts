@@ -14,7 +14,7 @@ function assessLostUplinks(
   const hostPortCount =
     liveState.interfaces?.filter(({ name, status }) => status === 'up' && isHostPort(name, fexId)).length ??
     0;
-  return [createImpact('danger', 'fabricAreas.fex.impact.offline', { fexId, hostPortCount })];
+  return [createImpact('danger', 'fabricAreas.fex.impact.offline', { fexId, count: hostPortCount })];
 }
 
 function assessAddedPorts(change: ObjectChange<Extender>, liveState: LiveState): Impact[] {

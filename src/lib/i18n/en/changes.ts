@@ -9,7 +9,7 @@ export const changes = {
   saveConfig: 'Save config',
   preview: {
     title: 'Preview',
-    loading: 'Reading the switch to see what this change affects…',
+    loading: 'Checking what this change affects…',
     checkpointFirst: 'A checkpoint is taken first',
     checkpointFirstDetail: 'Roll back with one tap afterwards',
     checkpointNeedsAccess: 'Rolling back needs access to the switch',
@@ -34,7 +34,7 @@ export const changes = {
       title: 'Applied, but logins are refused',
       detail: 'Roll back now, while this session may still work',
     },
-    notSent: { title: 'Change failed', detail: 'Nothing was sent, so the configuration is unchanged' },
+    notSent: { title: 'Change failed', detail: 'Nothing was sent to the switch' },
     unchanged: { title: 'Change failed', detail: 'The switch is as it was before' },
     incomplete: { title: 'Change failed partway', detail: 'Part of it may be on the switch' },
     unknown: {

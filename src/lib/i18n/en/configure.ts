@@ -28,7 +28,7 @@ export const configure = {
   nothingChanged: 'Nothing has changed yet.',
   unmodelled: 'Also configured',
   unmodelledDetail: 'Trunkline shows these settings but does not edit them.',
-  invalidFields: 'Correct the marked fields to continue.',
+  invalidFields: 'Correct the marked fields.',
   otherPlatform: 'Not available on {{platform}}',
   releaseTooOld: 'Changes need IOS-XE 17.12 or later',
   releaseTooOldDetail: 'You can still view this switch. Upgrade it to make changes from here.',

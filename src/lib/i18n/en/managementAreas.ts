@@ -15,7 +15,7 @@ export const managementAreas = {
     'This switch shares its servers with others (“{{command}}”), and a rollback could not restore those. Change them on the command line.',
   hostExists: 'This host is already configured.',
   port: 'Port',
-  vrfHint: 'The routing table through which the switch reaches it.',
+  vrfHint: 'The switch reaches it through this VRF.',
   vrfDetail: 'VRF\u00a0{{vrfName}}',
   portDetail: 'port {{port}}',
   source: 'Source interface',

@@ -33,7 +33,9 @@ export const fex = {
   },
   impact: {
     offline: 'FEX {{fexId}} will go offline',
-    offlineDetail: 'It loses its last active uplink. Active host ports: {{hostPortCount}}.',
+    offlineDetail_zero: 'It loses its last active uplink.',
+    offlineDetail_one: 'It loses its last active uplink, and 1 active host port goes down.',
+    offlineDetail_other: 'It loses its last active uplink, and {{count}} active host ports go down.',
     activePorts: 'Active ports will become fabric ports',
     activePortsDetail: '{{portNames}} will lose all VLAN settings and carry only the extender’s traffic.',
     disabledPorts: 'Some fabric ports are shut down',

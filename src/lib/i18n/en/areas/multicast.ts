@@ -8,7 +8,7 @@ export const multicast = {
   addInterface: 'Add interface',
   neighbourCount_one: '{{count}} neighbour',
   neighbourCount_other: '{{count}} neighbours',
-  designatedRouter: 'DR {{address}}',
+  designatedRouter: 'DR\u00a0{{address}}',
   modes: { sparse: 'Sparse', passive: 'Passive', dense: 'Dense', sparseDense: 'Sparse-dense' },
   points: 'Rendezvous points',
   noPoints: 'None, so only SSM groups are routed',
