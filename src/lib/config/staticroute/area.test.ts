@@ -57,6 +57,18 @@ describe('on NX-OS', () => {
 });
 
 describe('on IOS-XE', () => {
+  it('resets a distance without a DELETE', () => {
+    const prefixRow = {
+      prefix: '10.20.0.0',
+      mask: '255.255.0.0',
+      'fwd-list': [{ fwd: '198.51.100.9', metric: 200 }],
+    };
+    const config = parseIosxeStaticRoutes({ ipv4: { 'ip-route-interface-forwarding-list': [prefixRow] } });
+    expect(iosxe.planChange(config, createConfig({}))).toMatchObject([
+      { method: 'PUT', body: { 'Cisco-IOS-XE-native:metric': 1 } },
+    ]);
+  });
+
   it('nests a next hop below its interface', () => {
     const entry = { fwd: 'Vlan10', 'interface-next-hop': [{ 'ip-address': '198.51.100.9', metric: 20 }] };
     const route = {

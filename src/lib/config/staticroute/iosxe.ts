@@ -40,9 +40,15 @@ function getRoutePath(forwardingPath: string, { interfaceName, nextHop }: Static
     : forwardingPath;
 }
 
+/** The default distance is written as a value, because a DELETE becomes `no ip route` with the whole route. */
 function planOptions(routePath: string, before: StaticRoute, after: StaticRoute): RestconfWrite[] {
-  const currentLeaves = getOptionLeaves(before);
-  return Object.entries(getOptionLeaves(after)).flatMap(([name, value]) =>
+  const { distanceLeaf } = ROUTE_MODELS[getAddressFamily(after.prefix)];
+  const getLeaves = (route: StaticRoute): Leaves => ({
+    ...getOptionLeaves(route),
+    [distanceLeaf]: route.distance,
+  });
+  const currentLeaves = getLeaves(before);
+  return Object.entries(getLeaves(after)).flatMap(([name, value]) =>
     planNode(`${routePath}/${name}`, currentLeaves[name], value),
   );
 }
