@@ -1,9 +1,13 @@
-import { prepareConfigChange } from '../../../../test/applyConfigChange';
+import { applyConfigChange, prepareConfigChange } from '../../../../test/applyConfigChange';
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
 import { buildPort } from '../../../../test/areas/interfaceBuilders';
 import { portChannelScenario } from '../../../../test/areas/portScenarios';
 import { createTestConnection } from '../../../../test/createTestEnvironment';
+import { readAreaConfig } from '../areaAccess';
+import { dhcpSnoopingArea } from '../dhcpsnoop/area';
+import { applyInterfaceEdit } from '../interface/applyInterfaceEdit';
+import { interfaceArea } from '../interface/area';
 import { removeObject, setObject } from '../objectChanges';
 import { portChannelArea } from './area';
 import { createChannelFormSchema, createChannelSettings, createPortChannelConfig } from './schema';
@@ -176,4 +180,34 @@ describe('form', () => {
       ],
     });
   });
+});
+
+it.each([
+  ['dc1-leaf-01', 'Ethernet1/24'],
+  ['hq-floor2', 'GigabitEthernet1/0/24'],
+])('flags a trusted port of %s that joins an untrusted channel', async (switchName, name) => {
+  const testConnection = await createTestConnection(switchName);
+  await applyConfigChange(testConnection, dhcpSnoopingArea, (config) =>
+    setObject(config, 'ports', name, { isTrusted: true, rateLimit: null }),
+  );
+  const { impacts } = await prepareConfigChange(testConnection, portChannelArea, (config) =>
+    setObject(config, 'channels', '20', { members: { [name]: 'active' } }),
+  );
+  expect(impacts).toContainEqual(
+    expect.objectContaining({ severity: 'danger', title: 'Po20 is not trusted for DHCP and ARP' }),
+  );
+});
+
+it('gives a new IOS-XE channel the edge setting and BPDU guard of its first member', async () => {
+  const name = 'GigabitEthernet1/0/24';
+  const stpSettings = { portType: 'edge trunk', bpduGuard: 'enable' };
+  const testConnection = await createTestConnection('hq-floor2');
+  await applyConfigChange(testConnection, interfaceArea, (config) =>
+    applyInterfaceEdit(config, [name], stpSettings),
+  );
+  await applyConfigChange(testConnection, portChannelArea, (config) =>
+    setObject(config, 'channels', '20', { members: { [name]: 'active' } }),
+  );
+  const { interfaces } = await readAreaConfig(interfaceArea, testConnection.connection.driver);
+  expect(interfaces['Port-channel20']).toMatchObject(stpSettings);
 });

@@ -56,6 +56,18 @@ function assessReleasedPorts(names: string[]): Impact[] {
   ];
 }
 
+/** A member's own trust setting has no effect, because the channel's applies. */
+function assessLostTrust(channelName: string, addedNames: string[], trustedNames: string[]): Impact[] {
+  const names = addedNames.filter((name) => trustedNames.includes(name));
+  if (names.length === 0 || trustedNames.includes(channelName)) return [];
+  return [
+    createImpact('danger', 'portAreas.channel.untrusted', {
+      name: abbreviateInterfaceName(channelName),
+      names: formatInterfaceNames(names),
+    }),
+  ];
+}
+
 function assessChannel(
   change: ChannelChange,
   { context }: PortChannelConfig,
@@ -72,6 +84,7 @@ function assessChannel(
   return [
     ...(mismatch ? [{ severity: 'warning' as const, ...mismatch }] : []),
     ...assessLastMembers(leavingNames, liveState),
+    ...assessLostTrust(name, addedNames, context.trustedNames),
     ...affectedNames.flatMap((affectedName) => assessUplink(affectedName, liveState)),
     ...assessAccessPoints(affectedNames, liveState),
     ...assessJoiningPorts(joiningNames, liveState),

@@ -16,6 +16,7 @@ function listPreparations(change: ChannelChange): ObjectChange<InterfaceSettings
   const newChannel: InterfaceSettings = {
     ...DEFAULT_SETTINGS,
     ...matchedSettings,
+    ...pickSettings(sharedSettings, ['portType', 'bpduGuard']),
     speed: 'auto',
     duplex: 'auto',
   };

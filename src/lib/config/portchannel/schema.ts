@@ -22,12 +22,17 @@ export interface PortChannelConfig {
     vpcNames: string[];
     /** Ports with an ACL of their own, which a switch either refuses as members or strips of that ACL. */
     filteredNames: string[];
+    /** Interfaces that DHCP snooping or ARP inspection trusts. */
+    trustedNames: string[];
   };
 }
 
 export function createPortChannelConfig(
   interfaces: ConfiguredInterface[],
-  platformContext: Omit<PortChannelConfig['context'], 'ports' | 'vpcNames' | 'filteredNames'>,
+  platformContext: Omit<
+    PortChannelConfig['context'],
+    'ports' | 'vpcNames' | 'filteredNames' | 'trustedNames'
+  >,
 ): PortChannelConfig {
   const channels: PortChannelConfig['channels'] = {};
   const ports: Record<string, InterfaceSettings> = {};
@@ -40,10 +45,13 @@ export function createPortChannelConfig(
     if (channel) addChannel(channel.name).members[name] = channel.mode;
   }
   const vpcNames = interfaces.filter(({ isVpc }) => isVpc).map(({ name }) => name);
-  const filteredNames = interfaces
-    .filter(({ unmodelledLines }) => unmodelledLines.some((line) => /access-group|traffic-filter/.test(line)))
-    .map(({ name }) => name);
-  return { channels, context: { ...platformContext, ports, vpcNames, filteredNames } };
+  const listNamesMatching = (pattern: RegExp) =>
+    interfaces
+      .filter(({ unmodelledLines }) => pattern.test(unmodelledLines.join(' ')))
+      .map(({ name }) => name);
+  const filteredNames = listNamesMatching(/access-group|traffic-filter/);
+  const trustedNames = listNamesMatching(/(snooping|inspection) .*\btrust\b/);
+  return { channels, context: { ...platformContext, ports, vpcNames, filteredNames, trustedNames } };
 }
 
 /** More than one only in a desired configuration that must be refused. */

@@ -51,6 +51,9 @@ export const portAreas = {
       speed: 'speed',
       duplex: 'duplex',
     },
+    untrusted: '{{name}} is not trusted for DHCP and ARP',
+    untrustedDetail:
+      'The trust of {{names}} does not carry over, so replies can be dropped until you trust {{name}}.',
     joiningDetail:
       'A port that joins a channel can stop forwarding until the other end bundles it in a matching mode.',
     released_one: '{{names}} becomes a separate link',
