@@ -1,5 +1,12 @@
-import { AsnConvert } from '@peculiar/asn1-schema';
-import { Certificate, type Name } from '@peculiar/asn1-x509';
+import {
+  type BaseBlock,
+  Constructed,
+  fromBER,
+  type ObjectIdentifier,
+  Sequence,
+  type UTCTime,
+  type Utf8String,
+} from 'asn1js';
 import { Base64, SHA256 } from 'crypto-es';
 import type { PeerCertificate } from './SwitchTransport';
 
@@ -16,23 +23,30 @@ const ATTRIBUTE_NAMES_BY_OID: Record<string, string> = {
   '1.2.840.113549.1.9.2': 'unstructuredName',
 };
 
-function formatSubject(subject: Name): string | null {
-  const attributes: string[] = [];
-  for (const relativeName of subject) {
-    for (const { type, value } of relativeName) {
-      attributes.push(`${ATTRIBUTE_NAMES_BY_OID[type] ?? type}=${value.toString()}`);
-    }
-  }
-  return attributes.join(', ') || null;
+function listChildren(block: BaseBlock | undefined): BaseBlock[] {
+  if (!(block instanceof Constructed)) throw new Error('block must be a constructed ASN.1 value');
+  return block.valueBlock.value;
+}
+
+function formatAttribute(attribute: BaseBlock): string {
+  const [type, value] = listChildren(attribute) as [ObjectIdentifier, Utf8String];
+  const oid = type.getValue();
+  return `${ATTRIBUTE_NAMES_BY_OID[oid] ?? oid}=${value.getValue()}`;
+}
+
+function formatSubject(subject: BaseBlock | undefined): string | null {
+  return listChildren(subject).flatMap(listChildren).map(formatAttribute).join(', ') || null;
 }
 
 export function decodeCertificate(base64Der: string): PeerCertificate {
   const fingerprint = SHA256(Base64.parse(base64Der)).toString();
   try {
     const der = Uint8Array.from(atob(base64Der), (character) => character.charCodeAt(0));
-    const { subject, validity } = AsnConvert.parse(der, Certificate).tbsCertificate;
-    const expiryDate = validity.notAfter.getTime();
-    return { fingerprint, subject: formatSubject(subject), expiresAt: expiryDate.getTime() };
+    const [tbsCertificate] = listChildren(fromBER(der).result);
+    // RFC 5280 section 4.1: its first four sequences are signature, issuer, validity and subject.
+    const [, , validity, subject] = listChildren(tbsCertificate).filter((field) => field instanceof Sequence);
+    const [, notAfter] = listChildren(validity) as [UTCTime, UTCTime];
+    return { fingerprint, subject: formatSubject(subject), expiresAt: notAfter.toDate().getTime() };
   } catch {
     // A pin needs only the fingerprint, so a malformed certificate can still be trusted.
     return { fingerprint, subject: null, expiresAt: null };
