@@ -12,7 +12,6 @@ const esModulePackages = [
   'react-redux',
   '@reduxjs/toolkit',
   'crypto-es',
-  '@peculiar',
   'asn1js',
 ];
 
