@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openArea } from '../../../../test/areas/formActions';
+import { createNativePatch } from '../../../../test/areas/plannerFixtures';
 import { addGatewayInterface } from '../../../../test/areas/redundancyScenarios';
 import { PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { renderSwitch } from '../../../../test/renderApp';
@@ -76,4 +77,15 @@ it('shows a viewer the role and peer of each HSRP group', async () => {
   expect(await screen.findByRole('button', { name: /HSRP 110/ })).toHaveTextContent(
     /Active peer 198.51.100.65.*Standby/,
   );
+});
+
+it('names the missing licence instead of offering an IP SLA form', async () => {
+  const { simulatedSwitch } = await renderSwitch('lab-9300');
+  simulatedSwitch.device.applyOperatorEdit([
+    createNativePatch({ license: { boot: { level: { 'network-essentials': {} } } } }),
+  ]);
+  await openArea('IP SLA');
+
+  await screen.findByText(/needs the Network Advantage licence/);
+  expect(screen.queryByRole('button', { name: /^Add / })).toBeNull();
 });
