@@ -1,4 +1,4 @@
-import { getAreaSupport, readAreaConfig } from '../lib/config/areaAccess';
+import { getAreaSupport, readLicensedAreaConfig } from '../lib/config/areaAccess';
 import type { ConfigArea } from '../lib/config/ConfigArea';
 import { maskSecrets } from '../lib/model/secret';
 import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
@@ -7,7 +7,7 @@ import { type SwitchQueryOptions, useSwitchQuery } from './useSwitchQuery';
 export function useAreaConfig<Config extends object>(area: ConfigArea<Config>, options?: SwitchQueryOptions) {
   return useSwitchQuery(
     ['config', area.id],
-    async (driver) => maskSecrets(await readAreaConfig(area, driver)),
+    async (driver) => maskSecrets(await readLicensedAreaConfig(area, driver)),
     {
       isPolled: false,
       ...options,

@@ -44,6 +44,8 @@ export interface NxosPlanner<Config> {
 export interface IosxePlanner<Config> {
   readConfig(reader: IosxeConfigReader): Promise<Config>;
   planChange(currentConfig: Config, desiredConfig: Config, release: IosxeRelease): RestconfWrite[];
+  /** For an area that Network Essentials lacks. False once `config` shows that the switch runs the feature. */
+  needsLicenceCheck?(config: Config): boolean;
 }
 
 export interface ChangeSummary {

@@ -1,8 +1,9 @@
 import { isReleaseAtLeast } from '../drivers/iosxe/release';
 import type { Operation } from '../drivers/operation';
 import type { SwitchDriver } from '../drivers/SwitchDriver';
-import { SwitchError } from '../model/switchError';
+import { LicenceError, SwitchError } from '../model/switchError';
 import type { ConfigArea } from './ConfigArea';
+import { hasEssentialsLicence } from './shared/iosxe/licence';
 
 /** `releaseTooOld` areas can be viewed but not changed. */
 export type AreaSupport = 'supported' | 'otherPlatform' | 'releaseTooOld';
@@ -21,6 +22,17 @@ export async function readAreaConfig<Config extends object>(
   if (driver.platform === 'nxos' && area.nxos) return area.nxos.readConfig(driver.configReader);
   if (driver.platform === 'iosxe' && area.iosxe) return area.iosxe.readConfig(driver.configReader);
   throw createUnsupportedError(area, driver);
+}
+
+/** For screens. A read-back must not check the licence, or deleting an area's last object could not be verified. */
+export async function readLicensedAreaConfig<Config extends object>(
+  area: ConfigArea<Config>,
+  driver: SwitchDriver,
+): Promise<Config> {
+  const config = await readAreaConfig(area, driver);
+  const needsCheck = driver.platform === 'iosxe' && area.iosxe?.needsLicenceCheck?.(config);
+  if (needsCheck && (await hasEssentialsLicence(driver.configReader))) throw new LicenceError(area.id);
+  return config;
 }
 
 export async function planAreaChange<Config extends object>(

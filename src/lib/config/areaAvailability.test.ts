@@ -1,9 +1,10 @@
+import { applyConfigChange } from '../../../test/applyConfigChange';
 import { createTestConnection } from '../../../test/createTestEnvironment';
 import { NATIVE_PATH } from '../drivers/iosxe/paths';
 import { parseConfigTree } from '../drivers/nxos/configTree';
 import { describeError } from '../format/describeError';
 import { SwitchError } from '../model/switchError';
-import { readAreaConfig } from './areaAccess';
+import { readLicensedAreaConfig } from './areaAccess';
 import { getConfigArea } from './configAreas';
 import { planNativeMerge } from './shared/iosxe/planning';
 
@@ -39,13 +40,22 @@ describe('on NX-OS', () => {
 });
 
 describe('under Network Essentials', () => {
-  async function readConfig(areaId, ...writes) {
-    const { connection, simulatedSwitch } = await createTestConnection('lab-9300');
-    simulatedSwitch.device.applyOperatorEdit([
+  const operationWrite = planNativeMerge(`${NATIVE_PATH}/ip/Cisco-IOS-XE-sla:sla/entry`, [
+    { number: 7, 'icmp-echo': { destination: '192.0.2.1' } },
+  ]);
+
+  async function connectToSwitch(...writes) {
+    const testConnection = await createTestConnection('lab-9300');
+    testConnection.simulatedSwitch.device.applyOperatorEdit([
       planNativeMerge(`${NATIVE_PATH}/license/boot/level/network-essentials`, {}),
       ...writes,
     ]);
-    return readAreaConfig(getConfigArea(areaId), connection.driver);
+    return testConnection;
+  }
+
+  async function readConfig(areaId, ...writes) {
+    const { connection } = await connectToSwitch(...writes);
+    return readLicensedAreaConfig(getConfigArea(areaId), connection.driver);
   }
 
   it.each(['vxlan', 'ipsla'])('%s names the licence that it needs', async (areaId) => {
@@ -56,12 +66,16 @@ describe('under Network Essentials', () => {
   });
 
   it('an existing IP SLA operation outranks the licence level', async () => {
-    const entry = { number: 7, 'icmp-echo': { destination: '192.0.2.1' } };
-    const config = await readConfig(
-      'ipsla',
-      planNativeMerge(`${NATIVE_PATH}/ip/Cisco-IOS-XE-sla:sla/entry`, [entry]),
+    expect((await readConfig('ipsla', operationWrite)).operations).toHaveProperty('7');
+  });
+
+  it('deleting the last IP SLA operation is verified', async () => {
+    const { record } = await applyConfigChange(
+      await connectToSwitch(operationWrite),
+      getConfigArea('ipsla'),
+      (config) => ({ ...config, operations: {} }),
     );
-    expect(config.operations).toHaveProperty('7');
+    expect(record.readBack).toBe('matches');
   });
 
   it('VRRP is offered without HSRP', async () => {

@@ -52,6 +52,9 @@ function planOperation(change: ObjectChange<SlaOperation>): RestconfWrite[] {
 
 export const iosxeIpSlaPlanner: IosxePlanner<IpSlaConfig> = {
   readConfig: readIosxeIpSlaConfig,
+  // Network Essentials has only the responder.
+  needsLicenceCheck: ({ operations, context }) =>
+    Object.keys({ ...operations, ...context.otherOperations }).length === 0,
   planChange: (currentConfig, desiredConfig) =>
     listObjectChanges(currentConfig.operations, desiredConfig.operations).flatMap(planOperation),
 };

@@ -9,9 +9,7 @@ import {
   type ReplyObject,
   requireObject,
 } from '../../drivers/replyValues';
-import { LicenceError } from '../../model/switchError';
 import { formatUnmodelledLeaves, getLeaf } from '../shared/iosxe/leaves';
-import { hasEssentialsLicence } from '../shared/iosxe/licence';
 import { parseIosxeStaticRoutes, readRouteContainers } from '../staticroute/iosxeReading';
 import { getSettingLeaves, PROBE_LEAF_NAMES, SLA_CONTAINER } from './iosxeModel';
 import {
@@ -77,15 +75,12 @@ function parseTracks(trackNode: unknown): IpSlaConfig['context']['tracks'] {
 }
 
 export async function readIosxeIpSlaConfig(reader: IosxeConfigReader): Promise<IpSlaConfig> {
-  const [slaNode, trackNode, routeContainers, isEssentials] = await Promise.all([
+  const [slaNode, trackNode, routeContainers] = await Promise.all([
     reader.readNode(`${NATIVE_PATH}/${SLA_CONTAINER}`),
     reader.readNode(`${NATIVE_PATH}/track`),
     readRouteContainers(reader),
-    hasEssentialsLicence(reader),
   ]);
   const entries = readRows(getMember(slaNode, 'entry'), 'sla/entry');
-  // Network Essentials has only the responder.
-  if (isEssentials && entries.length === 0) throw new LicenceError('IP SLA');
   const schedules = readRows(getMember(slaNode, 'schedule'), 'sla/schedule');
 
   const operations: IpSlaConfig['operations'] = {};

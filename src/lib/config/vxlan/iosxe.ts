@@ -3,11 +3,9 @@ import { encodeKeys, getInterfacePath, NATIVE_PATH } from '../../drivers/iosxe/p
 import { INTERFACE_CONFIG_PATH, VRF_CONFIG_PATH } from '../../drivers/iosxe/readPaths';
 import { type IosxeRelease, isReleaseAtLeast } from '../../drivers/iosxe/release';
 import type { RestconfWrite } from '../../drivers/operation';
-import { LicenceError } from '../../model/switchError';
 import type { IosxePlanner } from '../ConfigArea';
 import { listObjectChanges, type ObjectChange } from '../objectChanges';
 import { formatInterfaceChoice } from '../shared/iosxe/interfaceChoice';
-import { hasEssentialsLicence } from '../shared/iosxe/licence';
 import {
   createNodeBody,
   EMPTY_LEAF,
@@ -228,14 +226,13 @@ function planVrf(
 
 export const iosxeVxlanPlanner: IosxePlanner<VxlanConfig> = {
   async readConfig(reader) {
-    const [isEssentials, interfaces, vlan, l2vpn, vrf] = await Promise.all([
-      hasEssentialsLicence(reader),
-      ...[INTERFACE_CONFIG_PATH, VLAN_PATH, L2VPN_PATH, VRF_CONFIG_PATH].map((path) => reader.readNode(path)),
-    ]);
-    const config = parseVxlanNodes({ interfaces, vlan, l2vpn, vrf });
-    if (isEssentials && !config.endpoints[NVE_NAME]) throw new LicenceError('VXLAN');
-    return config;
+    const [interfaces, vlan, l2vpn, vrf] = await Promise.all(
+      [INTERFACE_CONFIG_PATH, VLAN_PATH, L2VPN_PATH, VRF_CONFIG_PATH].map((path) => reader.readNode(path)),
+    );
+    return parseVxlanNodes({ interfaces, vlan, l2vpn, vrf });
   },
+
+  needsLicenceCheck: ({ endpoints }) => !endpoints[NVE_NAME],
 
   planChange({ endpoints, layer2Vnis, vrfs }, desiredConfig, release) {
     const desiredNve = desiredConfig.endpoints[NVE_NAME];
