@@ -7,7 +7,6 @@ import moment from 'moment';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-qr-code';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/Footnote';
 import { IconButton } from '../../components/IconButton';
@@ -20,6 +19,7 @@ import { useCopyText } from '../../components/useCopyText';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatLinkUrl } from '../../lib/sync/linkCode';
 import { radii, spacing } from '../../theme/metrics';
+import { QrCode } from './QrCode';
 
 const JOIN_POLL_INTERVAL_MS = 3000;
 const EXPIRY_WARNING_MS = 60_000;
@@ -42,7 +42,7 @@ export function LinkCodeDisplay({ code, remainingMs }: { code: string; remaining
     <>
       <Card gap="sm" style={styles.card}>
         <View accessible role="img" aria-label={t('sync.link.qrLabel')} style={styles.qrCode}>
-          <QRCode value={formatLinkUrl(code)} size={QR_CODE_SIZE} level="M" />
+          <QrCode text={formatLinkUrl(code)} size={QR_CODE_SIZE} />
         </View>
         <HStack justify="center" gap="none" canWrap>
           <Text variant="title" isMono align="center">
