@@ -37,7 +37,7 @@ function getBoundInterfaces(platform: Platform): InterfacesByDirection {
   return { in: [ACCESS_PORTS[platform]], out: [platform === 'nxos' ? 'Vlan200' : 'GigabitEthernet1/0/2'] };
 }
 
-export const WEB_ENTRIES = {
+const WEB_ENTRIES = {
   5: 'remark Web servers',
   10: 'permit tcp any 192.0.2.0/24 eq 80',
   20: 'permit udp host 198.51.100.7 range 67 68 10.0.0.1 0.255.0.0 gt 1023',
@@ -45,7 +45,7 @@ export const WEB_ENTRIES = {
   40: 'deny 112 any any log',
 };
 
-export const WEB6_ENTRIES = {
+const WEB6_ENTRIES = {
   10: 'remark Web servers',
   20: 'permit tcp 2001:db8:a::/48 host 2001:db8::80 eq 443',
   30: 'permit icmp any any log',

@@ -65,7 +65,7 @@ export async function createSwitchConnection(
   return { profileId, endpoint: options.endpoint, username: credential.username, driver, assertWriteAllowed };
 }
 
-export function getTrustPolicy({ id, trustMode, pinnedFingerprint }: SwitchProfile): TrustPolicy {
+function getTrustPolicy({ id, trustMode, pinnedFingerprint }: SwitchProfile): TrustPolicy {
   if (trustMode !== 'tofu') return { mode: trustMode };
   if (!pinnedFingerprint) throw new SwitchError('untrusted', `profile ${id} has no pinnedFingerprint`);
   return { mode: 'pinned', fingerprint: pinnedFingerprint };

@@ -5,8 +5,8 @@ import { isSameEndpoint, parseEndpoint } from './endpoint';
 import { type SwitchProfile, switchProfileSchema } from './SwitchProfile';
 
 export const MAX_NAME_LENGTH = 64;
-export const MAX_SITE_LENGTH = 64;
-export const MAX_VRF_NOTE_LENGTH = 200;
+const MAX_SITE_LENGTH = 64;
+const MAX_VRF_NOTE_LENGTH = 200;
 
 // With the host, these keep a secure-store item under its 2,048-byte limit.
 const MAX_USERNAME_LENGTH = 128;

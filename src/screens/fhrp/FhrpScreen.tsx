@@ -32,7 +32,7 @@ function describePeer(status: FhrpGroupStatus): ObjectSummary['note'] {
   };
 }
 
-function summariseGroup(
+function summarizeGroup(
   group: FhrpGroup | FhrpGroupStatus,
   status: FhrpGroupStatus | undefined,
 ): Omit<ObjectSummary, 'key'> {
@@ -54,13 +54,13 @@ function summariseGroup(
 }
 
 /** A group that is known only from its state, as every IPv6 group is, is read-only. */
-function summariseGroups(groups: FhrpConfig['groups'], statuses: FhrpGroupStatus[]): ObjectSummary[] {
+function summarizeGroups(groups: FhrpConfig['groups'], statuses: FhrpGroupStatus[]): ObjectSummary[] {
   const summaries = new Map<string, ObjectSummary>();
   for (const [key, group] of Object.entries(groups))
-    summaries.set(key, { key, ...summariseGroup(group, undefined) });
+    summaries.set(key, { key, ...summarizeGroup(group, undefined) });
   for (const status of statuses) {
     const key = status.family === 'ipv4' ? getGroupKey(status) : `${getGroupKey(status)} ipv6`;
-    summaries.set(key, { key, ...summariseGroup(groups[key] ?? status, status), isReadOnly: !groups[key] });
+    summaries.set(key, { key, ...summarizeGroup(groups[key] ?? status, status), isReadOnly: !groups[key] });
   }
   return sortNaturally([...summaries.values()], ({ key }) => key);
 }
@@ -70,7 +70,7 @@ export function FhrpScreen() {
   const query = useAreaConfig(fhrpArea);
   const statusQuery = useFhrpStatus();
   const rows = useMemo(
-    () => summariseGroups(query.data?.groups ?? {}, statusQuery.data ?? []),
+    () => summarizeGroups(query.data?.groups ?? {}, statusQuery.data ?? []),
     [query.data, statusQuery.data],
   );
   const openForm = useCallback(

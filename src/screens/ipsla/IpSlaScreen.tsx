@@ -21,7 +21,7 @@ const OUTCOME_TONES: Record<SlaOutcome, Tone> = {
   notRunning: 'muted',
 };
 
-function summariseResult({
+function summarizeResult({
   outcome = 'notRunning',
   roundTripMs = null,
   successCount,
@@ -42,7 +42,7 @@ function summariseResult({
   };
 }
 
-function summariseOperation(id: number, config: IpSlaConfig | undefined): ObjectSummary {
+function summarizeOperation(id: number, config: IpSlaConfig | undefined): ObjectSummary {
   const identity = { key: String(id), badge: id };
   const operation = config?.operations[id];
   if (!operation) {
@@ -70,7 +70,7 @@ function summariseOperation(id: number, config: IpSlaConfig | undefined): Object
   };
 }
 
-function summariseOperations(
+function summarizeOperations(
   config: IpSlaConfig | undefined,
   results: SlaResult[] | undefined,
 ): ObjectSummary[] {
@@ -79,8 +79,8 @@ function summariseOperations(
     ? Object.keys({ ...config.operations, ...config.context.otherOperations }).map(Number)
     : [...resultsById.keys()];
   return ids.map((id) => ({
-    ...summariseOperation(id, config),
-    ...(results && summariseResult(resultsById.get(id) ?? {})),
+    ...summarizeOperation(id, config),
+    ...(results && summarizeResult(resultsById.get(id) ?? {})),
   }));
 }
 
@@ -89,7 +89,7 @@ export function IpSlaScreen() {
   const query = useAreaConfig(ipSlaArea);
   const statusQuery = useSlaResults();
   const rows = useMemo(
-    () => summariseOperations(query.data, statusQuery.data),
+    () => summarizeOperations(query.data, statusQuery.data),
     [query.data, statusQuery.data],
   );
   const editOperation = useCallback(

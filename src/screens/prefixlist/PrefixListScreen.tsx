@@ -22,7 +22,7 @@ function describeLengths(entry: PrefixListEntry): string {
     : t('routingAreas.prefixList.lengthRange', { min, max });
 }
 
-function summariseEntry(sequence: number, entry: PrefixListEntry): EntrySummary {
+function summarizeEntry(sequence: number, entry: PrefixListEntry): EntrySummary {
   return {
     sequence,
     action: entry.action,
@@ -45,7 +45,7 @@ export function PrefixListScreen({ route: { params: list } }: RouteProps<'Prefix
       area={prefixListArea}
       name={list.name}
       findPolicy={({ prefixLists }) => prefixLists[key]}
-      summariseEntry={summariseEntry}
+      summarizeEntry={summarizeEntry}
       onOpenEntry={openEntry}
       deletion={{
         label: t('routingAreas.prefixList.delete'),

@@ -8,12 +8,12 @@ import { sortNaturally } from '../../lib/model/naturalSort';
 import { ObjectListScreen } from '../configure/ObjectListScreen';
 import type { ObjectSummary } from '../configure/ObjectRow';
 import { useAppNavigation, useOpenEditor } from '../navigation/useAppNavigation';
-import { summarisePolicy } from '../routingPolicy/policySummaries';
+import { summarizePolicy } from '../routingPolicy/policySummaries';
 
-function summarisePrefixLists({ prefixLists, context }: PrefixListConfig): ObjectSummary[] {
+function summarizePrefixLists({ prefixLists, context }: PrefixListConfig): ObjectSummary[] {
   return sortNaturally(Object.entries(prefixLists), ([key]) => key).map(([key, list]) => ({
     key,
-    ...summarisePolicy(list, context.references, t(`routingAreas.families.${list.family}`)),
+    ...summarizePolicy(list, context.references, t(`routingAreas.families.${list.family}`)),
     searchFields: Object.values(list.entries).map(({ prefix }) => prefix),
     note: list.description ? { text: list.description, tone: 'muted' } : null,
   }));
@@ -24,7 +24,7 @@ export function PrefixListsScreen() {
   const openEditor = useOpenEditor();
   const query = useAreaConfig(prefixListArea);
   const config = query.data;
-  const rows = useMemo(() => (config ? summarisePrefixLists(config) : []), [config]);
+  const rows = useMemo(() => (config ? summarizePrefixLists(config) : []), [config]);
   const openList = useCallback(
     (key: string) => {
       const list = config?.prefixLists[key];

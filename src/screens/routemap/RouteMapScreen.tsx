@@ -8,7 +8,7 @@ import { useOpenEditor } from '../navigation/useAppNavigation';
 import type { EntrySummary } from '../routingPolicy/PolicyEntryRow';
 import { PolicyScreen } from '../routingPolicy/PolicyScreen';
 
-function summariseEntry(sequence: number, entry: RouteMapEntry): EntrySummary {
+function summarizeEntry(sequence: number, entry: RouteMapEntry): EntrySummary {
   return {
     sequence,
     action: entry.action,
@@ -32,7 +32,7 @@ export function RouteMapScreen({ route }: RouteProps<'RouteMap'>) {
       area={routeMapArea}
       name={name}
       findPolicy={({ routeMaps }) => getObject(routeMaps, name)}
-      summariseEntry={summariseEntry}
+      summarizeEntry={summarizeEntry}
       onOpenEntry={openEntry}
       deletion={{
         label: t('routingAreas.routeMap.delete'),

@@ -7,12 +7,12 @@ import { sortNaturally } from '../../lib/model/naturalSort';
 import { ObjectListScreen } from '../configure/ObjectListScreen';
 import type { ObjectSummary } from '../configure/ObjectRow';
 import { useAppNavigation, useOpenEditor } from '../navigation/useAppNavigation';
-import { summarisePolicy } from '../routingPolicy/policySummaries';
+import { summarizePolicy } from '../routingPolicy/policySummaries';
 
-function summariseRouteMaps({ routeMaps, context }: RouteMapConfig): ObjectSummary[] {
+function summarizeRouteMaps({ routeMaps, context }: RouteMapConfig): ObjectSummary[] {
   return sortNaturally(Object.values(routeMaps), ({ name }) => name).map((routeMap) => ({
     key: routeMap.name,
-    ...summarisePolicy(routeMap, context.references),
+    ...summarizePolicy(routeMap, context.references),
     searchFields: Object.values(routeMap.entries).flatMap(listEntryLines),
   }));
 }
@@ -21,7 +21,7 @@ export function RouteMapsScreen() {
   const navigation = useAppNavigation();
   const openEditor = useOpenEditor();
   const query = useAreaConfig(routeMapArea);
-  const rows = useMemo(() => (query.data ? summariseRouteMaps(query.data) : []), [query.data]);
+  const rows = useMemo(() => (query.data ? summarizeRouteMaps(query.data) : []), [query.data]);
   const openRouteMap = useCallback((name: string) => navigation.navigate('RouteMap', { name }), [navigation]);
   return (
     <ObjectListScreen

@@ -31,7 +31,7 @@ interface PolicyScreenProps<Config extends PolicyConfig, Entry> {
   area: ConfigArea<Config>;
   name: string;
   findPolicy: (config: Config) => RoutingPolicy<Entry> | undefined;
-  summariseEntry: (sequence: number, entry: Entry) => EntrySummary;
+  summarizeEntry: (sequence: number, entry: Entry) => EntrySummary;
   /** Without a sequence, it adds an entry. Must keep its identity between renders. */
   onOpenEntry: (sequence?: number) => void;
   deletion: { label: string; buildDesiredConfig: (config: Config) => Config };
@@ -42,7 +42,7 @@ export function PolicyScreen<Config extends PolicyConfig, Entry>({
   area,
   name,
   findPolicy,
-  summariseEntry,
+  summarizeEntry,
   onOpenEntry,
   deletion,
 }: PolicyScreenProps<Config, Entry>) {
@@ -70,7 +70,7 @@ export function PolicyScreen<Config extends PolicyConfig, Entry>({
     }
     return (
       <CardList
-        items={listPolicyEntries(policy).map(({ sequence, entry }) => summariseEntry(sequence, entry))}
+        items={listPolicyEntries(policy).map(({ sequence, entry }) => summarizeEntry(sequence, entry))}
         getKey={({ sequence }) => String(sequence)}
         renderItem={renderEntry}
         onRefresh={refreshSwitch}

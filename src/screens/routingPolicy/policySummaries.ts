@@ -4,7 +4,7 @@ import { joinDetails } from '../../lib/format/joinDetails';
 import { t } from '../../lib/i18n/i18n';
 import type { ObjectSummary } from '../configure/ObjectRow';
 
-export function summarisePolicy(
+export function summarizePolicy(
   { name, entries }: RoutingPolicy,
   references: PolicyReference[],
   kindText?: string,

@@ -24,7 +24,7 @@ function getSortText({ vrfName, prefix, distance }: StaticRoute): string {
   return [vrfName === DEFAULT_VRF_NAME ? '' : vrfName, getAddressFamily(prefix), prefix, distance].join(' ');
 }
 
-function summariseRoute(route: StaticRoute): ObjectSummary {
+function summarizeRoute(route: StaticRoute): ObjectSummary {
   const { vrfName, prefix, interfaceName, nextHop, distance, name } = route;
   const path = joinDetails(nextHop, interfaceName && abbreviateInterfaceName(interfaceName));
   return {
@@ -47,7 +47,7 @@ export function StaticRoutesScreen() {
   const openEditor = useOpenEditor();
   const query = useAreaConfig(staticRouteArea);
   const rows = useMemo(
-    () => sortNaturally(Object.values(query.data?.routes ?? {}), getSortText).map(summariseRoute),
+    () => sortNaturally(Object.values(query.data?.routes ?? {}), getSortText).map(summarizeRoute),
     [query.data],
   );
   const openForm = useCallback(

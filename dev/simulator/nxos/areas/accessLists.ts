@@ -39,7 +39,7 @@ const PORT_KEYWORDS: Record<string, Record<string, string>> = {
 type FamilyKeyword = keyof typeof ADDRESSES;
 
 /** The switch prints a host as a prefix, and a well-known port as its keyword. */
-function normaliseEntry({ line, values: [, protocol] }: RuleContext): string {
+function normalizeEntry({ line, values: [, protocol] }: RuleContext): string {
   const replacePort = (port: string) => PORT_KEYWORDS[protocol]?.[port] ?? port;
   return line
     .replace(/host (\S+)/g, (_, address: string) => `${address}/${address.includes(':') ? 128 : 32}`)
@@ -53,7 +53,7 @@ function validateSequence({ parent, values: [sequence], isNegated }: RuleContext
 function validateEntry(context: RuleContext): void {
   validateSequence(context);
   if (context.isNegated) return;
-  const rule = normaliseEntry(context).slice(context.values[0].length);
+  const rule = normalizeEntry(context).slice(context.values[0].length);
   for (const { key, text } of context.parent.children.values())
     refuseIf(text.length === key.length + rule.length && text.endsWith(rule), 'ERROR: Duplicate rule');
 }
@@ -72,7 +72,7 @@ function createFamilyRules(keyword: FamilyKeyword): CommandRule[] {
         `^(\\d+) (?:permit|deny) (${PROTOCOLS[keyword]}|\\d+) ${ADDRESSES[keyword]}${PORTS} ${ADDRESSES[keyword]}${PORTS}${OPTIONS}$`,
       ),
       validate: validateEntry,
-      normalise: normaliseEntry,
+      normalise: normalizeEntry,
     },
     {
       mode: 'interface',

@@ -6,7 +6,7 @@ export function requireEvpn({ state }: RuleContext): void {
 }
 
 /** Only a VRF's automatic target is printed with `both`. */
-function normaliseTarget({ parent, line, values: [direction, target] }: RuleContext): string[] {
+function normalizeTarget({ parent, line, values: [direction, target] }: RuleContext): string[] {
   if (direction !== 'both' || (target === 'auto' && parent.text.startsWith('address-family'))) return [line];
   return ['import', 'export'].map((name) => line.replace('both', name));
 }
@@ -26,7 +26,7 @@ export const evpnModule: NxosModule = {
       mode: ['evpnVni', 'vrfFamily'],
       pattern: /^route-target (import|export|both) (auto|[\d.]+:\d+)(?: evpn)?$/,
       feature: 'bgp',
-      normalise: normaliseTarget,
+      normalise: normalizeTarget,
     },
   ],
 };

@@ -4,7 +4,7 @@ import { getValue, listChildren } from '../engine/configTree';
 import type { ApplyContext, CommandRule, NxosModule, RuleContext } from '../engine/NxosModule';
 import { requireIpPrefix } from './interfaceAddresses';
 
-function normalisePrefixListEntry({
+function normalizePrefixListEntry({
   values: [keyword, name, sequence, action, text, ge, le],
 }: RuleContext): string {
   const lengths = ge && ge === le ? [`eq ${ge}`] : [ge && `ge ${ge}`, le && `le ${le}`];
@@ -73,7 +73,7 @@ export const routingPoliciesModule: NxosModule = {
       key: '$1 prefix-list $2 seq $3',
       ranges: [null, null, [1, 4294967294]],
       validate: validatePrefixListEntry,
-      normalise: normalisePrefixListEntry,
+      normalise: normalizePrefixListEntry,
     },
     {
       mode: 'config',

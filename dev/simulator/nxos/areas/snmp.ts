@@ -4,7 +4,7 @@ import { MONITORING_ADDRESS } from '../../managementServers';
 import { getValue } from '../engine/configTree';
 import type { ApplyContext, NxosModule } from '../engine/NxosModule';
 
-function localiseKey(password: string): string {
+function localizeKey(password: string): string {
   return `0x${SHA256(password).toString().slice(0, 32)}`;
 }
 
@@ -14,9 +14,9 @@ function applyUser({ parent, isNegated, runCommand, storeLine, values }: ApplyCo
   if (isNegated) return runCommand(`no username ${name}`);
   const role = typedRole || getValue(parent, `snmp-server user ${name}`)?.split(' ')[0] || 'network-operator';
   runCommand(`username ${name} password 0 ${authPassword} role ${role}`);
-  const privacy = privacyPassword && ` priv aes-128 ${localiseKey(privacyPassword)}`;
+  const privacy = privacyPassword && ` priv aes-128 ${localizeKey(privacyPassword)}`;
   storeLine(
-    `snmp-server user ${name} ${role} auth ${algorithm} ${localiseKey(authPassword)}${privacy} localizedkey`,
+    `snmp-server user ${name} ${role} auth ${algorithm} ${localizeKey(authPassword)}${privacy} localizedkey`,
   );
 }
 

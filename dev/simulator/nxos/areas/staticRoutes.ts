@@ -20,11 +20,11 @@ export function readStaticRoutes(vrfNode: ConfigNode | undefined) {
   );
 }
 
-function normaliseInterfaceName(root: ConfigNode, name: string): string {
+function normalizeInterfaceName(root: ConfigNode, name: string): string {
   return /^null ?0$/i.test(name) ? 'Null0' : getInterfaceName(requireInterfaceNode(root, name));
 }
 
-function normaliseRoute({
+function normalizeRoute({
   state,
   values: [keyword, prefixText, interfaceText, nextHopText, options, distance],
 }: RuleContext): string {
@@ -35,7 +35,7 @@ function normaliseRoute({
     nextHop === null || (nextHop && getAddressFamily(nextHop) !== getAddressFamily(prefix)),
     INVALID_ADDRESS,
   );
-  const interfaceName = interfaceText && normaliseInterfaceName(state.config, interfaceText);
+  const interfaceName = interfaceText && normalizeInterfaceName(state.config, interfaceText);
   return [keyword, 'route', prefix, interfaceName, nextHop, options.trim(), distance !== '1' && distance]
     .filter(Boolean)
     .join(' ');
@@ -49,7 +49,7 @@ export const staticRoutesModule: NxosModule = {
       pattern: ROUTE_PATTERN,
       key: '$1 route $2 $3 $4',
       ranges: [null, null, null, null, null, [1, 255]],
-      normalise: normaliseRoute,
+      normalise: normalizeRoute,
     },
   ],
   createInitialConfig: ({ routes }) =>

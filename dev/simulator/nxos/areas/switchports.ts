@@ -33,7 +33,7 @@ function expandVlans(vlanList: string): number[] {
   return vlanList === 'none' ? [] : requireVlanList(vlanList === 'all' ? ALL_VLANS : vlanList);
 }
 
-function normaliseAllowedVlans({ parent, values: [operator, vlanList] }: RuleContext): string {
+function normalizeAllowedVlans({ parent, values: [operator, vlanList] }: RuleContext): string {
   const typedIds = new Set(expandVlans(vlanList));
   const baseIds = operator
     ? expandVlans(operator === 'except' ? 'all' : (getValue(parent, ALLOWED_VLANS_KEY) ?? 'all'))
@@ -120,7 +120,7 @@ export const switchportsModule: NxosModule = {
       pattern: /^switchport trunk allowed vlan (?:(add|remove|except) )?([\d,-]+|all|none)$/,
       key: ALLOWED_VLANS_KEY,
       defaultLine: `${ALLOWED_VLANS_KEY} ${ALL_VLANS}`,
-      normalise: normaliseAllowedVlans,
+      normalise: normalizeAllowedVlans,
     },
   ],
   showCommands: [

@@ -61,7 +61,7 @@ function canOverlapRules(before: Acl, after: Acl): boolean {
 }
 
 /** The bindings of an ACL that exist both before and after the change. */
-export function listRetainedBindings(currentConfig: AclConfig, desiredConfig: AclConfig, aclName: string) {
+function listRetainedBindings(currentConfig: AclConfig, desiredConfig: AclConfig, aclName: string) {
   return Object.entries(currentConfig.bindings)
     .filter(
       ([key, binding]) => binding.aclName === aclName && desiredConfig.bindings[key]?.aclName === aclName,

@@ -29,7 +29,7 @@ const INTERRUPTING_FIELDS: InterfaceField[] = [
 
 export type InterfaceChange = ReturnType<typeof listInterfaceChanges>[number];
 
-export function listChangedFields(before: InterfaceSettings, after: InterfaceSettings): InterfaceField[] {
+function listChangedFields(before: InterfaceSettings, after: InterfaceSettings): InterfaceField[] {
   return INTERFACE_FIELDS.filter((field) => !isEqual(before[field], after[field]));
 }
 

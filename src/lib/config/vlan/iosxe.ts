@@ -10,7 +10,7 @@ import { indexVlanSettings, type VlanConfig, type VlanSettings, VTP_MODES, type 
 
 const VLAN_CONTAINER_PATH = `${NATIVE_PATH}/vlan`;
 const VLAN_LIST = 'Cisco-IOS-XE-vlan:vlan-list';
-export const VTP_MODE_PATH = `${NATIVE_PATH}/vtp/Cisco-IOS-XE-vtp:mode`;
+const VTP_MODE_PATH = `${NATIVE_PATH}/vtp/Cisco-IOS-XE-vtp:mode`;
 
 /** Server is the default mode, and the switch omits defaults. */
 export function parseVtpMode(modeNode: unknown): VtpMode {

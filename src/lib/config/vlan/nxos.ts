@@ -16,7 +16,7 @@ const STATE_COMMANDS = {
   shutdown: ['state active', 'shutdown'],
 };
 
-export function parseVtpMode(body: unknown): VtpMode | null {
+function parseVtpMode(body: unknown): VtpMode | null {
   const modeText = readString(getMember(body, 'oper_mode'))?.toLowerCase();
   return VTP_MODES.find((mode) => modeText?.includes(mode)) ?? null;
 }

@@ -36,7 +36,7 @@ export interface VlanConfig {
 
 const MAX_NAME_LENGTH = 32;
 
-export function getDefaultVlanName(vlanId: number): string {
+function getDefaultVlanName(vlanId: number): string {
   return `VLAN${String(vlanId).padStart(4, '0')}`;
 }
 

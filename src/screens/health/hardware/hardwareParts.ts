@@ -138,7 +138,7 @@ function describeModule({ name, description, model, serial }: HardwareModule, id
   };
 }
 
-export function isFaulty({ status }: HardwarePart): boolean {
+function isFaulty({ status }: HardwarePart): boolean {
   return status !== undefined && ['danger', 'warning'].includes(STATUS_TONES[status]);
 }
 
