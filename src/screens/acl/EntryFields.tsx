@@ -87,7 +87,7 @@ function RuleFields({ control, kind }: EntryFieldsProps) {
           )}
         </FieldRow>
       ))}
-      <Footnote text={hasPortFields ? `${addressHint} ${t('portsHint')}` : addressHint} />
+      <Footnote text={hasPortFields ? `${addressHint}\n${t('portsHint')}` : addressHint} />
       <RowGroup>
         {isExtended && protocol === 'tcp' && (
           <SwitchField control={control} name="isEstablished" label={t('established')} />

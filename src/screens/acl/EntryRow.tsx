@@ -15,7 +15,7 @@ import { joinDetails } from '../../lib/format/joinDetails';
 import { formatCompactCount, formatCount } from '../../lib/format/numbers';
 import { spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-import { RuleActionPill, RuleRow } from '../configure/RuleRow';
+import { RuleRow, RuleTitle } from '../configure/RuleRow';
 import type { EntryRowData } from './useEntryRows';
 
 const MAX_EXACT_HIT_COUNT = 99_999;
@@ -59,6 +59,7 @@ export function EntryRow({
       count: Number(hitCount),
       countText: hitCount > MAX_EXACT_HIT_COUNT ? formatCompactCount(hitCount) : formatCount(hitCount),
     });
+  const details = [flowText, hitText].filter((detail) => detail !== false);
 
   return (
     <HStack gap="none" style={isSelected && styles.selected}>
@@ -78,23 +79,25 @@ export function EntryRow({
         ) : null}
         {action ? (
           <HStack canWrap>
-            <RuleActionPill action={action} />
-            <Text isMono>
-              {isExtendedRule ? joinKeywords(rule.protocol, rule.destinationPorts) : conditions.join(' ')}
-            </Text>
+            <RuleTitle
+              action={action}
+              title={
+                isExtendedRule ? joinKeywords(rule.protocol, rule.destinationPorts) : conditions.join(' ')
+              }
+              isMono
+            />
             {statusPill}
-            {hitText ? (
-              <Text variant="caption" tone="muted" style={styles.hitCount}>
-                {hitText}
-              </Text>
-            ) : null}
           </HStack>
         ) : null}
-        {flowText ? (
-          <Text variant="caption" tone="muted" isMono>
-            {flowText}
-          </Text>
-        ) : null}
+        {details.length > 0 && (
+          <HStack justify="space-between" canWrap style={styles.details}>
+            {details.map((detail) => (
+              <Text key={detail} variant="caption" tone="muted" isMono>
+                {detail}
+              </Text>
+            ))}
+          </HStack>
+        )}
         {onPress && !isEntryEditable(text, kind) && (
           <Footnote icon={Lock} text={t('policyAreas.acl.readOnlyEntry')} />
         )}
@@ -123,5 +126,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { borderLeftWidth: spacing.xs, borderLeftColor: colors.accent },
   entry: { flex: 1 },
   entryBesideButton: { flex: 1, paddingRight: 0 },
-  hitCount: { marginLeft: 'auto' },
+  details: { rowGap: 0 },
 }));

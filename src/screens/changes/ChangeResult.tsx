@@ -91,7 +91,7 @@ export function ChangeResult({ plan, record, lowestRouteKey, onClose }: ChangeRe
       <RecordSummary
         record={record}
         detail={needsSave ? t('changes.result.unsaved') : savedDetail}
-        healthStep={health && createHealthStep(health)}
+        healthStep={health && outcome !== 'loginRefused' ? createHealthStep(health) : null}
         hasSideEffects={isSuccess && sideEffects.length > 0}
       >
         <FollowUpCallout record={record} />

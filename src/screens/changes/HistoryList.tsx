@@ -24,7 +24,11 @@ interface HistoryRowProps {
 
 function HistoryRow({ record, isUndone, onPress }: HistoryRowProps) {
   const { t } = useTranslation();
-  const { icon, tone } = OUTCOME_APPEARANCES[isUndone ? 'rolledBack' : classifyOutcome(record)];
+  const outcome = classifyOutcome(record);
+  const { icon, tone } = OUTCOME_APPEARANCES[isUndone ? 'rolledBack' : outcome];
+  const stateLabel = t(
+    outcome === 'incomplete' ? 'changes.history.partial' : `changes.states.${record.state}`,
+  );
   return (
     <ListRow
       icon={icon}
@@ -35,9 +39,7 @@ function HistoryRow({ record, isUndone, onPress }: HistoryRowProps) {
         record.request.type === 'rollback' && record.request.checkpointName,
       )}
       numberOfLines={2}
-      trailing={
-        <Pill tone={tone} label={t(isUndone ? 'changes.history.undone' : `changes.states.${record.state}`)} />
-      }
+      trailing={<Pill tone={tone} label={isUndone ? t('changes.history.undone') : stateLabel} />}
       onPress={onPress}
     >
       {record.note ? (

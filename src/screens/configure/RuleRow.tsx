@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Pill } from '../../components/Pill';
-import { VStack } from '../../components/Stack';
+import { HStack, VStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { CARD_PADDING, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
@@ -31,8 +31,15 @@ export function RuleRow({ sequence, trailing, style, children, ...pressHandlers 
 }
 
 /** `action` is the switch's own keyword, so it is not translated. */
-export function RuleActionPill({ action }: { action: string }) {
-  return <Pill label={action} tone={action === 'permit' ? 'success' : 'danger'} />;
+export function RuleTitle({ action, title, isMono }: { action: string; title: string; isMono?: boolean }) {
+  return (
+    <HStack style={styles.title}>
+      <View>
+        <Pill label={action} tone={action === 'permit' ? 'success' : 'danger'} />
+      </View>
+      <Text isMono={isMono}>{title}</Text>
+    </HStack>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -45,4 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   sequence: { minWidth: 24, flexShrink: 0 },
+  title: { maxWidth: '100%' },
 });

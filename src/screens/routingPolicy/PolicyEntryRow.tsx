@@ -1,9 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Icon } from '../../components/Icon';
-import { HStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { PolicyAction } from '../../lib/config/shared/policyEntries';
-import { RuleActionPill, RuleRow } from '../configure/RuleRow';
+import { RuleRow, RuleTitle } from '../configure/RuleRow';
 
 export interface EntrySummary {
   sequence: number;
@@ -28,10 +27,7 @@ export function PolicyEntryRow({ summary, onSelect }: PolicyEntryRowProps) {
       trailing={!isReadOnly && <Icon icon={ChevronRight} size={18} />}
       onPress={isReadOnly ? undefined : () => onSelect(sequence)}
     >
-      <HStack canWrap>
-        <RuleActionPill action={action} />
-        <Text isMono={isTitleMono}>{title}</Text>
-      </HStack>
+      <RuleTitle action={action} title={title} isMono={isTitleMono} />
       {subtitle ? (
         <Text variant={isSubtitleMono ? 'caption' : 'footnote'} tone="muted" isMono={isSubtitleMono}>
           {subtitle}

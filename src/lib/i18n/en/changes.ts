@@ -32,7 +32,7 @@ export const changes = {
     accepted: { title: 'Applied', detail: 'The switch reported success' },
     loginRefused: {
       title: 'Applied, but logins are refused',
-      detail: 'Roll back now, while this session may still work',
+      detail: 'Roll back before this session ends',
     },
     notSent: { title: 'Change failed', detail: 'Nothing was sent to the switch' },
     unchanged: { title: 'Change failed', detail: 'The switch is as it was before' },
@@ -106,6 +106,7 @@ export const changes = {
     checkpoint: 'Checkpoint',
     undo: 'Undo change',
     undoNote: 'Undoes “{{title}}” of {{time}}',
+    partial: 'Partial',
     undone: 'Undone',
     undoneAt: 'Undone on {{time}}',
     waysBack: 'Undo reverses only this change. Roll back reverts the whole configuration to its checkpoint.',

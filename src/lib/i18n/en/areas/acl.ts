@@ -74,7 +74,7 @@ export const acl = {
     destinationPorts: 'Destination port',
     any: 'any',
     addressHint: {
-      ipv4: 'Addresses: a host, a prefix such as 192.0.2.0/24, or an address and wildcard mask.',
+      ipv4: 'Addresses: host, prefix or wildcard mask.',
       ipv6: 'Addresses: a host, or a prefix such as 2001:db8::/64.',
     },
     portsHint: 'Ports: 443, ssh, 8000-8080 or >1023.',
