@@ -26,7 +26,7 @@ it('moves a port to another VLAN in 5 taps from the Dashboard', async () => {
 });
 
 it('adds a VLAN to two NX-OS trunks and keeps their descriptions', async () => {
-  const device = await renderArea('dc1-leaf-01', /SVIs and loopbacks/);
+  const device = await renderArea('dc1-leaf-01', /SVIs, loopbacks/);
   await pressButton('Edit');
   await pressControl('checkbox', /^Eth1\/1\b/);
   await pressControl('checkbox', /^Eth1\/2\b/);
@@ -40,7 +40,7 @@ it('adds a VLAN to two NX-OS trunks and keeps their descriptions', async () => {
 });
 
 it('copies a trunk to an access port', async () => {
-  const device = await renderArea('dc1-leaf-01', /SVIs and loopbacks/);
+  const device = await renderArea('dc1-leaf-01', /SVIs, loopbacks/);
   await pressButton(/^Eth1\/3\b/);
   await pressButton('Copy from another port');
   await chooseOption(/^Eth1\/1\b/);
@@ -50,7 +50,7 @@ it('copies a trunk to an access port', async () => {
 });
 
 it('creates an SVI on IOS-XE', async () => {
-  const device = await renderArea('hq-floor2', /SVIs and loopbacks/);
+  const device = await renderArea('hq-floor2', /SVIs, loopbacks/);
   await pressButton('Add interface');
   await pressButton(/^New SVI/);
   await chooseOption(/^20 /);
