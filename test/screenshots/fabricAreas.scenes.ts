@@ -14,6 +14,9 @@ async function openArea(app: AppPage, areaTitle: string, commands: string[] = []
 test('the fabric areas before they are configured', async ({ app }) => {
   await openArea(app, 'vPC', ['no feature vpc']);
   await app.captureScreen('vpc-empty');
+  await app.pressButton('Create domain');
+  await app.captureScreen('vpc-domain-new');
+  await app.pressButton('Back');
   for (const areaTitle of ['FEX', 'Multicast', 'VXLAN']) {
     await app.pressButton('Back');
     await app.pressButton(new RegExp(`^${areaTitle}`));

@@ -42,7 +42,7 @@ test('boot images in install mode', async ({ app }) => {
 });
 
 test('spanning tree', async ({ app, page }) => {
-  await openArea(app, 'dc1-leaf-02', 'Spanning tree');
+  await openArea(app, 'dc1-leaf-02', 'Spanning Tree');
   await app.pressButton('Set cost or guard');
   await checkOptions(app, page, /^Ports/, 'Eth1/3', 'Eth1/4');
   await app.fillField('Port cost', '20');

@@ -81,6 +81,9 @@ test('a new ACL', async ({ app }) => {
 test('QoS', async ({ app }) => {
   await openArea(app, 'hq-floor2', 'QoS');
   await app.captureScreen('qos');
+  await app.pressButton('Add policy-map');
+  await app.captureScreen('qos-policy-map-new');
+  await app.pressButton('Back');
   await app.pressButton(/^VOICE/);
   await app.captureScreen('qos-class-map');
   await app.pressButton('Back');

@@ -52,6 +52,9 @@ test('static routes', async ({ app }) => {
 test('prefix-lists', async ({ app }) => {
   await openArea(app, 'dc1-leaf-01', 'Prefix-lists');
   await app.captureScreen('routing-prefix-lists');
+  await app.pressButton('Add prefix-list');
+  await app.captureScreen('routing-prefix-list-new');
+  await app.pressButton('Back');
   await app.pressButton(/SERVER-NETS/);
   await app.captureScreen('routing-prefix-list');
   await app.pressButton(/^10 /);

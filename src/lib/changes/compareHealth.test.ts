@@ -26,7 +26,7 @@ it.each([
   [{ status: 'down', memberState: 'down' }, 'Eth1/1 went down'],
   [{ status: 'errDisabled' }, 'Eth1/1 became err-disabled'],
   [{ memberState: 'suspended' }, 'Eth1/1 left the port-channel'],
-  [{ stpState: 'blocking' }, 'Spanning tree now blocks Eth1/1'],
+  [{ stpState: 'blocking' }, 'Spanning Tree now blocks Eth1/1'],
   [{ rootMacAddress: 'b' }, 'The spanning-tree root of VLAN0010 changed'],
   [{ isPeerUp: false }, 'The vPC peer is down'],
 ])('reports %j as unexpected', (overrides, text) => {

@@ -15,7 +15,7 @@ const FORM_PATHS = {
   // By its summary, because the Interfaces tab has the same title.
   interface: ['VLANs, trunks', /^Eth1\/1\b/],
   portchannel: ['Port-channels', 'Add port-channel'],
-  stp: ['Spanning tree', 'Set a priority'],
+  stp: ['Spanning Tree', 'Set a priority'],
   span: ['SPAN', 'Add session'],
   pvlan: ['Private VLANs', 'Add private VLAN'],
   dhcpsnoop: ['DHCP snooping', 'Edit'],

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
 import type { PolicyAction } from '../../lib/config/shared/policyEntries';
 import { RuleRow, RuleTitle } from '../configure/RuleRow';
 
@@ -21,10 +22,12 @@ interface PolicyEntryRowProps {
 
 export function PolicyEntryRow({ summary, onSelect }: PolicyEntryRowProps) {
   const { sequence, action, title, isTitleMono, subtitle, isSubtitleMono, isReadOnly } = summary;
+  // A prefix must not wrap to make room for the chevron.
+  const hasChevron = !useIsNarrowLayout() && !isReadOnly;
   return (
     <RuleRow
       sequence={sequence}
-      trailing={!isReadOnly && <Icon icon={ChevronRight} size={18} />}
+      trailing={hasChevron && <Icon icon={ChevronRight} size={18} />}
       onPress={isReadOnly ? undefined : () => onSelect(sequence)}
     >
       <RuleTitle action={action} title={title} isMono={isTitleMono} />

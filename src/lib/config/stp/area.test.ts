@@ -203,6 +203,6 @@ it('reports an inconsistent port', () => {
     { interfaceName: 'Ethernet1/2', state: 'blocking' },
   ];
   expect(listStpProblems(buildTree({ ports }))).toMatchObject([
-    { title: 'Spanning tree has blocked Eth1/1 as inconsistent' },
+    { title: 'Spanning Tree has blocked Eth1/1 as inconsistent' },
   ]);
 });

@@ -1,6 +1,6 @@
 import { t } from '../../i18n/i18n';
 import type { SpanningTree, StpInstance } from '../../model/layer2';
-import { formatVlanList } from '../../model/vlanList';
+import { describeVlanList } from '../../model/vlanList';
 import type { Impact, LiveState } from '../impact';
 import { createVpcPeerImpact, formatInterfaceNames } from '../impactText';
 import type { ObjectChange } from '../objectChanges';
@@ -46,7 +46,7 @@ export function assessRootChanges(
       .filter((change) => findRootChange(change) === rootChange)
       .map(({ key }) => Number(key));
     if (treeIds.length === 0) return [];
-    const trees = t(`layer2Areas.stp.trees.${treeKind}`, { treeList: formatVlanList(treeIds) });
+    const trees = t(`layer2Areas.stp.trees.${treeKind}`, { treeList: describeVlanList(treeIds) });
     return createImpact('danger', `layer2Areas.stp.impact.${rootChange}`, { trees });
   });
 }

@@ -11,7 +11,7 @@ export const boot = {
   saveConfig: 'Save config',
   installMode: 'This switch is in install mode',
   installModeDetail:
-    'It boots packages.conf, which lists the installed packages, so the boot variable does not select the version. Upgrade with the switch’s install commands.',
+    'packages.conf selects the version, not the boot variable. Upgrade with the switch’s install commands.',
   flash: 'Flash',
   freeSpace: '{{size}} free',
   usedSpace: '{{usedSize}} of {{totalSize}} used',

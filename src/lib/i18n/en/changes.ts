@@ -182,7 +182,7 @@ export const changes = {
     cameUp: '{{names}} came up',
     errDisabled: '{{names}} became err-disabled',
     leftChannel: '{{names}} left the port-channel',
-    blocked: 'Spanning tree now blocks {{names}}',
+    blocked: 'Spanning Tree now blocks {{names}}',
     vpcDegraded: 'The vPC on {{names}} is down or inconsistent',
     rootChanged_one: 'The spanning-tree root of {{name}} changed',
     rootChanged_other: 'The spanning-tree root of {{count}} instances changed',

@@ -19,7 +19,7 @@ export const managementAreas = {
   vrfDetail: 'VRF\u00a0{{vrfName}}',
   portDetail: 'port {{port}}',
   source: 'Source interface',
-  sourceHint: 'Servers see this interface’s address as the sender.',
+  sourceHint: 'Servers see its address as the sender.',
   automaticSourceDetail: 'The interface that faces the server',
   keepSecretHint: 'Leave it empty to keep the present one.',
   snmp,

@@ -47,7 +47,7 @@ async function selectPort(label, portName) {
 
 describe.each(SWITCHES)('on $platform', ({ platform, switchName, sourcePort, unusedPort, spareImage }) => {
   it('sets a bridge priority', async () => {
-    const { simulatedSwitch } = await renderArea(switchName, 'Spanning tree');
+    const { simulatedSwitch } = await renderArea(switchName, 'Spanning Tree');
     await pressButton('Set a priority');
     await fillField('VLANs', '300');
     await selectOne('Priority', /^12288/);

@@ -125,8 +125,7 @@ export const acl = {
     unbound: '{{name}} will be unbound',
     unboundDetail: 'It will no longer filter traffic {{targets}}.',
     copy: 'A temporary copy filters meanwhile',
-    copyDetail:
-      'Its interfaces use a finished copy while {{name}} is rewritten, and then return to it. The switch needs table space for both, and hit counts may restart.',
+    copyDetail: 'While {{name}} is rewritten, the switch needs table space for both. Hit counts may restart.',
   },
   problem: {
     missing: 'Access list {{name}} does not exist',

@@ -42,7 +42,7 @@ export const interfaceArea = {
     copy: 'Copy from another port',
     copyDetail: 'Everything except description, state and addresses',
     copied: 'Copied from {{name}}',
-    headings: { switching: 'Switching', routing: 'Routing', spanningTree: 'Spanning tree', link: 'Link' },
+    headings: { switching: 'Switching', routing: 'Routing', spanningTree: 'Spanning Tree', link: 'Link' },
     mixed: 'Mixed',
     mixedDetail: 'Each interface keeps its own',
     removeDescriptions: 'Remove every description',

@@ -12,7 +12,7 @@ export const policy = {
   implicitDeny: 'The first matching entry decides. A route that matches none is denied.',
   used: 'In use',
   usedBy: 'Used by',
-  unused: 'No route-map, routing protocol, VRF or interface uses it.',
+  unused: 'No route-map, routing protocol, VRF or interface uses it',
   missingTitle: '{{name}} no longer exists',
   missingDetail: 'It has been removed from this switch.',
   sequenceExists: 'Another entry has this number.',

@@ -9,7 +9,7 @@ export const snmp = {
 
   details: 'This switch',
   location: 'Location',
-  locationHint: 'Where to find the switch, such as its room and rack.',
+  locationHint: 'Such as its room and rack.',
   contact: 'Contact',
   contactHint: 'Who is responsible for it.',
   notSet: 'Not set',

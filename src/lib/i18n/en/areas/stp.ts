@@ -1,5 +1,5 @@
 export const stp = {
-  title: 'Spanning tree',
+  title: 'Spanning Tree',
   summary: 'Bridge priority, port cost, root guard',
   changeTitle: 'Edit STP for {{objectName}}',
   trees: { vlan: 'VLAN {{treeList}}', mst: 'MST {{treeList}}' },
@@ -16,7 +16,7 @@ export const stp = {
   addPorts: 'Set cost or guard',
   cost: 'Cost {{cost}}',
   guards: { default: 'Default', root: 'Root guard', loop: 'Loop guard', none: 'Guards off' },
-  inconsistent: 'Spanning tree has blocked {{portName}} as inconsistent',
+  inconsistent: 'Spanning Tree has blocked {{portName}} as inconsistent',
   inconsistentEvidence:
     'A root guard, loop guard or native VLAN mismatch causes this. Check the switch at the other end.',
   form: {

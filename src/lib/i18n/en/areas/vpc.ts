@@ -67,7 +67,7 @@ export const vpc = {
     peerLinkDetail:
       'The secondary switch suspends all its vPCs and their SVIs until both ends have a peer link again.',
     firstPeerLink: '{{channelName}} may stop forwarding',
-    firstPeerLinkDetail: 'Spanning tree can block a peer link until the other switch makes it one too.',
+    firstPeerLinkDetail: 'Spanning Tree can block a peer link until the other switch makes it one too.',
     dualActive: 'Both switches may become primary',
     dualActiveDetail:
       'The peer link is down, so only the keepalive keeps their roles apart. Restore the peer link first.',
