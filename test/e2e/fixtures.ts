@@ -11,6 +11,7 @@ const PREVIEW_DIRECTORY = path.resolve('dev/dist');
 
 export const test = baseTest.extend<{ app: AppPage }, { previewUrl: string }>({
   previewUrl: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern here.
     async ({}, provideFixture) => {
       const server = createServer((request, response) => {
         const { pathname } = new URL(request.url ?? '/', 'http://localhost');
