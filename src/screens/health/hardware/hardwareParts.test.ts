@@ -3,13 +3,23 @@ import { listHardwareParts } from './hardwareParts';
 const EMPTY_ENVIRONMENT = { fans: [], powerSupplies: [], temperatureSensors: [] };
 
 it('lists a failed fan before the working ones', () => {
-  const fans = [{ name: 'Fan1', status: 'ok' }, { name: 'Fan2', status: 'failed' }];
-  expect(listHardwareParts({ ...EMPTY_ENVIRONMENT, fans })).toMatchObject([{ name: 'Fan2' }, { name: 'Fan1' }]);
+  const fans = [
+    { name: 'Fan1', status: 'ok' },
+    { name: 'Fan2', status: 'failed' },
+  ];
+  expect(listHardwareParts({ ...EMPTY_ENVIRONMENT, fans })).toMatchObject([
+    { name: 'Fan2' },
+    { name: 'Fan1' },
+  ]);
 });
 
 it('lists the busiest process first', () => {
   const processes = [null, 0.5, 12].map((cpuPercent, processId) => ({ processId, name: 'bgp', cpuPercent }));
-  expect(listHardwareParts(null, undefined, processes).map(({ reading }) => reading)).toEqual(['12.0%', '0.5%', null]);
+  expect(listHardwareParts(null, undefined, processes).map(({ reading }) => reading)).toEqual([
+    '12.0%',
+    '0.5%',
+    null,
+  ]);
 });
 
 it('draws no load for a supply whose capacity is 0 W', () => {
