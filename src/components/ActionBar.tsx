@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { MIN_TOUCH_SIZE, radii, spacing } from '../theme/metrics';
+import { radii, spacing } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { type Action, type ButtonVariant, getButtonColors } from './Button';
 import { Icon } from './Icon';
@@ -9,11 +9,13 @@ import { HStack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Up to five ActionBarButtons in one row. Their labels wrap to fit; with enlarged text, the row wraps instead. */
+const MIN_BUTTON_WIDTH = 52;
+const MAX_FONT_SCALE = 1.5;
+
+/** Up to five ActionBarButtons of equal width. With enlarged text, they wrap to a second row. */
 export function ActionBar({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
   return (
-    <HStack gap="xs" align="stretch" canWrap={fontScale > 1}>
+    <HStack gap="xs" align="stretch" canWrap>
       {children}
     </HStack>
   );
@@ -21,6 +23,8 @@ export function ActionBar({ children }: { children: ReactNode }) {
 
 interface ActionBarButtonProps extends Action {
   icon: LucideIcon;
+  /** Shown in place of a long `label`, which screen readers still announce. */
+  shortLabel?: string;
   variant?: ButtonVariant;
   /** Set on a button that shows and hides further actions. */
   isExpanded?: boolean;
@@ -28,6 +32,7 @@ interface ActionBarButtonProps extends Action {
 
 export function ActionBarButton({
   label,
+  shortLabel = label,
   icon,
   onPress,
   variant = 'secondary',
@@ -35,6 +40,8 @@ export function ActionBarButton({
   isExpanded,
 }: ActionBarButtonProps) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = MIN_BUTTON_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const { backgroundColor, color } = getButtonColors(colors, variant, isDisabled);
   return (
     <Touchable
@@ -42,11 +49,17 @@ export function ActionBarButton({
       aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
+      style={[styles.button, { backgroundColor, flexBasis }]}
     >
       <Icon icon={icon} color={color} />
-      <Text variant="caption" weight="medium" align="center" maxFontSizeMultiplier={1.5} style={{ color }}>
-        {label}
+      <Text
+        variant="caption"
+        weight="medium"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={{ color }}
+      >
+        {shortLabel}
       </Text>
     </Touchable>
   );
@@ -55,11 +68,9 @@ export function ActionBarButton({
 const styles = StyleSheet.create({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: MIN_TOUCH_SIZE,
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 6,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },

@@ -111,6 +111,7 @@ export const portDetail = {
     clearCounters: 'Clear counters',
     cyclePoe: 'Cycle PoE',
   },
+  shortActions: { vlan: 'VLAN', bouncePort: 'Bounce' },
   verdicts: {
     statusWithReason: '{{statusLabel}}: {{statusReason}}',
     errDisabledAdvice: 'The switch shut this port down after a fault. Find the cause in the log and fix it.',

@@ -80,6 +80,7 @@ export function PortActions({ switchInterface }: { switchInterface: SwitchInterf
         {vlanShortcut && <VlanButton shortcut={vlanShortcut} />}
         <ActionBarButton
           variant={isMainActionAdvised ? 'primary' : 'secondary'}
+          shortLabel={mainAction === 'bouncePort' ? t('portDetail.shortActions.bouncePort') : undefined}
           {...getActionProps(mainAction)}
         />
         <ActionBarButton

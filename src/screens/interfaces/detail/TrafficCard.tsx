@@ -26,7 +26,9 @@ export function TrafficCard({ activities, isLinkUp }: TrafficCardProps) {
   const series = DIRECTIONS.map(({ direction, rateName, tone }) => ({
     direction,
     tone,
-    values: activities.map((activity) => activity[rateName]),
+    values: activities.map((activity) =>
+      !isLinkUp && activity === activities.at(-1) ? 0 : activity[rateName],
+    ),
   }));
   return (
     <Card gap="sm">
@@ -37,7 +39,7 @@ export function TrafficCard({ activities, isLinkUp }: TrafficCardProps) {
               <Text variant="footnote" tone={tone}>
                 {t(`portDetail.traffic.${direction}`)}
               </Text>
-              <Text variant="title">{formatBitRate(isLinkUp ? (values.at(-1) ?? null) : 0)}</Text>
+              <Text variant="title">{formatBitRate(values.at(-1) ?? null)}</Text>
             </View>
           ))}
         </HStack>

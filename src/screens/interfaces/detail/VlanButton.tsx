@@ -27,6 +27,7 @@ export function VlanButton({ shortcut }: { shortcut: VlanShortcut }) {
       <ActionBarButton
         icon={Layers}
         label={label}
+        shortLabel={t('portDetail.shortActions.vlan')}
         isDisabled={!isConnected}
         onPress={() => (isEntitled ? setIsOpen(true) : navigation.navigate('Paywall'))}
       />
