@@ -42,6 +42,7 @@ export function CardList<Item>({
 }: CardListProps<Item>) {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
+  const hasBody = items.length > 0 || Boolean(emptyState);
   return (
     <View style={styles.list}>
       <FlashList
@@ -60,7 +61,7 @@ export function CardList<Item>({
         ListHeaderComponent={header ? <VStack style={styles.header}>{header}</VStack> : null}
         ListFooterComponent={
           <>
-            {footer ? <VStack style={styles.footer}>{footer}</VStack> : null}
+            {footer ? <VStack style={hasBody && styles.footer}>{footer}</VStack> : null}
             <KeyboardSpacer />
           </>
         }

@@ -8,10 +8,14 @@ import { radii, SCREEN_MARGIN, spacing } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 type ToastTone = 'success' | 'danger';
 
 const DURATIONS_MS: Record<ToastTone, number> = { success: 2500, danger: 6000 };
+
+/** Keeps a tab bar or a footer's button visible. */
+const BOTTOM_CLEARANCE = 104;
 
 interface ToastProps {
   message: string;
@@ -56,8 +60,9 @@ function Toast({ message, tone }: ToastProps) {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottom = Math.max(useKeyboardHeight(), insets.bottom) + BOTTOM_CLEARANCE;
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { bottom }]}>
       <Animated.View role="status" entering={FadeIn.duration(150)} style={[styles.toast, styles[tone]]}>
         <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={colors.background} size={18} />
         <Text weight="medium" style={styles.message}>

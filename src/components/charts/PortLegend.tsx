@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { fixedColors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { HStack } from '../Stack';
 import { Text } from '../Text';
@@ -9,7 +10,7 @@ export function PortLegend({ entries }: { entries: readonly (PortAppearance & { 
   return (
     <HStack canWrap style={styles.legend}>
       {entries.map((entry) => (
-        <HStack key={entry.label}>
+        <HStack key={entry.label} gap="xs">
           <View aria-hidden style={styles.swatch}>
             <PortFace size="compact" appearance={entry} />
           </View>
@@ -23,6 +24,7 @@ export function PortLegend({ entries }: { entries: readonly (PortAppearance & { 
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg },
-  swatch: { width: 20 },
+  legend: { columnGap: spacing.md, rowGap: spacing.xs },
+  // Port colours are chosen for the dark chassis, and the lightest would vanish on a light screen.
+  swatch: { width: 24, padding: 2, borderRadius: 5, backgroundColor: fixedColors.chassis },
 });

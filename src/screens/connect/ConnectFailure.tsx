@@ -72,6 +72,7 @@ export function ConnectFailure({ profile, error, onRetry, onCancel }: ConnectSte
           <KeyValueRow label={t('switches.editor.vrfNote')} value={profile.vrfNote} />
         )}
       </RowGroup>
+      {isApiMissing && <ApiCommands apiType={profile.apiType} />}
       <RowGroup>
         <ListRow
           title={t('connect.changeHistory')}
@@ -80,7 +81,6 @@ export function ConnectFailure({ profile, error, onRetry, onCancel }: ConnectSte
           onPress={() => navigation.navigate('ChangeHistory', { profileId: profile.id })}
         />
       </RowGroup>
-      {isApiMissing && <ApiCommands apiType={profile.apiType} />}
     </ConnectFrame>
   );
 }

@@ -1,3 +1,4 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -73,7 +74,7 @@ export function SearchResults({ search, results, isRunning, onCancel, onRepeat }
         !isRunning && (
           <>
             <SearchCoverage progress={progress} />
-            <Button variant="secondary" label={t('find.searchAgain')} onPress={onRepeat} />
+            <Button variant="plain" icon={RefreshCw} label={t('find.searchAgain')} onPress={onRepeat} />
           </>
         )
       }

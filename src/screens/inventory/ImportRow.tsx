@@ -53,7 +53,7 @@ export function ImportRow({ rowNumber, name, address, site, outcome }: ProfileCs
   const note = describeOutcome(outcome);
   return (
     <VStack accessible tabIndex={0} gap="xs" style={styles.row}>
-      <HStack justify="space-between">
+      <HStack justify="space-between" gap="xs" canWrap>
         <Text weight="medium">{truncateCell(name) || t('inventory.preview.unnamed')}</Text>
         <Pill
           label={t(`inventory.preview.statuses.${outcome.status}`)}

@@ -2,12 +2,14 @@ import FileDiff from 'lucide-react-native/icons/file-diff';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ChassisIllustration } from '../../components/charts/ChassisIllustration';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { VStack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useIsNarrowLayout } from '../../components/useIsNarrowLayout';
+import { spacing } from '../../theme/metrics';
 
 const BENEFITS = [
   { id: 'workflows', icon: SlidersHorizontal },
@@ -22,7 +24,11 @@ export function PaywallBenefits() {
     <VStack gap="lg">
       <VStack align="center" gap="sm">
         {/* On a small phone, the price needs this space. */}
-        {!isNarrowLayout && <ChassisIllustration />}
+        {!isNarrowLayout && (
+          <View style={styles.illustration}>
+            <ChassisIllustration />
+          </View>
+        )}
         <Text role="heading" variant="title" align="center">
           {t('paywall.headline')}
         </Text>
@@ -43,3 +49,7 @@ export function PaywallBenefits() {
     </VStack>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { paddingVertical: spacing.lg },
+});

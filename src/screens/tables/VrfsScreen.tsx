@@ -76,7 +76,6 @@ function VrfRow({ row: { name, isUp, routeDistinguisher, interfaceNames }, onPre
         routeDistinguisher && t('tables.vrfs.shortRouteDistinguisher', { routeDistinguisher }),
       )}
       trailing={isUp === false && <UpStatePill isUp={isUp} />}
-      hasChevron
       onPress={onPress}
     />
   );

@@ -28,7 +28,7 @@ export const connect = {
   credentials: {
     username: 'Username',
     password: 'Password',
-    storageHint: 'Kept in this phone’s secure store. Never synced or shown again.',
+    storageHint: 'Kept in this phone’s secure store, never synced.',
     refusedDetail:
       'The switch did not accept the saved login. Trunkline has stopped trying, so that the account is not locked.',
     submit: 'Save and connect',
@@ -40,7 +40,7 @@ export const connect = {
     introduction:
       'Trunkline uses the switch’s HTTPS management API. Turn it on once from the console or over SSH.',
     nxapi: 'Turn on NX-API (NX-OS)',
-    nxapiNote: 'The network-operator role can view. Changes need network-admin.',
+    nxapiNote: 'Viewing needs the network-operator role, and making changes needs network-admin.',
     restconf: 'Turn on RESTCONF (IOS-XE)',
     restconfNote: 'The account needs privilege 15. RESTCONF can take a few minutes to start.',
   },

@@ -15,7 +15,7 @@ export const diagnostics = {
   passedCount_one: '1 check passed',
   passedCount_other: '{{count}} checks passed',
   passedFootnote: 'A feature that is off or not configured has no problems.',
-  readAge: 'Optics, port-channels and features were checked {{age}}. Pull down to check them again.',
+  readAge: 'Optics, port-channels and features were checked {{age}}. Pull down to repeat.',
   runAgain: 'Run again',
   severities: { critical: 'Critical', warning: 'Warning', notice: 'Notice' },
   severityCounts: {
@@ -127,7 +127,7 @@ export const diagnostics = {
       snmp: {
         title: 'Logs need SNMP',
         detail:
-          'IOS-XE serves its log through its SNMP agent, which is not configured or did not answer. Add an SNMP community, then pull down to refresh.',
+          'IOS-XE serves its log through SNMP, which is off or did not answer. Add a community, then pull down to refresh.',
         action: 'Open SNMP',
       },
       historySize: {

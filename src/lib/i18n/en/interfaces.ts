@@ -4,10 +4,10 @@ export const interfaces = {
   filters: { all: 'All', problems: 'Problems', up: 'Up', down: 'Down', disabled: 'Disabled' },
   sortBy: 'Sort by',
   sortOrders: {
-    name: { label: 'Name', detail: 'Ports first, in the order of the chassis' },
+    name: { label: 'Name', detail: 'In front-panel order' },
     traffic: { label: 'Traffic', detail: 'Busiest first, in and out together' },
-    errors: { label: 'Errors', detail: 'Most new errors first, then the highest total' },
-    broadcasts: { label: 'Broadcast rate', detail: 'Most broadcasts received first, to find a loop' },
+    errors: { label: 'Errors', detail: 'Most new errors first, then by total' },
+    broadcasts: { label: 'Broadcast rate', detail: 'Most broadcasts first, to find a loop' },
   },
   vlan: 'VLAN {{vlanId}}',
   trunk: 'trunk',

@@ -15,7 +15,7 @@ export const inventory = {
   },
   import: {
     title: 'Import a list',
-    heading: 'Add many switches at once',
+    heading: 'Add switches in bulk',
     detail: 'Use a NetBox device export, a spreadsheet saved as CSV, or a list exported from Trunkline.',
     chooseFile: 'Choose a file',
     pasteLabel: 'Paste a list',

@@ -6,7 +6,7 @@ export const paywall = {
     workflows: { title: 'Forms for everyday changes', detail: 'VLANs, ports, ACLs, vPC and more' },
     preview: { title: 'See the impact first', detail: 'Each command and what it affects' },
     rollback: {
-      title: 'Roll back with one tap',
+      title: 'Roll back a mistake',
       detail: 'A checkpoint before every change',
     },
   },

@@ -3,7 +3,7 @@ export const switches = {
   add: 'Add switch',
   emptyTitle: 'No switches yet',
   emptyDetail:
-    'Add an NX-OS or IOS-XE switch. Trunkline talks to it directly, and your password stays on this phone.',
+    'Add an NX-OS or IOS-XE switch. Trunkline connects to it directly, and your password is stored only on this phone.',
   neverConnected: 'Never connected',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage:
