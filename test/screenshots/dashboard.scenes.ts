@@ -22,3 +22,10 @@ test('stale and disconnected data', async ({ app, page }) => {
   await page.evaluate(() => trunklineDev.services.networkMonitor.setLinkState(false));
   await app.captureScreen('dashboard-disconnected');
 });
+
+test('the views below the health summary', async ({ app, page }) => {
+  await app.openSwitch('dc1-leaf-02');
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.getControl('button', 'Running configuration').scrollIntoViewIfNeeded();
+  await app.captureScreen('dashboard-views');
+});

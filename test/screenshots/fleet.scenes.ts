@@ -111,3 +111,39 @@ test('a Switch List of 5,000 profiles', async ({ app }) => {
   expect(await app.page.getByText(/^branch-access/).count()).toBeLessThan(40);
   await app.captureScreen('switches-many');
 });
+
+test('searching for and deleting a switch', async ({ app }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await app.captureScreen('switches-unchecked');
+  await app.fillField('Name, host or site', 'spine');
+  await app.expectText('No results');
+  await app.captureScreen('switches-no-results');
+  await app.pressButton('Clear search');
+  await app.getControl('button', /dc1-leaf-02/).click({ delay: 900 });
+  await app.pressButton('Delete');
+  await app.expectText('Delete dc1-leaf-02?');
+  await app.captureScreen('switches-delete');
+});
+
+test('a failed write to storage', async ({ app, page }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await page.evaluate(() =>
+    trunklineDev.runtime.store.dispatch({ type: 'storageNotice/setStorageNotice', payload: 'writeFailed' }),
+  );
+  await app.expectText('Your latest edits were not stored');
+  await app.captureScreen('switches-storage-notice');
+});
+
+test('the error boundary', async ({ app, page }) => {
+  await app.loadSwitches({ isSubscriber: false });
+  await page.evaluate(() => {
+    const { store } = trunklineDev.runtime;
+    const [profile] = Object.values(store.getState().profiles);
+    // SwitchCard has no icon for this trustMode, so rendering throws.
+    store.dispatch({ type: 'profiles/storeProfiles', payload: [{ ...profile, trustMode: 'invalid' }] });
+  });
+  await app.expectText('This screen could not be shown');
+  await app.captureScreen('error-boundary');
+  // React logs the error that a boundary catches.
+  expect(app.consoleProblems.splice(0)).toEqual([expect.stringContaining('React error #130')]);
+});

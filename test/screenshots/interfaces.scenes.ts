@@ -3,7 +3,9 @@ import { test } from '../e2e/fixtures';
 
 async function scrollToText(app: AppPage, text: string): Promise<void> {
   const element = app.page.getByText(text, { exact: true }).filter({ visible: true }).last();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  // Without `container`, Chromium also scrolls the views that clip a sheet.
+  const scrollOptions = { block: 'center', container: 'nearest' } as const;
+  await element.evaluate((node, options) => node.scrollIntoView(options), scrollOptions);
 }
 
 test('the Interfaces list', async ({ app }) => {
@@ -20,11 +22,15 @@ test('the Interfaces list', async ({ app }) => {
   await app.captureScreen('interfaces-selection');
 });
 
-test('the Problems filter of a healthy switch', async ({ app }) => {
+test('a filter and a search without results', async ({ app }) => {
   await app.openSwitch('dc1-leaf-02');
   await app.openTab('Interfaces');
   await app.chooseOption(/^Problems/);
   await app.captureScreen('interfaces-no-problems');
+  await app.chooseOption(/^All/);
+  await app.fillField('Name, description or VLAN', 'spine');
+  await app.expectText('No results');
+  await app.captureScreen('interfaces-no-results');
 });
 
 test('the sheet of a port with weak light', async ({ app }) => {

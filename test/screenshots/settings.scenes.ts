@@ -3,6 +3,8 @@ import { test } from '../e2e/fixtures';
 test('Settings', async ({ app }) => {
   await app.openTab('Settings');
   await app.captureScreen('settings');
+  await app.page.getByText('Version').scrollIntoViewIfNeeded();
+  await app.captureScreen('settings-about');
   await app.loadSwitches();
   await app.pressButton(/Poll interval/);
   await app.captureScreen('settings-poll-interval');

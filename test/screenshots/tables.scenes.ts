@@ -107,3 +107,22 @@ test('the LLDP confirmation on 26.1.1', async ({ app, page }) => {
   await app.expectText('Read again');
   await app.captureScreen('neighbours-lldp-read');
 });
+
+test('a table without data', async ({ app, page }) => {
+  await app.openSwitch('dc1-leaf-01');
+  await page.evaluate(() => (trunklineDev.network.getSwitch('dc1-leaf-01').faults.latencyMs = 14_000));
+  await app.pressButton('Routes');
+  await app.captureScreen('routes-loading');
+  await page.evaluate(() => trunklineDev.services.networkMonitor.setLinkState(false));
+  await app.captureScreen('routes-offline');
+});
+
+test('a table that the account may not read', async ({ app, page }) => {
+  await app.openSwitch('hq-floor2');
+  await page.evaluate(() => {
+    trunklineDev.network.getSwitch('hq-floor2').faults.selectRequestFault = () => 'http403';
+  });
+  await app.pressButton('ARP');
+  await app.expectText('Account lacks privilege');
+  await app.captureScreen('arp-refused');
+});
