@@ -48,7 +48,7 @@ function getWaveAngle(seed: string, periodSeconds: number, timeMs: number): numb
 }
 
 /** Varies `mean` smoothly with time by up to 35%. Each `seed` has its own phase. */
-export function varySmoothly(mean: number, seed: string, timeMs: number): number {
+export function computeOscillatingValue(mean: number, seed: string, timeMs: number): number {
   if (mean === 0) return 0;
   return WAVES.reduce(
     (value, { amplitude, periodSeconds }) =>
@@ -57,7 +57,7 @@ export function varySmoothly(mean: number, seed: string, timeMs: number): number
   );
 }
 
-/** The integral of varySmoothly over an interval, so that totals do not depend on how often they are read. */
+/** The integral of computeOscillatingValue over an interval, so that totals do not depend on how often they are read. */
 function integrateRate(meanPerSecond: number, seed: string, startMs: number, endMs: number): number {
   if (meanPerSecond === 0 || startMs === endMs) return 0;
   const weightedSeconds = WAVES.reduce(
@@ -105,8 +105,8 @@ export function createCounterBank(getCurrentTime: () => number): CounterBank {
         inMulticastPackets: Math.floor(inPackets / 1500),
         outMulticastPackets: Math.floor(outPackets / 800),
         crcErrors: Math.floor(errors),
-        inBitsPerSecond: Math.round(varySmoothly(inBitsPerSecond, inSeed, now)),
-        outBitsPerSecond: Math.round(varySmoothly(outBitsPerSecond, outSeed, now)),
+        inBitsPerSecond: Math.round(computeOscillatingValue(inBitsPerSecond, inSeed, now)),
+        outBitsPerSecond: Math.round(computeOscillatingValue(outBitsPerSecond, outSeed, now)),
       };
     },
 

@@ -53,7 +53,7 @@ function createRefusal({ platform }: SwitchDefinition, fault: keyof typeof HTTP_
   };
 }
 
-function answerRequest(
+function dispatchRequest(
   { definition, device }: SimulatedSwitch,
   request: SimulatorRequest,
   fault: RequestFault | null,
@@ -118,7 +118,7 @@ export function createSimulatedSwitch(
       const fault = faults.selectRequestFault?.(classifiedRequest, requestLog.length) ?? null;
       const loggedRequest: LoggedRequest = { ...classifiedRequest, fault, status: null };
       requestLog.push(loggedRequest);
-      const response = answerRequest(simulatedSwitch, request, fault);
+      const response = dispatchRequest(simulatedSwitch, request, fault);
       loggedRequest.status = response.status;
       return response;
     },

@@ -20,7 +20,7 @@ export interface RollbackRecord {
   isSuccessful: boolean;
 }
 
-/** Everything that one simulated NX-OS switch remembers. Times are epoch milliseconds. */
+/** The state of one simulated NX-OS switch. Times are epoch milliseconds. */
 export interface NxosState extends DeviceOptions {
   registry: Registry;
   /** The running configuration. A rollback replaces the whole tree. */

@@ -18,7 +18,7 @@ export function createRequestLimiter(limitPerMinute: number): RequestHandler {
   });
 }
 
-/** Counts in PostgreSQL, so that neither another instance nor a restart grants further guesses. */
+/** Counts in PostgreSQL, so that neither another instance nor a restart resets the attempt count. */
 export function createLinkAttemptLimiter(database: Database, attemptLimit: number): RequestHandler {
   return async (request, response, next) => {
     const { attemptCount, expiresAt } = await recordLinkAttempt(database, ipKeyGenerator(request.ip ?? ''));

@@ -28,7 +28,7 @@ export async function renameDevice(transaction: QueryRunner, deviceId: string, n
   await transaction.update(devices).set({ name }).where(eq(devices.id, deviceId));
 }
 
-/** Unlinking the last device deletes the group, since nobody could read or erase it afterwards. */
+/** Unlinking the last device deletes the group, since no install could read or erase it afterwards. */
 export async function unlinkDevice(
   database: Database,
   installIdHash: string,

@@ -129,26 +129,26 @@ describe.each(PLATFORM_SWITCHES)('applyChange on $platform', ({ platform, switch
   });
 
   it('writes nothing when another operator edits the same object after the preview', async () => {
-    const plan = await prepareVlanChange(context, { 20: 'MINE' });
-    device.setVlanName(20, 'THEIRS');
+    const plan = await prepareVlanChange(context, { 20: 'LOCAL_EDIT' });
+    device.setVlanName(20, 'REMOTE_EDIT');
 
     expect(await startApply(plan)).toEqual({ outcome: 'drifted' });
     expect(listWrites()).toEqual([]);
   });
 
   it('shows the other operator’s edit as a conflict in the updated preview', async () => {
-    const { request } = await prepareVlanChange(context, { 20: 'MINE' });
-    device.setVlanName(20, 'THEIRS');
+    const { request } = await prepareVlanChange(context, { 20: 'LOCAL_EDIT' });
+    device.setVlanName(20, 'REMOTE_EDIT');
 
     const plan = await prepareChange(context.runtime, context.connection, request);
 
-    expect(plan.diffLines).toContainEqual({ kind: 'removed', text: '  name THEIRS' });
+    expect(plan.diffLines).toContainEqual({ kind: 'removed', text: '  name REMOTE_EDIT' });
     expect(plan.confirmationText).toBe('VLAN 20');
   });
 
   it('applies despite another operator’s edit to another object', async () => {
-    const plan = await prepareVlanChange(context, { 20: 'MINE' });
-    device.setVlanName(301, 'THEIRS');
+    const plan = await prepareVlanChange(context, { 20: 'LOCAL_EDIT' });
+    device.setVlanName(301, 'REMOTE_EDIT');
 
     expect((await applyPlan(context, plan)).record.state).toBe('applied');
   });
@@ -257,7 +257,7 @@ describe.each(PLATFORM_SWITCHES)('applyChange on $platform', ({ platform, switch
 
   it('undoes one change and keeps another operator’s later work', async () => {
     const record = await applyVlanChange(context, { 300: 'USERS' });
-    device.setVlanName(301, 'THEIRS');
+    device.setVlanName(301, 'REMOTE_EDIT');
 
     await applyPlan(
       context,
@@ -266,7 +266,7 @@ describe.each(PLATFORM_SWITCHES)('applyChange on $platform', ({ platform, switch
 
     expect([await readVlanName(context, 300), await readVlanName(context, 301)]).toEqual([
       undefined,
-      'THEIRS',
+      'REMOTE_EDIT',
     ]);
   });
 });

@@ -5,8 +5,11 @@ import { selectProfile } from '../store/profilesSlice';
 import type { ChangeContext } from './ChangeDefinition';
 import type { ChangeRecord } from './history/ChangeRecord';
 
-/** The password is adopted only if it logs in; a TACACS+ account can share its name with the local one that changed. */
-async function adoptPassword({ runtime, connection }: ChangeContext, password: string): Promise<boolean> {
+/** The password is saved only if it logs in; a TACACS+ account can share its name with the local one that changed. */
+async function verifyAndSavePassword(
+  { runtime, connection }: ChangeContext,
+  password: string,
+): Promise<boolean> {
   const profile = selectProfile(runtime.store.getState(), connection.profileId);
   if (!profile || !isSameEndpoint(profile, connection.endpoint)) return false;
   const credential = { username: connection.username, password };
@@ -22,13 +25,14 @@ async function adoptPassword({ runtime, connection }: ChangeContext, password: s
   return true;
 }
 
-/** Logs in afresh after a change that affects logins. The existing session is kept for a rollback. */
+/** Reauthenticates after a change that affects logins. The existing session is kept for a rollback. */
 export async function checkLogin(
   context: ChangeContext,
   newPassword: string | undefined,
 ): Promise<ChangeRecord['loginCheck']> {
   try {
-    if (newPassword !== undefined && (await adoptPassword(context, newPassword))) return 'passwordUpdated';
+    if (newPassword !== undefined && (await verifyAndSavePassword(context, newPassword)))
+      return 'passwordUpdated';
     return (await context.connection.driver.verifyLogin()) ? 'accepted' : 'refused';
   } catch {
     return 'unknown';

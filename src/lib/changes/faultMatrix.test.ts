@@ -31,7 +31,7 @@ const LASTING_FAULTS = {
 
 /** Each happens just before the chosen request. */
 const SWITCH_EVENTS = {
-  operatorEdit: ({ simulatedSwitch }) => simulatedSwitch.device.setVlanName(10, 'THEIRS'),
+  operatorEdit: ({ simulatedSwitch }) => simulatedSwitch.device.setVlanName(10, 'REMOTE_EDIT'),
   clearedCounters: ({ simulatedSwitch }) => simulatedSwitch.device.clearCounters(),
   replacedCertificate: ({ simulatedSwitch }) => simulatedSwitch.replaceCertificate(),
   // Every later request takes almost its whole timeout, on the fake clock.
@@ -170,7 +170,7 @@ describe.each([
     expect((await runFlow(row, 'none', -1)).requests).toHaveLength(row.requestCount);
   });
 
-  it.each(FAULT_NAMES)('stays safe and truthful with %s at each request', async (faultName) => {
+  it.each(FAULT_NAMES)('violates no invariant with %s at each request', async (faultName) => {
     const violations = [];
     for (let faultIndex = 0; faultIndex < row.requestCount; faultIndex++)
       violations.push(...(await listViolations(row, faultName, faultIndex)));

@@ -29,7 +29,7 @@ function assessLockout({ status, detail }: PathAssessment): Impact[] {
   return status === 'onPath' ? [{ severity: 'danger', title: t('changes.pathStatus.onPath'), detail }] : [];
 }
 
-/** The impact rules find nothing in an unread table, which would look like a harmless change. */
+/** The impact rules find nothing in an unread table, which would look like a change without impact. */
 function assessUnreadTables(scope: ChangeScope, liveState: LiveState): Impact[] {
   const unreadTables = UNIVERSAL_TABLES.filter((table) => liveState[table] === null);
   if (unreadTables.length === 0 || !affectsForwarding(scope)) return [];

@@ -85,7 +85,7 @@ export class StoreKitEntitlementStore implements EntitlementStore {
 
 function isConfirmedLapse(status: SubscriptionStatus): boolean {
   if (!status.isVerified) return false;
-  // A status issued before the expiry cannot know whether the renewal went through.
+  // A status issued before the expiry cannot show whether the renewal succeeded.
   if (status.state === 'expired') return !status.willAutoRenew || status.signedAt >= status.expiresAt;
   return status.state === 'revoked' || status.state === 'inBillingRetryPeriod';
 }

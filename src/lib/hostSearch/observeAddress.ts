@@ -131,7 +131,7 @@ export async function observeIpAddress(
   });
 }
 
-/** A routed port has no MAC table entries, so its ARP entry is what places the address. null for any other entry. */
+/** A routed port has no MAC table entries, so its ARP entry locates the address. null for any other entry. */
 export async function observeRoutedPort(
   driver: SwitchReads,
   { profile, macAddress, interfaceName: arpInterfaceName }: ArpObservation,

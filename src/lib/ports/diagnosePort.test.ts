@@ -30,7 +30,7 @@ describe('diagnosePort', () => {
     ]);
   });
 
-  it('quotes an err-disabled reason that it does not know', () => {
+  it('quotes an unrecognised err-disabled reason', () => {
     expect(listCauses({ status: 'errDisabled', statusReason: 'vmps' })).toEqual(['Err-disabled: vmps']);
   });
 

@@ -77,7 +77,7 @@ function correctFutureTimestamps({ store, services }: SyncContext, refusals: Ref
 }
 
 export async function uploadProfiles(context: SyncContext): Promise<Refusals> {
-  // Deletions go first, because they make room in a full group.
+  // Deletions are uploaded first, because they free capacity in a full group.
   const profileIds = [...selectPendingUploads(context.store.getState())]
     .sort((left, right) => Number(right.deleted) - Number(left.deleted))
     .map(({ id }) => id);

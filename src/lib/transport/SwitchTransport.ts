@@ -18,7 +18,7 @@ export interface SwitchRequest {
   /** Names are lower case. */
   headers: Record<string, string>;
   body?: string;
-  /** True when the request changes nothing, so that sending it twice is harmless. */
+  /** True when the request changes nothing, so that it is safe to resend. */
   isRead?: boolean;
   timeoutMs: number;
   signal?: AbortSignal;

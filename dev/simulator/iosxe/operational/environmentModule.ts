@@ -1,4 +1,4 @@
-import { varySmoothly } from '../../counters';
+import { computeOscillatingValue } from '../../counters';
 import type { JsonObject } from '../datastore/json';
 import type { DeviceModule } from '../DeviceModule';
 import type { DeviceState } from '../state/DeviceState';
@@ -28,7 +28,8 @@ function createMemberSensors(state: DeviceState, { memberNumber, role }: StackMe
       name,
       location,
       state: 'Norm',
-      'current-reading': baseCelsius + Math.round(varySmoothly(3, location + name, state.getCurrentTime())),
+      'current-reading':
+        baseCelsius + Math.round(computeOscillatingValue(3, location + name, state.getCurrentTime())),
       'sensor-units': 'celsius',
       'low-critical-threshold': -10,
       'low-normal-threshold': 0,

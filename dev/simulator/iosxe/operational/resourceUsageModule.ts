@@ -1,4 +1,4 @@
-import { varySmoothly } from '../../counters';
+import { computeOscillatingValue } from '../../counters';
 import type { JsonObject } from '../datastore/json';
 import type { DeviceModule } from '../DeviceModule';
 import type { DeviceState } from '../state/DeviceState';
@@ -17,7 +17,7 @@ const PROCESSES = [
 
 function createCpuData({ definition, bootTime, getCurrentTime }: DeviceState): JsonObject {
   const { cpuPercent, name } = definition;
-  const currentPercent = Math.min(varySmoothly(cpuPercent, `cpu ${name}`, getCurrentTime()), 100);
+  const currentPercent = Math.min(computeOscillatingValue(cpuPercent, `cpu ${name}`, getCurrentTime()), 100);
   const minutePercent = (currentPercent + cpuPercent) / 2;
   return {
     'cpu-utilization': {

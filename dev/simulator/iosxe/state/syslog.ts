@@ -23,7 +23,7 @@ export function appendLogMessage(
   if (state.log.length > MAX_MESSAGE_COUNT) state.log.shift();
 }
 
-/** Logs the restart and the events behind the faults that the definition starts with. */
+/** Logs the restart and the events that caused the faults that the definition starts with. */
 export function logInitialEvents(state: DeviceState): void {
   const { definition, bootTime } = state;
   appendLogMessage(state, 'SYS-5-RESTART', 'System restarted --', bootTime);

@@ -20,7 +20,7 @@ function createServerRule(protocol: keyof typeof SERVER_OPTION_NAMES): CommandRu
     pattern,
     key: `${protocol}-server host $1`,
     feature: protocol === 'tacacs' ? 'tacacs+' : undefined,
-    normalise: ({ line }) =>
+    normalize: ({ line }) =>
       line.replace(
         / key 0 (\S+)/,
         (_, key: string) => ` key 7 "${SHA256(key).toString().slice(0, key.length)}"`,

@@ -72,7 +72,7 @@ function createFamilyRules(keyword: FamilyKeyword): CommandRule[] {
         `^(\\d+) (?:permit|deny) (${PROTOCOLS[keyword]}|\\d+) ${ADDRESSES[keyword]}${PORTS} ${ADDRESSES[keyword]}${PORTS}${OPTIONS}$`,
       ),
       validate: validateEntry,
-      normalise: normalizeEntry,
+      normalize: normalizeEntry,
     },
     {
       mode: 'interface',

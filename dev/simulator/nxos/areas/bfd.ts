@@ -67,7 +67,7 @@ export const bfdModule: NxosModule = {
       section: 'routes',
       feature: 'bfd',
       pattern: NEXT_HOP_PATTERN,
-      normalise: ({ state, values: [keyword, interfaceText, nextHop] }) =>
+      normalize: ({ state, values: [keyword, interfaceText, nextHop] }) =>
         `${keyword} route static bfd ${getInterfaceName(requireInterfaceNode(state.config, interfaceText))} ${nextHop}`,
     },
   ],

@@ -66,7 +66,7 @@ export const bootModule: NxosModule = {
         refuseIf(!hasFile(state, fileName), 'Failed to set the boot variable: image not found (0x40450008)');
         refuseIf(!fileName.endsWith('.bin'), 'Failed to set the boot variable: Image verification failed');
       },
-      normalise: ({ values: [fileName] }) => `boot nxos bootflash:/${fileName}`,
+      normalize: ({ values: [fileName] }) => `boot nxos bootflash:/${fileName}`,
     },
   ],
   showCommands: [

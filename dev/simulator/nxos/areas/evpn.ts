@@ -26,7 +26,7 @@ export const evpnModule: NxosModule = {
       mode: ['evpnVni', 'vrfFamily'],
       pattern: /^route-target (import|export|both) (auto|[\d.]+:\d+)(?: evpn)?$/,
       feature: 'bgp',
-      normalise: normalizeTarget,
+      normalize: normalizeTarget,
     },
   ],
 };

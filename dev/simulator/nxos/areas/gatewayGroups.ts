@@ -121,7 +121,7 @@ export const gatewayGroupsModule: NxosModule = {
         [3, 255],
       ],
       defaultLine: 'timers  3  10',
-      normalise: ({ line }) => line.replace(/(?<!msec) (?=\d)/g, '  '),
+      normalize: ({ line }) => line.replace(/(?<!msec) (?=\d)/g, '  '),
     },
     {
       mode: 'vrrp',

@@ -1,4 +1,4 @@
-import { varySmoothly } from '../../counters';
+import { computeOscillatingValue } from '../../counters';
 import type { SwitchDefinition } from '../../SwitchDefinition';
 import type { NxosModule } from '../engine/NxosModule';
 import { createTable, joinLines } from '../formatting';
@@ -24,7 +24,10 @@ export function describeChassis({ model }: SwitchDefinition): string {
 }
 
 function getCpuPercent({ definition, getCurrentTime }: NxosState): number {
-  return Math.min(100, Math.max(1, definition.cpuPercent + varySmoothly(10, 'cpu', getCurrentTime()) - 10));
+  return Math.min(
+    100,
+    Math.max(1, definition.cpuPercent + computeOscillatingValue(10, 'cpu', getCurrentTime()) - 10),
+  );
 }
 
 function getSystemResources(state: NxosState): object {
@@ -84,7 +87,7 @@ function getEnvironment({ definition, getCurrentTime }: NxosState): object {
   const sensors = SENSORS.map(({ celsius, ...sensor }) => ({
     tempmod: 1,
     ...sensor,
-    curtemp: String(Math.round(celsius - 4 + varySmoothly(4, sensor.sensor, getCurrentTime()))),
+    curtemp: String(Math.round(celsius - 4 + computeOscillatingValue(4, sensor.sensor, getCurrentTime()))),
     alarmstatus: 'Ok',
   }));
   return {

@@ -136,7 +136,7 @@ export const interfaceAddressesModule: NxosModule = {
       key: 'ip address',
       order: 40,
       validate: refuseOverlap,
-      normalise: ({ values: [text] }) => `ip address ${requireIpPrefix(text, 'ip')}`,
+      normalize: ({ values: [text] }) => `ip address ${requireIpPrefix(text, 'ip')}`,
       afterApply: removeAllAddresses,
     },
     {
@@ -144,7 +144,7 @@ export const interfaceAddressesModule: NxosModule = {
       layer: 'routed',
       pattern: /^ip address ([\d.]+[ /][\d.]+) secondary$/,
       order: 40,
-      normalise: ({ values: [text] }) => `ip address ${requireIpPrefix(text, 'ip')} secondary`,
+      normalize: ({ values: [text] }) => `ip address ${requireIpPrefix(text, 'ip')} secondary`,
     },
     {
       mode: 'interface',
@@ -152,7 +152,7 @@ export const interfaceAddressesModule: NxosModule = {
       pattern: /^ipv6 address (\S+\/\d+)$/,
       noPattern: /^ipv6 address$/,
       order: 41,
-      normalise: ({ values: [text] }) => `ipv6 address ${requireIpPrefix(text, 'ipv6')}`,
+      normalize: ({ values: [text] }) => `ipv6 address ${requireIpPrefix(text, 'ipv6')}`,
       afterApply: removeAllAddresses,
     },
   ],

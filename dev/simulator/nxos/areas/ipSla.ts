@@ -85,7 +85,7 @@ export const ipSlaModule: NxosModule = {
       key: 'ip sla schedule $1',
       validate: ({ parent, values: [id] }) =>
         refuseIf(!parent.children.get(`ip sla ${id}`)?.children.size, 'ERROR: Entry not configured'),
-      normalise: ({ line }) => line.replace(' life 3600 ', ' '),
+      normalize: ({ line }) => line.replace(' life 3600 ', ' '),
     },
     {
       mode: 'config',

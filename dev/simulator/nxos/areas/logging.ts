@@ -38,14 +38,14 @@ export const loggingModule: NxosModule = {
       pattern: /^logging logfile (\S+) ([0-7])(?: size (\d+))?( persistent threshold \d+)?$/,
       key: 'logging logfile',
       ranges: [null, null, [4096, 4_194_304]],
-      normalise: ({ line }) => line.replace(' size 4194304', ''),
+      normalize: ({ line }) => line.replace(' size 4194304', ''),
       defaultLine: 'logging logfile messages 5',
     },
     {
       mode: 'config',
       pattern: SERVER_PATTERN,
       key: 'logging server $1',
-      normalise: ({ line }) => line.replace(/ use-vrf default$/, ''),
+      normalize: ({ line }) => line.replace(/ use-vrf default$/, ''),
     },
     { mode: 'config', pattern: /^logging source-interface (\S+)$/, key: 'logging source-interface' },
     {

@@ -85,7 +85,7 @@ export const monitorSessionsModule: NxosModule = {
       mode: SESSION_MODES,
       pattern: /^source interface (\S+)(?: (rx|tx|both))?$/,
       key: 'source interface $1',
-      normalise: ({ state, values: [name, direction] }) =>
+      normalize: ({ state, values: [name, direction] }) =>
         `source interface ${getInterfaceName(requireInterfaceNode(state.config, name))} ${direction || 'both'}`,
     },
     {
@@ -98,7 +98,7 @@ export const monitorSessionsModule: NxosModule = {
     {
       mode: 'monitor',
       pattern: /^destination interface (\S+)$/,
-      normalise({ state, isNegated, values: [name] }) {
+      normalize({ state, isNegated, values: [name] }) {
         const port = requireInterfaceNode(state.config, name);
         refuseIf(
           !isNegated && !port.children.has('switchport monitor'),

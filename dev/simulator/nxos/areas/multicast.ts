@@ -79,7 +79,7 @@ export const multicastModule: NxosModule = {
     {
       ...VRF_RULE,
       pattern: RENDEZVOUS_POINT_PATTERN,
-      normalise: ({ values: [address, group, length, option] }) =>
+      normalize: ({ values: [address, group, length, option] }) =>
         `ip pim rp-address ${address} group-list ${group || '224.0.0.0'}/${length || 4}${option}`,
     },
     { ...VRF_RULE, pattern: /^ip pim ssm range(?: none|(?: [\d.]+\/\d+){1,4})$/, key: 'ip pim ssm range' },

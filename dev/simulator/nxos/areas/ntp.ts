@@ -35,7 +35,7 @@ export const ntpModule: NxosModule = {
       pattern: SERVER_PATTERN,
       key: 'ntp server $1',
       // Repeating the command without `prefer` does not clear it.
-      normalise({ parent, values: [host, prefer, vrfName, options] }) {
+      normalize({ parent, values: [host, prefer, vrfName, options] }) {
         const wasPreferred = getValue(parent, `ntp server ${host}`)?.startsWith('prefer');
         return `ntp server ${host}${wasPreferred ? ' prefer' : prefer} use-vrf ${vrfName || 'default'}${options}`;
       },

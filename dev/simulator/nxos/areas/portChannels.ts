@@ -96,7 +96,7 @@ export const portChannelsModule: NxosModule = {
       ranges: [[1, 4096]],
       order: 80,
       validate: validateMember,
-      normalise: ({ values: [channelId, , lacpMode] }) =>
+      normalize: ({ values: [channelId, , lacpMode] }) =>
         `channel-group ${channelId}${lacpMode && ` mode ${lacpMode}`}`,
       afterApply: joinChannel,
     },

@@ -81,7 +81,7 @@ export const qosModule: NxosModule = {
       mode: 'policy-class',
       pattern: /^(police) cir (\d+ [kmg]?bps|percent \d+)( bc \d+ ms)? conform transmit violate drop$/,
       key: '$1',
-      normalise: ({ values: [, rate, burst] }) =>
+      normalize: ({ values: [, rate, burst] }) =>
         `police cir ${rate}${burst || ' bc 200 ms'} conform transmit violate drop`,
     },
     {

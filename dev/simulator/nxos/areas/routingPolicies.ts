@@ -73,7 +73,7 @@ export const routingPoliciesModule: NxosModule = {
       key: '$1 prefix-list $2 seq $3',
       ranges: [null, null, [1, 4294967294]],
       validate: validatePrefixListEntry,
-      normalise: normalizePrefixListEntry,
+      normalize: normalizePrefixListEntry,
     },
     {
       mode: 'config',

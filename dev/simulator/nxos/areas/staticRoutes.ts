@@ -49,7 +49,7 @@ export const staticRoutesModule: NxosModule = {
       pattern: ROUTE_PATTERN,
       key: '$1 route $2 $3 $4',
       ranges: [null, null, null, null, null, [1, 255]],
-      normalise: normalizeRoute,
+      normalize: normalizeRoute,
     },
   ],
   createInitialConfig: ({ routes }) =>

@@ -120,7 +120,7 @@ export const switchportsModule: NxosModule = {
       pattern: /^switchport trunk allowed vlan (?:(add|remove|except) )?([\d,-]+|all|none)$/,
       key: ALLOWED_VLANS_KEY,
       defaultLine: `${ALLOWED_VLANS_KEY} ${ALL_VLANS}`,
-      normalise: normalizeAllowedVlans,
+      normalize: normalizeAllowedVlans,
     },
   ],
   showCommands: [

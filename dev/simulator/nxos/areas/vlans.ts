@@ -74,7 +74,7 @@ export const vlansModule: NxosModule = {
       subMode: 'vlan',
       isHiddenWhenEmpty: true,
       formatSummary: (nodes) => `vlan ${formatVlanList(nodes.map(getVlanId))}`,
-      normalise({ isNegated, values: [vlanList] }) {
+      normalize({ isNegated, values: [vlanList] }) {
         const vlanIds = requireVlanList(vlanList);
         refuseReservedVlans(vlanIds);
         refuseIf(isNegated && vlanIds.includes(1), 'ERROR: Default VLAN cannot be deleted');

@@ -46,7 +46,7 @@ export const vpcModule: NxosModule = {
       mode: 'vpcDomain',
       pattern: /^peer-keepalive destination \S+(?: source \S+)?(?: vrf \S+)?$/,
       key: 'peer-keepalive',
-      normalise: ({ line }) => line.replace(/ vrf management$/, ''),
+      normalize: ({ line }) => line.replace(/ vrf management$/, ''),
     },
     { mode: 'vpcDomain', pattern: /^peer-gateway$/ },
     { mode: 'vpcDomain', pattern: /^auto-recovery$/ },

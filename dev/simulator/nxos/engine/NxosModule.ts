@@ -56,7 +56,7 @@ export interface ApplyContext extends RuleContext {
   runCommand(command: string): void;
 }
 
-/** One configuration command. Hooks run in the order validate, normalise, apply, afterApply. */
+/** One configuration command. Hooks run in the order validate, normalize, apply, afterApply. */
 export interface CommandRule {
   /** `config`, `interface`, `vlan`, `vrf`, or any rule's `subMode`. */
   mode: string | string[];
@@ -100,7 +100,7 @@ export interface CommandRule {
   /** Refuses the command by throwing a CliError. Also runs for the `no` form. */
   validate?(context: RuleContext): void;
   /** Returns the line as the switch prints it, or several lines for a range. Skipped for short `no` forms. */
-  normalise?(context: RuleContext): string | string[];
+  normalize?(context: RuleContext): string | string[];
   /** Replaces the default of storing or removing the line. */
   apply?(context: ApplyContext): void;
   afterApply?(context: ApplyContext): void;

@@ -54,7 +54,7 @@ function validateRanges({ ranges = [] }: RegisteredRule, values: Captures): void
 function applyRule(rule: RegisteredRule, mode: string, context: RuleContext): ConfigNode[] {
   const { state, parent, values, isNegated, username } = context;
   const lines =
-    rule.normalise && rule.pattern.test(context.line) ? [rule.normalise(context)].flat() : [context.line];
+    rule.normalize && rule.pattern.test(context.line) ? [rule.normalize(context)].flat() : [context.line];
 
   function storeLine(line: string): void {
     const key = getLineKey(rule, line, values);

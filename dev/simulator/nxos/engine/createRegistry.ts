@@ -38,7 +38,7 @@ function createInterfaceRule(type: InterfaceType): CommandRule & { declaredType:
     order: type.order,
     feature: type.feature,
     declaredType: type,
-    normalise({ state, values: [typedPrefix, slot, firstPort, lastPort] }) {
+    normalize({ state, values: [typedPrefix, slot, firstPort, lastPort] }) {
       refuseIf(!type.prefix.toLowerCase().startsWith(typedPrefix.toLowerCase()), INVALID_COMMAND);
       const portCount = Number(lastPort || firstPort) - Number(firstPort) + 1;
       const numbers = Array.from({ length: portCount }, (_, index) => slot + (Number(firstPort) + index));

@@ -156,7 +156,7 @@ describe.each(PLATFORM_SWITCHES)('actions on $platform', ({ switchName }) => {
 it('requires the typed confirmation when the NX-OS patch includes another operator’s edit', async () => {
   context = await createTestConnection('dc1-leaf-01');
   const { checkpointName } = await applyVlanChange(context, { 300: 'A' });
-  context.simulatedSwitch.device.setVlanName(301, 'THEIRS');
+  context.simulatedSwitch.device.setVlanName(301, 'REMOTE_EDIT');
 
   const plan = await prepareOffer(checkpointName);
 

@@ -27,7 +27,7 @@ export const rollbackAction: ChangeDefinition<RequestOfType<'rollback'>> = {
     const { checkpointName, isResultOffer = false } = request;
     const label = runtime.changeStore.labels.findDocument(connection.profileId, checkpointName);
     const effect = label ? findRollbackEffect(context, label) : null;
-    // A rollback is the way out of a bad change, so a part of the preview that cannot be read does not prevent it.
+    // A rollback recovers from a faulty change, so a part of the preview that cannot be read does not prevent it.
     const [checkpoints, patch, predictions] = await Promise.all([
       driver.getCheckpoints(),
       readOptional(driver.getRollbackPatch(checkpointName)),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const MAX_LABEL_LENGTH = 64;
 
-/** What this install knows about a checkpoint that it created. The switch stores only the name. */
+/** Metadata of a checkpoint that this install created. The switch stores only the name. */
 export const checkpointLabelSchema = z.object({
   /** The checkpoint's name on the switch. */
   id: z.string(),

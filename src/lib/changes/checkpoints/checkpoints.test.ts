@@ -100,7 +100,7 @@ describe('the NX-OS checkpoint table', () => {
     'allows $type when it is full',
     async (request) => {
       await fillTable(context, 10);
-      context.simulatedSwitch.device.setVlanName(300, 'THEIRS');
+      context.simulatedSwitch.device.setVlanName(300, 'REMOTE_EDIT');
 
       expect((await applyRequest(context, request)).record.state).toBe('applied');
     },

@@ -28,7 +28,7 @@ export async function readManagementPath(
   ]);
   const entryVrfNames = findEntryInterfaces(host, liveState.ipInterfaces).map(({ vrfName }) => vrfName);
   const addressedInterfaces = listAddressedInterfaces(liveState.ipInterfaces);
-  // A VRF with one addressed interface has one way out, whatever its routes are.
+  // A VRF with one addressed interface has one egress path, whatever its routes are.
   const routedVrfNames = [...new Set([...entryVrfNames, ...(loginVrfNames ?? [])])].filter(
     (vrfName) => addressedInterfaces.filter((ipInterface) => ipInterface.vrfName === vrfName).length > 1,
   );

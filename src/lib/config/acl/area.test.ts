@@ -366,10 +366,10 @@ describe('status', () => {
   });
 
   it('reports a binding to an ACL that does not exist', () => {
-    expect(listAclProblems(buildNxosConfig('interface Vlan10', '  ip access-group GONE out'))).toEqual([
+    expect(listAclProblems(buildNxosConfig('interface Vlan10', '  ip access-group UNDEFINED out'))).toEqual([
       {
         severity: 'warning',
-        title: 'Access list GONE does not exist',
+        title: 'Access list UNDEFINED does not exist',
         evidence: 'It is applied outbound on Vlan10.',
       },
     ]);

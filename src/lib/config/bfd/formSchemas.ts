@@ -34,7 +34,7 @@ export function createBfdTemplateFormSchema(config: BfdConfig, editedName: strin
   });
 }
 
-/** A chosen template takes the place of the timers. */
+/** A chosen template replaces the timers. */
 export function createBfdInterfaceFormSchema(config: BfdConfig) {
   const timerSchemas = createBfdTimersFormSchema(config).shape;
   return z

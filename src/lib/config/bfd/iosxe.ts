@@ -32,7 +32,7 @@ function getTimersNode(settings: BfdInterface | undefined): object | null {
     : null;
 }
 
-/** Timers and a template exclude each other, so the one that goes is deleted first. */
+/** Timers and a template exclude each other, so the replaced one is deleted first. */
 function planInterface({ key, before, after }: ObjectChange<BfdInterface>): RestconfWrite[] {
   const path = getInterfacePath(key);
   const timerWrites = planNode(

@@ -88,7 +88,7 @@ export function assessStoppedVlans(vlanIds: number[]): Impact[] {
   return [createImpact('warning', 'layer2Areas.dhcp.impact.stopped', { vlanList: formatVlanList(vlanIds) })];
 }
 
-/** An uplink carries every client's DHCP packets, and the switch is cut off when it is err-disabled. */
+/** An uplink carries every client's DHCP packets, and the switch is unreachable when it is err-disabled. */
 export function assessRateLimits(interfaceNames: string[], liveState: LiveState): Impact[] {
   if (interfaceNames.length === 0) return [];
   const portNames = formatInterfaceNames(interfaceNames);

@@ -119,7 +119,7 @@ export async function readFhrpStatus(driver: SwitchDriver): Promise<FhrpGroupSta
   return [...parseIosxeHsrpStatus(hsrp), ...parseIosxeVrrpStatus(vrrp)];
 }
 
-/** A VRRP master never hears its backups, so only HSRP can report a missing peer. */
+/** A VRRP master receives no advertisements from backups, so only HSRP can report a missing peer. */
 export function lacksStandby({ protocol, role, standbyAddress }: FhrpGroupStatus): boolean {
   return protocol === 'hsrp' && role === 'active' && standbyAddress === null;
 }

@@ -45,7 +45,7 @@ export function hasUnsafeStep(change: ObjectChange<PrefixList>): boolean {
 
 /**
  * Additions come first where the switch accepts that. Otherwise removals do; a list without entries does not exist
- * and then matches every route, so a harmless last entry holds it while all others are replaced.
+ * and then matches every route, so a last entry without effect keeps it defined while all others are replaced.
  */
 export function listEntrySteps(change: ObjectChange<PrefixList>): EntryStep[] {
   const { removals, additions } = splitEntryChanges(change);

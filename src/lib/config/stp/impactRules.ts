@@ -16,7 +16,7 @@ function predictRootChange(
   { isRoot, rootPriority, rootMacAddress, bridgeMacAddress }: StpInstance,
   { before = DEFAULT_PRIORITY, after = DEFAULT_PRIORITY }: ObjectChange<number>,
 ): RootChange | null {
-  // The root does not know the second-best bridge, so any increase can hand the role over.
+  // The root has no record of the second-best bridge, so any increase can elect another root.
   if (after > before) return isRoot ? 'mayLoseRoot' : null;
   if (isRoot) return null;
   if (rootPriority === null) return 'rootUnknown';

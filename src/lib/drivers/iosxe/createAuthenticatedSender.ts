@@ -56,7 +56,7 @@ export function createAuthenticatedSender(options: DriverOptions): Authenticated
     const request: RestconfRequest = { method: 'GET', path: DEVICE_HARDWARE_PATH };
     const response = await sendRequest(request);
     if (response.status === 401 || response.status === 403) {
-      // The next request then goes alone, and its refusal needs no second check.
+      // The next request is then sent alone, and its refusal needs no second check.
       proofExpiresAt = 0;
       readablePaths.clear();
       return false;

@@ -70,7 +70,7 @@ export function createSystemReads(context: DriverContext) {
 }
 
 async function readOverview({ client, system, getCurrentTime }: DriverContext): Promise<Overview> {
-  // The first request goes alone: it proves the login and gives the release that selects the other paths.
+  // The first request is sent alone: it proves the login and gives the release that selects the other paths.
   const hardwareResult = await captureReadResult(system.readHardware);
   const hardware = hardwareResult.data;
   const [interfaces, resources, environment] = await Promise.all([

@@ -74,7 +74,7 @@ describe('the session cookie', () => {
 });
 
 describe('HTTP 401', () => {
-  it('costs one failed login for any number of reads', async () => {
+  it('causes one failed login for any number of reads', async () => {
     const { driver, requests } = createSession(LOGIN_REFUSAL);
     const results = await Promise.allSettled([
       driver.getOverview(),

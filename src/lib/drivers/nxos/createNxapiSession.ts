@@ -13,7 +13,7 @@ const COOKIE_LIFETIME_MS = 580_000;
 /** Both methods resolve with a parsed ins_api or JSON-RPC envelope. */
 export interface NxapiSession {
   sendRequest(request: HttpRequest): Promise<unknown>;
-  /** Logs in afresh. Its outcome does not affect the session. */
+  /** Reauthenticates. Its outcome does not affect the session. */
   sendWithoutCookie(request: HttpRequest): Promise<unknown>;
 }
 

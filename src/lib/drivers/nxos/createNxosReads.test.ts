@@ -85,7 +85,7 @@ it('lists IPv4 interfaces on a model without IPv6', async () => {
   expect(await driver.getIpInterfaces()).toMatchObject([{ interfaceName: 'Vlan10', ipv6Addresses: [] }]);
 });
 
-it('does not know the saved state when the role may not read it', async () => {
+it('reports an unknown saved state when the role may not read it', async () => {
   const { driver } = createReader({
     'show running-config diff': { code: '400', clierror: '% Permission denied for the role' },
   });

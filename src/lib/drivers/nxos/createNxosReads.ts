@@ -76,7 +76,7 @@ export function createNxosReads(client: NxapiClient, getCurrentTime: () => numbe
         'show ipv6 interface vrf all',
       ]);
       const ipv6 = await captureReadResult(() => getBody('show ipv6 interface vrf all'));
-      // A model without IPv6 does not know the command.
+      // A model without IPv6 rejects the command.
       if (ipv6.error && ipv6.error.kind !== 'featureDisabled') throw ipv6.error;
       return parseIpInterfaces(getBody('show ip interface vrf all'), ipv6.data ?? {});
     },

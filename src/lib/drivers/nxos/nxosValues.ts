@@ -24,7 +24,7 @@ export function readTableRows(table: unknown, rowKey: string): ReplyObject[] {
   return readRows(requireObject(table, 'A TABLE member')[rowKey], rowKey);
 }
 
-/** A command's outermost table. Other content in its place is an error, not an empty list. */
+/** A command's outermost table. Any other content is an error, not an empty list. */
 export function readBodyTable(body: unknown, name: string): ReplyObject[] {
   const parent = requireObject(body, 'The command body');
   if (!(`TABLE_${name}` in parent) && !Object.keys(parent).every((key) => EMPTY_BODY_KEY_PATTERN.test(key))) {
