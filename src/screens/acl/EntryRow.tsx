@@ -90,7 +90,7 @@ export function EntryRow({
           </HStack>
         ) : null}
         {details.length > 0 && (
-          <HStack justify="space-between" canWrap style={styles.details}>
+          <HStack gap="lg" canWrap style={styles.details}>
             {details.map((detail) => (
               <Text key={detail} variant="caption" tone="muted" isMono>
                 {detail}

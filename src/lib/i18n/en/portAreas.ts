@@ -23,7 +23,7 @@ export const portAreas = {
       memberOf: 'In Po{{channelId}}',
       mode: 'Mode',
       settings: 'Interface settings',
-      settingsDetail: 'Description, state, VLANs, MTU and addresses',
+      settingsDetail: 'VLANs, MTU, addresses',
       delete: 'Delete port-channel',
     },
     modes: {
@@ -32,7 +32,7 @@ export const portAreas = {
       passive: 'LACP passive',
       passiveDetail: 'Bundles only when the other end is active.',
       on: 'Static',
-      onDetail: 'No negotiation, so a cabling mistake can cause a loop.',
+      onDetail: 'No negotiation. Miscabling can cause a loop.',
       desirable: 'PAgP desirable',
       desirableDetail: 'Negotiates with another Catalyst switch.',
       auto: 'PAgP auto',

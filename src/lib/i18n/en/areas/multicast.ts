@@ -25,7 +25,7 @@ export const multicast = {
   snooping: 'IGMP snooping',
   form: {
     routingHint: 'Forwards multicast between subnets with PIM.',
-    snoopingHint: 'Sends each group only to the ports that asked for it.',
+    snoopingHint: 'Sends a group only to ports that joined it.',
     newInterface: 'New PIM interface',
     interfaceHint: 'Only interfaces with an IPv4 address are listed.',
     interfaceRequired: 'Choose an interface.',

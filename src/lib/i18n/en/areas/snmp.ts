@@ -71,7 +71,7 @@ export const snmp = {
   traps: 'Traps',
   informs: 'Informs',
   informsEngineHint: 'Version 3 informs also need the host’s engine ID, set on the command line.',
-  informsHint: 'Repeat each notification until the host acknowledges it.',
+  informsHint: 'Resends until the host acknowledges.',
 
   refusal: {
     renumbered: 'The communities changed on the switch after this form opened. Open it again from the list.',

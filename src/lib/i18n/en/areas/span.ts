@@ -35,7 +35,7 @@ export const span = {
     idExists: 'Already in use.',
     type: 'Type',
     isEnabled: 'Mirror traffic',
-    isEnabledHint: 'Turn off to pause the session and keep its settings.',
+    isEnabledHint: 'Turn off to pause the session.',
     sourcePorts: 'Source ports',
     sourceVlans: 'Source VLANs',
     chooseSource: 'Choose a port or VLAN to mirror.',
