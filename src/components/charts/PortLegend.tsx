@@ -26,5 +26,5 @@ export function PortLegend({ entries }: { entries: readonly (PortAppearance & { 
 const styles = StyleSheet.create({
   legend: { columnGap: spacing.md, rowGap: spacing.xs },
   // Port colours are chosen for the dark chassis, and the lightest would vanish on a light screen.
-  swatch: { width: 24, padding: 2, borderRadius: 5, backgroundColor: fixedColors.chassis },
+  swatch: { width: 22, padding: 1, borderRadius: 4, backgroundColor: fixedColors.chassis },
 });

@@ -11,11 +11,11 @@ export const switches = {
   deleteFailed: 'The saved login could not be removed. Try again.',
   apiTypes: { auto: 'Auto-detect', nxapi: 'NX-API', restconf: 'RESTCONF' },
   trustModes: {
-    tofu: { label: 'Trust on first use', detail: 'Pin the certificate and warn if it changes' },
-    strict: { label: 'Strict', detail: 'Require a certificate from a trusted authority' },
+    tofu: { label: 'Trust on first use', detail: 'Pins the certificate and warns if it changes' },
+    strict: { label: 'Strict', detail: 'Needs a certificate from a trusted authority' },
     lab: {
       label: 'Lab override',
-      detail: 'Accept any certificate. Anyone on the path could read your password.',
+      detail: 'Accepts any certificate. Anyone on the path could read your password.',
     },
   },
   editor: {
