@@ -1,4 +1,4 @@
-import Link from 'lucide-react-native/icons/link';
+import Cable from 'lucide-react-native/icons/cable';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
@@ -41,7 +41,7 @@ export function PortChannelAreaScreen() {
       actions={<IconButton {...addAction} />}
       emptyState={
         <EmptyState
-          icon={Link}
+          icon={Cable}
           title={t('portAreas.channel.emptyTitle')}
           detail={t('portAreas.channel.emptyDetail')}
           action={addAction}
@@ -59,7 +59,7 @@ function ChannelRow({ channel: { id, name, isUp, members } }: { channel: PortCha
   const degradedTone = isUp ? 'warning' : 'danger';
   return (
     <ListRow
-      icon={Link}
+      icon={Cable}
       title={abbreviateInterfaceName(name)}
       isTitleMono
       subtitle={

@@ -1,6 +1,6 @@
 import Fence from 'lucide-react-native/icons/fence';
+import GitFork from 'lucide-react-native/icons/git-fork';
 import Layers from 'lucide-react-native/icons/layers';
-import Network from 'lucide-react-native/icons/network';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { dhcpSnoopingArea } from '../../../lib/config/dhcpsnoop/area';
@@ -53,7 +53,7 @@ export const layer2Group: AreaGroup = {
       area: stpArea,
       title: t('layer2Areas.stp.title'),
       summary: t('layer2Areas.stp.summary'),
-      icon: Network,
+      icon: GitFork,
       ListScreen: StpAreaScreen,
     },
     {

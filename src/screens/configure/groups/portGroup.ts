@@ -1,5 +1,5 @@
+import Cable from 'lucide-react-native/icons/cable';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
-import Link from 'lucide-react-native/icons/link';
 import { interfaceArea } from '../../../lib/config/interface/area';
 import { portChannelArea } from '../../../lib/config/portchannel/area';
 import { t } from '../../../lib/i18n/i18n';
@@ -25,7 +25,7 @@ export const portGroup: AreaGroup = {
       area: portChannelArea,
       title: t('portAreas.channel.title'),
       summary: t('portAreas.channel.summary'),
-      icon: Link,
+      icon: Cable,
       ListScreen: PortChannelAreaScreen,
     },
   ],
