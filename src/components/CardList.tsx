@@ -77,7 +77,7 @@ export function CardList<Item>({
   );
 }
 
-/** An edge-to-edge window is not resized for the keyboard, so the last rows need room to scroll above it. */
+/** An edge-to-edge window is not resized for the keyboard, so the last rows need space to scroll above it. */
 function KeyboardSpacer() {
   return <View style={{ height: useKeyboardHeight() }} />;
 }

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../theme/theme';
 import { Button } from './Button';
 import { Text } from './Text';
 
-/** The view sits inside a scrolling screen, where it cannot be virtualised, so it mounts a page at a time. */
+/** The view is inside a scrolling screen, where it cannot be virtualised, so it mounts a page at a time. */
 const PAGE_LINE_COUNT = 200;
 
 const MAX_INDENTATION_LENGTH = 12;

@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { HStack } from './Stack';
 import { Text } from './Text';
 
-/** The header does not scroll, so fully enlarged text would leave too little room for the content. */
+/** The header does not scroll, so fully enlarged text would leave too little space for the content. */
 const MAX_FONT_SCALE = 1.4;
 
 export interface ScreenHeaderProps {

@@ -178,7 +178,7 @@ describe('screen readers', () => {
     expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'App lock');
   });
 
-  it('hear whether a line is added or removed', () => {
+  it('are given a label that says whether a line is added or removed', () => {
     renderComponent(<DiffView lines={[{ kind: 'removed', text: 'shutdown' }]} />);
     expect(screen.getByLabelText('Removed: shutdown')).toBeVisible();
   });

@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** True below an overlay that owns Android back. The newest listener runs first, so theirs could overtake it. */
+/** True below an overlay that owns Android back. The newest listener runs first, so a covered one could precede it. */
 export const IsBackBlockedContext = createContext(false);
 
 /** While `isEnabled`, Android back calls `onBack` instead of navigating. */

@@ -7,7 +7,7 @@ export interface PortAppearance {
   tone?: PortTone;
   /** A light fill that overrides `tone`, such as one of `categoryColors`. */
   color?: string;
-  /** Up to four characters. The compact map has room for one only, shown in place of the port number. */
+  /** Up to four characters. The compact map has space for one only, shown in place of the port number. */
   glyph?: string;
 }
 

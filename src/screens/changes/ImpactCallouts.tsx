@@ -14,7 +14,7 @@ const APPEARANCES = [
   { severity: 'info', tone: 'accent', icon: Info },
 ] as const;
 
-/** One callout per severity, most severe first, so that several warnings leave room for the diff. */
+/** One callout per severity, most severe first, so that several warnings leave space for the diff. */
 export function ImpactCallouts({ impacts }: Pick<ChangePlan, 'impacts'>) {
   return APPEARANCES.map(({ severity, tone, icon }) => {
     const [firstImpact, ...otherImpacts] = impacts.filter((impact) => impact.severity === severity);

@@ -14,7 +14,7 @@ export function isUnread<Data>(
   return query !== undefined && query.data === undefined;
 }
 
-/** Takes the place of the rows of a query that is still loading or has failed. */
+/** Replaces the rows of a query that is still loading or has failed. */
 export function UnreadRow({ label, query }: { label: string; query: UseQueryResult }) {
   const { t } = useTranslation();
   const isLinkUp = useAppSelector((state) => state.connection.isLinkUp);

@@ -22,7 +22,7 @@ interface PolicyEntryRowProps {
 
 export function PolicyEntryRow({ summary, onSelect }: PolicyEntryRowProps) {
   const { sequence, action, title, isTitleMono, subtitle, isSubtitleMono, isReadOnly } = summary;
-  // A prefix must not wrap to make room for the chevron.
+  // A prefix must not wrap to make space for the chevron.
   const hasChevron = !useIsNarrowLayout() && !isReadOnly;
   return (
     <RuleRow

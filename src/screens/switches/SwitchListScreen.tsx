@@ -32,7 +32,7 @@ import { useHealthCheck } from './useHealthCheck';
 import { useProfileActions } from './useProfileActions';
 import { useSwitchListItems } from './useSwitchListItems';
 
-/** A shorter list fits on the screen, so a filter would only take room. */
+/** A shorter list fits on the screen, so a filter would only take space. */
 const MIN_PROFILE_COUNT_FOR_FILTER = 5;
 
 export function SwitchListScreen() {

@@ -65,7 +65,7 @@ function HardwareSections({ overview, searchText }: { overview: OverviewWithHist
   const matchingParts = searchParts(searchText);
   const alarms = searchHardwareAlarms(overview, searchText);
   const isSearching = searchText.trim() !== '';
-  // The sheet follows the polls, and keeps the last values of a part that has gone.
+  // The sheet follows the polls, and keeps the last values of a part that is no longer reported.
   const selectedPart =
     parts.find(({ kind, id }) => kind === selection?.kind && id === selection.id) ?? selection;
 

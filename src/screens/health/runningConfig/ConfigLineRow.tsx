@@ -8,7 +8,7 @@ import { spacing } from '../../../theme/metrics';
 import { createThemedStyles } from '../../../theme/theme';
 
 const INDENT_WIDTH = 6;
-/** Leaves room for the text of a deeply nested line on a narrow screen. */
+/** Leaves space for the text of a deeply nested line on a narrow screen. */
 const MAX_INDENT = 20;
 const NO_BREAK_SPACE = '\u00A0';
 
