@@ -9,6 +9,7 @@ const SCREENSHOT_VARIANTS = [
   { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
   { colorScheme: 'light', viewport: { width: 390, height: 844 } },
 ] as const;
+const BACKGROUND_COLORS = { light: 'rgb(242, 244, 248)', dark: 'rgb(11, 15, 20)' };
 const LAYOUT_DELAY_MS = 200;
 
 /** Drives the dev entry in Chromium. Inside `page.evaluate`, `trunklineDev` controls the simulator and the fakes. */
@@ -75,10 +76,21 @@ export class AppPage {
     for (const { colorScheme, viewport } of SCREENSHOT_VARIANTS) {
       await this.page.emulateMedia({ colorScheme });
       await this.page.setViewportSize(viewport);
+      await this.waitForTheme(colorScheme);
       await this.page.waitForTimeout(LAYOUT_DELAY_MS);
       await this.page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
       if (viewport.width === 390) await this.expectNoAccessibilityViolation(`${name} (${colorScheme})`);
     }
+  }
+
+  private async waitForTheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await this.page.waitForFunction(
+      (color) =>
+        [...document.querySelectorAll('div')].some(
+          (element) => getComputedStyle(element).backgroundColor === color,
+        ),
+      BACKGROUND_COLORS[colorScheme],
+    );
   }
 
   private async expectNoAccessibilityViolation(sceneName: string): Promise<void> {

@@ -147,3 +147,11 @@ test('the error boundary', async ({ app, page }) => {
   // React logs the error that a boundary catches.
   expect(app.consoleProblems.splice(0)).toEqual([expect.stringContaining('React error #130')]);
 });
+
+test('data from a later release', async ({ app, page }) => {
+  await page.addInitScript(() => localStorage.setItem('mmkv/state', '{"schemaVersion":999,"data":{}}'));
+  await page.reload();
+  await app.expectText('Update Trunkline');
+  await app.captureScreen('update-required');
+  expect(app.consoleProblems.splice(0)).toEqual([expect.stringContaining('NewerSchemaError')]);
+});
