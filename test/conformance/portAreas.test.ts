@@ -136,7 +136,11 @@ it(
     await applyConfigChange(testConnection, portChannelArea, (config) =>
       setObject(config, 'channels', '20', { members: { 'Ethernet1/24': 'passive' } }),
     );
-    const configText = testConnection.simulatedSwitch.device.getRunningConfig();
+    // These modules take the output of `show running-config | section ^interface`.
+    const configText = testConnection.simulatedSwitch.device
+      .getRunningConfig()
+      .match(/^interface .*\n(?: .*\n)*/gm)
+      .join('');
 
     const parsed = await parseWithAnsible({
       nxos_interfaces: configText,
