@@ -74,23 +74,29 @@ export class AppPage {
   /** Writes the screen in both themes at both widths, and fails on a serious or critical axe-core finding. */
   async captureScreen(name: string): Promise<void> {
     for (const { colorScheme, viewport } of SCREENSHOT_VARIANTS) {
-      await this.page.emulateMedia({ colorScheme });
       await this.page.setViewportSize(viewport);
-      await this.waitForTheme(colorScheme);
+      await this.applyTheme(colorScheme);
       await this.page.waitForTimeout(LAYOUT_DELAY_MS);
       await this.page.screenshot({ path: `screenshots/${colorScheme}-${viewport.width}/${name}.png` });
       if (viewport.width === 390) await this.expectNoAccessibilityViolation(`${name} (${colorScheme})`);
     }
   }
 
-  private async waitForTheme(colorScheme: 'light' | 'dark'): Promise<void> {
-    await this.page.waitForFunction(
-      (color) =>
-        [...document.querySelectorAll('div')].some(
-          (element) => getComputedStyle(element).backgroundColor === color,
-        ),
-      BACKGROUND_COLORS[colorScheme],
-    );
+  /** Chromium can drop the change event while the app is rendering, so the change is repeated until it shows. */
+  private async applyTheme(colorScheme: 'light' | 'dark'): Promise<void> {
+    await expect(async () => {
+      await this.page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'light' : 'dark' });
+      await this.page.evaluate(() => new Promise(requestAnimationFrame));
+      await this.page.emulateMedia({ colorScheme });
+      await this.page.waitForFunction(
+        (color) =>
+          [...document.querySelectorAll('div')].some(
+            (element) => getComputedStyle(element).backgroundColor === color,
+          ),
+        BACKGROUND_COLORS[colorScheme],
+        { timeout: 3000 },
+      );
+    }).toPass({ timeout: 20_000 });
   }
 
   private async expectNoAccessibilityViolation(sceneName: string): Promise<void> {

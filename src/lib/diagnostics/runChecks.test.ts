@@ -87,7 +87,7 @@ describe('the rising errors check', () => {
   }
 
   it('cannot run on one sample', () => {
-    expect(checkErrors(500n).skipReason).toMatch(/second sample/);
+    expect(checkErrors(500n).skipReason).toMatch(/next reading/);
   });
 
   it('cannot run across a counter reset', () => {
