@@ -103,10 +103,9 @@ function planDomain(
 
 export const nxosVpcPlanner: NxosPlanner<VpcConfig> = {
   async readConfig(reader) {
-    const [runningConfig, [statusResult]] = await Promise.all([
-      readFeatureConfig(reader, ['vpc']),
-      reader.readStructuredResults(['show vpc']),
-    ]);
+    const runningConfig = await readFeatureConfig(reader, ['vpc']);
+    const isEnabled = parseEnabledFeatures(runningConfig).includes('vpc');
+    const [statusResult] = isEnabled ? await reader.readStructuredResults(['show vpc']) : [];
     return parseVpcConfig(runningConfig, statusResult?.data);
   },
 
