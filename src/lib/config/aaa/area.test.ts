@@ -1,5 +1,5 @@
 import { applyConfigChange, applyRequest, prepareConfigChange } from '../../../../test/applyConfigChange';
-import { addServerGroup } from '../../../../test/areas/managementScenarios';
+import { addServerGroup } from '../../../../test/areas/aaaScenarios';
 import { createTestConnection, PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { ChangeRefusedError } from '../../changes/ChangeRefusedError';
 import { prepareChange } from '../../changes/prepareChange';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
-import { setAaaServer } from '../../../../test/areas/managementScenarios';
+import { setAaaServer } from '../../../../test/areas/aaaScenarios';
 import {
   createNativePatch,
   planOnBothPlatforms,

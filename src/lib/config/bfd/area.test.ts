@@ -1,6 +1,6 @@
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
-import { bfdScenarios } from '../../../../test/areas/redundancyScenarios';
+import { bfdScenarios } from '../../../../test/areas/bfdScenarios';
 import { createTestConnection } from '../../../../test/createTestEnvironment';
 import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { setObject } from '../objectChanges';

@@ -1,7 +1,7 @@
 import { applyConfigChange } from '../../../../test/applyConfigChange';
 import { describeAreaLifecycle } from '../../../../test/areas/describeAreaLifecycle';
 import { expectTextStaysText } from '../../../../test/areas/expectTextStaysText';
-import { fhrpScenarios } from '../../../../test/areas/redundancyScenarios';
+import { fhrpScenarios } from '../../../../test/areas/fhrpScenarios';
 import { createTestConnection } from '../../../../test/createTestEnvironment';
 import { NATIVE_PATH } from '../../drivers/iosxe/paths';
 import { parseConfigTree } from '../../drivers/nxos/configTree';

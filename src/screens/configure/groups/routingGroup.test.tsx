@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { openArea } from '../../../../test/areas/formActions';
 import { createNativePatch } from '../../../../test/areas/plannerFixtures';
-import { addGatewayInterface } from '../../../../test/areas/redundancyScenarios';
+import { addGatewayInterface } from '../../../../test/areas/gatewaySetup';
 import { PLATFORM_SWITCHES } from '../../../../test/createTestEnvironment';
 import { renderSwitch } from '../../../../test/renderApp';
 import { chooseOption, fillField, pressButton } from '../../../../test/userActions';
